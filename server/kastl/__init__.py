@@ -1,0 +1,1 @@
+"""API and workers of Kastl."""

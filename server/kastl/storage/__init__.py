@@ -1,0 +1,1 @@
+"""Key wrapping, segment encryption and the blob store."""
