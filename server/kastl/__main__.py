@@ -1,0 +1,3 @@
+from kastl.cli import cli
+
+cli(prog_name="kastl")

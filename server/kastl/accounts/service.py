@@ -1,0 +1,55 @@
+from uuid import UUID, uuid4
+
+from sqlmodel import select
+
+from kastl.accounts.models import User
+from kastl.context import AppContext
+from kastl.database import DatabaseSession
+from kastl.errors import NotFoundError
+from kastl.storage.encryption import generate_key
+
+
+def normalize_email(email: str) -> str:
+    return email.strip().lower()
+
+
+async def create_user(
+    context: AppContext,
+    session: DatabaseSession,
+    *,
+    email: str,
+    display_name: str,
+    password_hash: str,
+) -> User:
+    """Insert the user. The `create_root_folder` trigger inserts their root folder."""
+    user_id = uuid4()
+    user = User(
+        id=user_id,
+        email=normalize_email(email),
+        display_name=display_name,
+        password_hash=password_hash,
+        wrapped_key=context.keyring.wrap_user_key(user_id, generate_key()),
+        master_key_id=context.keyring.master_key_id,
+        storage_quota_bytes=context.settings.default_quota_bytes,
+    )
+    session.add(user)
+    await session.flush()
+    return user
+
+
+async def find_user_by_email(session: DatabaseSession, email: str) -> User | None:
+    return (await session.exec(select(User).where(User.email == normalize_email(email)))).first()
+
+
+async def lock_user(session: DatabaseSession, user_id: UUID) -> User:
+    """Serialize changes to one user's tree and quota. Take this lock before any other."""
+    user = await session.get(
+        User, user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    if user is None:
+        raise NotFoundError("user", user_id)
+    return user
+
+
+def unwrap_user_key(context: AppContext, user: User) -> bytes:
+    return context.keyring.unwrap_user_key(user.id, user.wrapped_key, user.master_key_id)

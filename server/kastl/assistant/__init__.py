@@ -1,0 +1,1 @@
+"""Planning, retrieval, generation and citation of answers."""

@@ -1,0 +1,64 @@
+"""The `kastl` command."""
+
+import logging.config
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from kastl.app import create_app
+from kastl.auth.commands import users_cli
+from kastl.context import create_context
+from kastl.logs import LOGGING_CONFIG
+from kastl.migrations import migrate_database
+from kastl.settings import load_settings
+from kastl.task_queue import QueueName
+from kastl.worker import run_scheduler, run_worker
+
+# Open event streams would otherwise delay a shutdown indefinitely.
+SHUTDOWN_TIMEOUT_SECONDS = 10
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(users_cli, name="users")
+
+
+@cli.callback()
+def configure_logging() -> None:
+    """Run and maintain a Kastl server. Settings come from the environment."""
+    logging.config.dictConfig(LOGGING_CONFIG)
+    logging.captureWarnings(True)
+
+
+@cli.command("serve")
+def start_api(host: str = "127.0.0.1", port: int = 8000) -> None:
+    """Start one API process."""
+    uvicorn.run(
+        create_app(create_context(load_settings())),
+        host=host,
+        port=port,
+        log_config=None,
+        access_log=False,
+        server_header=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+    )
+
+
+@cli.command("worker")
+def start_worker(
+    queue: Annotated[list[QueueName] | None, typer.Option(help="Default: every queue.")] = None,
+    concurrency: Annotated[int, typer.Option(min=1)] = 2,
+) -> None:
+    """Start a worker."""
+    run_worker(load_settings(), queue or list(QueueName), concurrency)
+
+
+@cli.command("scheduler")
+def start_scheduler() -> None:
+    """Enqueue the periodic tasks. Run one per installation."""
+    run_scheduler(load_settings())
+
+
+@cli.command("migrate")
+def run_migrations() -> None:
+    """Upgrade the database schema."""
+    migrate_database(load_settings().database_url)

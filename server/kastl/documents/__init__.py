@@ -1,0 +1,1 @@
+"""Type detection, previews, text extraction and OCR."""

@@ -1,0 +1,1 @@
+"""The tree of files and folders, and the trash."""

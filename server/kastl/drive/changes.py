@@ -1,0 +1,48 @@
+"""Propagation of a change to ancestor folders, hubs and connected apps."""
+
+from uuid import UUID
+
+from sqlmodel import case, col, update
+
+from kastl.columns import get_current_time
+from kastl.context import AppContext
+from kastl.database import DatabaseSession
+from kastl.drive.models import DriveItem, ItemKind
+from kastl.drive.queries import build_path_cte
+from kastl.events.schemas import EventType
+from kastl.events.service import publish_event
+
+
+async def publish_item_change(session: DatabaseSession, item: DriveItem) -> None:
+    """Tell the owner's apps to reload the item and the folder that lists it."""
+    is_folder = item.kind is ItemKind.FOLDER
+    event_type = EventType.FOLDER_CHANGED if is_folder else EventType.FILE_CHANGED
+    await publish_event(session, item.user_id, event_type, item.id)
+    if item.parent_id is not None:
+        await publish_event(session, item.user_id, EventType.FOLDER_CHANGED, item.parent_id)
+
+
+async def record_folder_change(
+    context: AppContext, session: DatabaseSession, folder_id: UUID, *, child_count_delta: int = 0
+) -> None:
+    """Advance `content_version` from `folder_id` up to the root. Requires `lock_user`."""
+    path = build_path_cte(folder_id)
+    is_changed_folder = path.c.distance == 0
+    statement = (
+        update(DriveItem)
+        .where(col(DriveItem.id) == path.c.id)
+        .values(
+            content_version=DriveItem.content_version + 1,
+            child_count=DriveItem.child_count
+            + case((is_changed_folder, child_count_delta), else_=0),
+            modified_at=case((is_changed_folder, get_current_time()), else_=DriveItem.modified_at),
+        )
+        .returning(DriveItem)
+        .execution_options(synchronize_session=False, populate_existing=True)
+    )
+    for folder in (await session.exec(statement)).scalars().all():
+        if folder.id == folder_id:
+            await publish_item_change(session, folder)
+        if folder.is_hub:
+            await publish_event(session, folder.user_id, EventType.HUB_CHANGED, folder.id)
+            context.task_queue.enqueue_task(session, "hubs.refresh_hubs", folder.user_id)

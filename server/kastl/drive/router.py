@@ -1,0 +1,175 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Request, Response
+
+from kastl.auth.dependencies import CurrentUser
+from kastl.columns import get_current_time
+from kastl.context import ContextDependency, SessionDependency
+from kastl.drive import listing, queries, service, trash
+from kastl.drive.blobs import open_file_blob
+from kastl.drive.models import ItemKind
+from kastl.drive.schemas import (
+    CreateFolderRequest,
+    FileResponse,
+    FolderDetailResponse,
+    FolderReference,
+    FolderResponse,
+    ItemPage,
+    ItemResponse,
+    StorageUsageResponse,
+    UpdateFileRequest,
+    UpdateFolderRequest,
+    build_item_response,
+)
+from kastl.drive.usage import compute_storage_usage
+from kastl.pagination import DEFAULT_PAGE_SIZE, PageSize
+from kastl.storage.responses import BINARY_RESPONSES, create_blob_response
+
+router = APIRouter(tags=["drive"])
+
+ListQuery = Annotated[listing.ListOptions, Query()]
+
+
+@router.post("/folders", status_code=201)
+async def create_folder(
+    body: CreateFolderRequest,
+    user: CurrentUser,
+    context: ContextDependency,
+    session: SessionDependency,
+) -> FolderResponse:
+    folder = await service.create_folder(context, session, user.id, body)
+    await session.commit()
+    return FolderResponse.model_validate(folder)
+
+
+@router.get("/folders/{folder_id}")
+async def get_folder(
+    folder_id: UUID, user: CurrentUser, session: SessionDependency
+) -> FolderDetailResponse:
+    folder = FolderDetailResponse.model_validate(
+        await queries.get_folder(session, user.id, folder_id)
+    )
+    path = await queries.list_path(session, folder_id)
+    folder.ancestors = [FolderReference.model_validate(ancestor) for ancestor in path[:-1]]
+    return folder
+
+
+@router.get("/folders/{folder_id}/items")
+async def list_folder_items(
+    folder_id: UUID, options: ListQuery, user: CurrentUser, session: SessionDependency
+) -> ItemPage:
+    return await listing.list_folder_items(session, user.id, folder_id, options)
+
+
+@router.patch("/folders/{folder_id}")
+async def update_folder(
+    folder_id: UUID,
+    body: UpdateFolderRequest,
+    user: CurrentUser,
+    context: ContextDependency,
+    session: SessionDependency,
+) -> FolderResponse:
+    folder = await service.update_item(
+        context, session, user.id, folder_id, ItemKind.FOLDER, body, body.parent_id
+    )
+    await session.commit()
+    return FolderResponse.model_validate(folder)
+
+
+@router.delete("/folders/{folder_id}", status_code=204)
+async def trash_folder(
+    folder_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
+) -> None:
+    await trash.trash_item(context, session, user.id, folder_id, ItemKind.FOLDER)
+    await session.commit()
+
+
+@router.get("/files/{file_id}")
+async def get_file(file_id: UUID, user: CurrentUser, session: SessionDependency) -> FileResponse:
+    return FileResponse.model_validate(await queries.get_file(session, user.id, file_id))
+
+
+@router.get("/files/{file_id}/content", response_class=Response, responses=BINARY_RESPONSES)
+async def download_file(
+    file_id: UUID,
+    request: Request,
+    user: CurrentUser,
+    context: ContextDependency,
+    session: SessionDependency,
+) -> Response:
+    file = await queries.get_file(session, user.id, file_id)
+    reader = await open_file_blob(context, user, file)
+    return await create_blob_response(
+        request, reader, media_type=file.mime_type, file_name=file.name
+    )
+
+
+@router.patch("/files/{file_id}")
+async def update_file(
+    file_id: UUID,
+    body: UpdateFileRequest,
+    user: CurrentUser,
+    context: ContextDependency,
+    session: SessionDependency,
+) -> FileResponse:
+    file = await service.update_item(
+        context, session, user.id, file_id, ItemKind.FILE, body, body.folder_id
+    )
+    await session.commit()
+    return FileResponse.model_validate(file)
+
+
+@router.delete("/files/{file_id}", status_code=204)
+async def trash_file(
+    file_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
+) -> None:
+    await trash.trash_item(context, session, user.id, file_id, ItemKind.FILE)
+    await session.commit()
+
+
+@router.get("/starred")
+async def list_starred_items(
+    options: ListQuery, user: CurrentUser, session: SessionDependency
+) -> ItemPage:
+    return await listing.list_starred_items(session, user.id, options)
+
+
+@router.get("/storage")
+async def get_storage_usage(user: CurrentUser, session: SessionDependency) -> StorageUsageResponse:
+    return await compute_storage_usage(session, user.id)
+
+
+@router.get("/trash")
+async def list_trash(
+    user: CurrentUser,
+    session: SessionDependency,
+    cursor: str | None = None,
+    limit: PageSize = DEFAULT_PAGE_SIZE,
+) -> ItemPage:
+    return await trash.list_trash(session, user.id, cursor, limit)
+
+
+@router.post("/trash/{item_id}/restore")
+async def restore_item(
+    item_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
+) -> ItemResponse:
+    item = await trash.restore_item(context, session, user.id, item_id)
+    await session.commit()
+    return build_item_response(item)
+
+
+@router.delete("/trash/{item_id}", status_code=204)
+async def purge_item(
+    item_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
+) -> None:
+    await trash.purge_item(context, session, user.id, item_id)
+    await session.commit()
+
+
+@router.delete("/trash", status_code=204)
+async def empty_trash(
+    user: CurrentUser, context: ContextDependency, session: SessionDependency
+) -> None:
+    await trash.purge_trash(context, session, user.id, get_current_time())
+    await session.commit()

@@ -1,0 +1,145 @@
+"""Creating, renaming, moving and starring. Every change holds the user's lock."""
+
+from itertools import count
+from uuid import UUID
+
+from sqlmodel import col, func, select
+
+from kastl.accounts.models import User
+from kastl.accounts.service import lock_user
+from kastl.context import AppContext
+from kastl.database import DatabaseSession
+from kastl.drive.changes import publish_item_change, record_folder_change
+from kastl.drive.models import DriveItem, ItemKind
+from kastl.drive.names import add_copy_number, compute_name_key, compute_sort_key, normalize_name
+from kastl.drive.queries import (
+    build_folder_tree_cte,
+    get_folder,
+    get_item,
+    list_path,
+    select_live_items,
+)
+from kastl.drive.schemas import ConflictStrategy, CreateFolderRequest, UpdateItemRequest
+from kastl.errors import ApiError, ErrorCode
+
+MAX_FOLDER_DEPTH = 64
+CANDIDATE_BATCH_SIZE = 100
+
+
+async def resolve_name(
+    session: DatabaseSession,
+    parent_id: UUID,
+    name: str,
+    strategy: ConflictStrategy,
+    *,
+    item_id: UUID,
+    kind: ItemKind,
+) -> str:
+    """Return `name`, or its first numbered copy that no other child of `parent_id` uses."""
+    candidates = [name]
+    copy_numbers = count(1)
+    while True:
+        statement = select(DriveItem.name_key).where(
+            DriveItem.parent_id == parent_id,
+            DriveItem.id != item_id,
+            col(DriveItem.name_key).in_([compute_name_key(candidate) for candidate in candidates]),
+        )
+        used_keys = set(await session.exec(statement))
+        for candidate in candidates:
+            if compute_name_key(candidate) not in used_keys:
+                return candidate
+        if strategy is ConflictStrategy.FAIL:
+            raise ApiError(ErrorCode.NAME_CONFLICT, f"name exists in folder id={parent_id}")
+        candidates = [
+            add_copy_number(name, next(copy_numbers), has_extension=kind is ItemKind.FILE)
+            for _ in range(CANDIDATE_BATCH_SIZE)
+        ]
+
+
+async def resolve_destination(session: DatabaseSession, user: User, folder_id: UUID | None) -> UUID:
+    """Return `folder_id`, or the root folder's id if that folder is trashed or purged."""
+    folder = (
+        await session.exec(select_live_items(user.id).where(DriveItem.id == folder_id))
+    ).first()
+    return folder.id if folder else user.root_folder_id
+
+
+async def validate_folder_destination(
+    session: DatabaseSession, folder_id: UUID, parent_id: UUID
+) -> None:
+    path = await list_path(session, parent_id)
+    if any(ancestor.id == folder_id for ancestor in path):
+        raise ApiError(
+            ErrorCode.INVALID_MOVE, f"parent_id={parent_id} is inside folder id={folder_id}"
+        )
+    subtree_depth = await session.scalar(
+        select(func.max(build_folder_tree_cte([folder_id]).c.depth))
+    )
+    depth = len(path) + (subtree_depth or 0)
+    if depth > MAX_FOLDER_DEPTH:
+        raise ApiError(ErrorCode.FOLDER_TOO_DEEP, f"depth={depth} exceeds {MAX_FOLDER_DEPTH}")
+
+
+async def attach_item(
+    context: AppContext,
+    session: DatabaseSession,
+    item: DriveItem,
+    parent_id: UUID,
+    name: str,
+    strategy: ConflictStrategy,
+) -> None:
+    """Make a new, restored or existing item a child of `parent_id`. Requires `lock_user`."""
+    previous_parent_id = item.parent_id
+    has_new_parent = parent_id != previous_parent_id
+    if has_new_parent and item.kind is ItemKind.FOLDER:
+        await validate_folder_destination(session, item.id, parent_id)
+    item.name = await resolve_name(
+        session, parent_id, name, strategy, item_id=item.id, kind=item.kind
+    )
+    item.name_key = compute_name_key(item.name)
+    item.sort_key = compute_sort_key(item.name)
+    item.parent_id = parent_id
+    session.add(item)
+    await record_folder_change(context, session, parent_id, child_count_delta=int(has_new_parent))
+    if has_new_parent and previous_parent_id is not None:
+        await record_folder_change(context, session, previous_parent_id, child_count_delta=-1)
+
+
+async def create_folder(
+    context: AppContext, session: DatabaseSession, user_id: UUID, request: CreateFolderRequest
+) -> DriveItem:
+    name = normalize_name(request.name)
+    await lock_user(session, user_id)
+    parent = await get_folder(session, user_id, request.parent_id)
+    folder = DriveItem(user_id=user_id, parent_id=None, kind=ItemKind.FOLDER)
+    await attach_item(context, session, folder, parent.id, name, request.conflict_strategy)
+    return folder
+
+
+def get_parent_id(item: DriveItem) -> UUID:
+    if item.parent_id is None:
+        raise ApiError(ErrorCode.INVALID_REQUEST, f"root folder id={item.id} cannot be changed")
+    return item.parent_id
+
+
+async def update_item(
+    context: AppContext,
+    session: DatabaseSession,
+    user_id: UUID,
+    item_id: UUID,
+    kind: ItemKind,
+    request: UpdateItemRequest,
+    destination_id: UUID | None,
+) -> DriveItem:
+    await lock_user(session, user_id)
+    item = await get_item(session, user_id, item_id, kind)
+    parent_id = get_parent_id(item)
+    if destination_id is not None:
+        parent_id = (await get_folder(session, user_id, destination_id)).id
+    name = item.name if request.name is None else normalize_name(request.name)
+    if (parent_id, name) != (item.parent_id, item.name):
+        await attach_item(context, session, item, parent_id, name, request.conflict_strategy)
+    if request.starred is not None:
+        item.starred = request.starred
+    await publish_item_change(session, item)
+    return item

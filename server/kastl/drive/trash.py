@@ -1,0 +1,138 @@
+"""Trashing, restoring and purging."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from pydantic import AwareDatetime, TypeAdapter
+from sqlmodel import and_, col, delete, select, tuple_, update
+
+from kastl.accounts.models import User
+from kastl.accounts.service import lock_user
+from kastl.columns import get_current_time
+from kastl.context import AppContext
+from kastl.database import DatabaseSession
+from kastl.drive.changes import publish_item_change, record_folder_change
+from kastl.drive.models import DriveItem, ItemKind
+from kastl.drive.queries import get_item, match_descendants, match_subtrees
+from kastl.drive.schemas import ConflictStrategy, ItemPage, build_item_response
+from kastl.drive.service import attach_item, get_parent_id, resolve_destination
+from kastl.errors import NotFoundError
+from kastl.events.schemas import EventType
+from kastl.events.service import publish_event
+from kastl.pagination import decode_cursor, encode_cursor
+from kastl.storage.service import schedule_blob_deletion
+
+TRASH_RETENTION = timedelta(days=30)
+IS_TRASH_ENTRY = and_(col(DriveItem.parent_id).is_(None), col(DriveItem.trashed_at).is_not(None))
+CURSOR_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
+
+
+async def set_trashed_at(
+    session: DatabaseSession, item: DriveItem, trashed_at: datetime | None
+) -> None:
+    item.trashed_at = trashed_at
+    if item.kind is ItemKind.FOLDER:
+        statement = (
+            update(DriveItem).where(match_descendants(item.id)).values(trashed_at=trashed_at)
+        )
+        await session.exec(statement.execution_options(synchronize_session=False))
+    await publish_item_change(session, item)
+    await publish_event(session, item.user_id, EventType.TRASH_CHANGED, item.id)
+
+
+async def trash_item(
+    context: AppContext, session: DatabaseSession, user_id: UUID, item_id: UUID, kind: ItemKind
+) -> None:
+    await lock_user(session, user_id)
+    item = await get_item(session, user_id, item_id, kind)
+    item.restore_parent_id = get_parent_id(item)
+    item.parent_id = None
+    await set_trashed_at(session, item, get_current_time())
+    await record_folder_change(context, session, item.restore_parent_id, child_count_delta=-1)
+
+
+async def get_trash_entry(session: DatabaseSession, user_id: UUID, item_id: UUID) -> DriveItem:
+    statement = select(DriveItem).where(
+        DriveItem.user_id == user_id, DriveItem.id == item_id, IS_TRASH_ENTRY
+    )
+    item = (await session.exec(statement)).first()
+    if item is None:
+        raise NotFoundError("trash entry", item_id)
+    return item
+
+
+async def list_trash(
+    session: DatabaseSession, user_id: UUID, cursor: str | None, limit: int
+) -> ItemPage:
+    trashed_at, item_id = col(DriveItem.trashed_at), col(DriveItem.id)
+    statement = select(DriveItem).where(DriveItem.user_id == user_id, IS_TRASH_ENTRY)
+    if cursor:
+        statement = statement.where(
+            tuple_(trashed_at, item_id) < decode_cursor(cursor, CURSOR_ADAPTER)
+        )
+    statement = statement.order_by(trashed_at.desc(), item_id.desc()).limit(limit + 1)
+    items = (await session.exec(statement)).all()
+    page = ItemPage(items=[build_item_response(item) for item in items[:limit]])
+    if len(items) > limit:
+        page.next_cursor = encode_cursor((page.items[-1].trashed_at, page.items[-1].id))
+    return page
+
+
+async def restore_item(
+    context: AppContext, session: DatabaseSession, user_id: UUID, item_id: UUID
+) -> DriveItem:
+    user = await lock_user(session, user_id)
+    item = await get_trash_entry(session, user_id, item_id)
+    parent_id = await resolve_destination(session, user, item.restore_parent_id)
+    await attach_item(context, session, item, parent_id, item.name, ConflictStrategy.RENAME)
+    item.restore_parent_id = None
+    await set_trashed_at(session, item, None)
+    return item
+
+
+async def purge_subtrees(
+    context: AppContext, session: DatabaseSession, locked_user: User, entry_ids: Sequence[UUID]
+) -> None:
+    """Delete the rows, and with them the file keys. Workers remove blobs and index entries."""
+    statement = (
+        delete(DriveItem)
+        .where(match_subtrees(*entry_ids))
+        .returning(col(DriveItem.id), col(DriveItem.kind), col(DriveItem.size_bytes))
+        .execution_options(synchronize_session=False)
+    )
+    files = [row for row in await session.exec(statement) if row.kind is ItemKind.FILE]
+    locked_user.storage_used_bytes -= sum(file.size_bytes for file in files)
+    user_id = locked_user.id
+    await schedule_blob_deletion(context.task_queue, session, user_id, [file.id for file in files])
+    context.task_queue.enqueue_task(session, "search.update_index", user_id)
+    await publish_event(session, user_id, EventType.TRASH_CHANGED, user_id)
+    await publish_event(session, user_id, EventType.ACCOUNT_CHANGED, user_id)
+
+
+async def purge_item(
+    context: AppContext, session: DatabaseSession, user_id: UUID, item_id: UUID
+) -> None:
+    user = await lock_user(session, user_id)
+    item = await get_trash_entry(session, user_id, item_id)
+    await purge_subtrees(context, session, user, [item.id])
+
+
+async def purge_trash(
+    context: AppContext, session: DatabaseSession, user_id: UUID, trashed_before: datetime
+) -> None:
+    user = await lock_user(session, user_id)
+    statement = select(DriveItem.id).where(
+        DriveItem.user_id == user_id, IS_TRASH_ENTRY, col(DriveItem.trashed_at) <= trashed_before
+    )
+    await purge_subtrees(context, session, user, (await session.exec(statement)).all())
+
+
+async def purge_expired_trash(context: AppContext, session: DatabaseSession) -> None:
+    trashed_before = get_current_time() - TRASH_RETENTION
+    statement = select(DriveItem.user_id).where(
+        IS_TRASH_ENTRY, col(DriveItem.trashed_at) <= trashed_before
+    )
+    for user_id in (await session.exec(statement.distinct())).all():
+        await purge_trash(context, session, user_id, trashed_before)
+        await session.commit()

@@ -1,0 +1,1 @@
+"""Live updates that carry only an event type and an id."""

@@ -1,0 +1,1 @@
+"""Answers as PDF, DOCX and XLSX."""

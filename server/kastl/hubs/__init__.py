@@ -1,0 +1,1 @@
+"""Folders that are indexed for chat as a whole."""

@@ -1,0 +1,1 @@
+"""Work across domains: account deletion and account export."""

@@ -1,0 +1,1 @@
+"""Page detection and correction for camera scans."""

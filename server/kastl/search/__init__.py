@@ -1,0 +1,1 @@
+"""The encrypted index and the ranker."""

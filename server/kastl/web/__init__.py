@@ -1,0 +1,1 @@
+"""Layout, translations and headers of the server-rendered pages."""
