@@ -1,0 +1,1 @@
+"""Development entry point, seed data and fakes. Not part of the wheel."""

@@ -1,0 +1,5 @@
+from fastapi import FastAPI
+
+
+def create_fake_model_app() -> FastAPI:
+    return FastAPI()
