@@ -29,7 +29,9 @@ def issue_tokens(settings: Settings, device_session: DeviceSession) -> SessionRe
     expires_at = now + timedelta(seconds=settings.access_token_lifetime_seconds)
     claims = {"sid": str(device_session.id), "aud": "access", "exp": expires_at}
     return SessionResponse(
-        access_token=jwt.encode(claims, decode_secret(settings.token_secret), "HS256"),
+        access_token=jwt.encode(
+            claims, jwt.Key.load(decode_secret(settings.token_secret), "HS256"), "HS256"
+        ),
         refresh_token=refresh_token,
         expires_at=expires_at,
     )
@@ -63,7 +65,10 @@ def decode_access_token(settings: Settings, access_token: str) -> UUID:
     """Return the id of the token's device session."""
     try:
         claims = jwt.decode(
-            access_token, decode_secret(settings.token_secret), ["HS256"], audience="access"
+            access_token,
+            jwt.Key.load(decode_secret(settings.token_secret), "HS256"),
+            ["HS256"],
+            audience="access",
         )
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.INVALID_TOKEN, "access token is invalid or expired") from error
