@@ -1,3 +1,138 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+from sse_starlette import EventSourceResponse
+
+from kastl.auth.dependencies import CurrentUser
+from kastl.chats import lifecycle, messages, queries, questions, service
+from kastl.chats.schemas import (
+    AnswerEvent,
+    ChatPage,
+    ChatResponse,
+    CreateChatRequest,
+    MessagePage,
+    MessagePair,
+    MessageResponse,
+    RenameChatRequest,
+    SendMessageRequest,
+)
+from kastl.chats.streaming import stream_answer_events
+from kastl.context import ContextDependency, SessionDependency
+from kastl.pagination import DEFAULT_PAGE_SIZE, PageSize
 
 router = APIRouter(tags=["chats"])
+
+
+@router.get("/chats")
+async def list_chats(
+    user: CurrentUser,
+    context: ContextDependency,
+    session: SessionDependency,
+    hub_id: Annotated[UUID | None, Query(alias="hubId")] = None,
+    cursor: str | None = None,
+    limit: PageSize = DEFAULT_PAGE_SIZE,
+) -> ChatPage:
+    return await service.list_chats(context, session, user, hub_id, cursor, limit)
+
+
+@router.post("/chats", status_code=201)
+async def create_chat(
+    body: CreateChatRequest,
+    user: CurrentUser,
+    context: ContextDependency,
+    session: SessionDependency,
+) -> ChatResponse:
+    chat = await service.create_chat(context, session, user, body.hub_id)
+    await session.commit()
+    return await service.load_chat(context, session, user, chat.id)
+
+
+@router.get("/chats/{chat_id}")
+async def get_chat(
+    chat_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
+) -> ChatResponse:
+    return await service.load_chat(context, session, user, chat_id)
+
+
+@router.patch("/chats/{chat_id}")
+async def rename_chat(
+    chat_id: UUID,
+    body: RenameChatRequest,
+    user: CurrentUser,
+    context: ContextDependency,
+    session: SessionDependency,
+) -> ChatResponse:
+    await service.rename_chat(context, session, user, chat_id, body.title)
+    await session.commit()
+    return await service.load_chat(context, session, user, chat_id)
+
+
+@router.delete("/chats/{chat_id}", status_code=204)
+async def delete_chat(chat_id: UUID, user: CurrentUser, session: SessionDependency) -> None:
+    await service.delete_chat(session, user.id, chat_id)
+    await session.commit()
+
+
+@router.get("/chats/{chat_id}/messages")
+async def list_messages(
+    chat_id: UUID,
+    user: CurrentUser,
+    context: ContextDependency,
+    session: SessionDependency,
+    cursor: str | None = None,
+    limit: PageSize = DEFAULT_PAGE_SIZE,
+) -> MessagePage:
+    """List the messages, newest first."""
+    return await messages.list_messages(context, session, user, chat_id, cursor, limit)
+
+
+@router.post("/chats/{chat_id}/messages", status_code=201)
+async def send_message(
+    chat_id: UUID,
+    body: SendMessageRequest,
+    user: CurrentUser,
+    context: ContextDependency,
+    session: SessionDependency,
+) -> MessagePair:
+    pair = await questions.send_question(context, session, user, chat_id, body)
+    await session.commit()
+    return pair
+
+
+@router.get("/messages/{message_id}")
+async def get_message(
+    message_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
+) -> MessageResponse:
+    return await messages.load_message(context, session, user, message_id)
+
+
+@router.get(
+    "/messages/{message_id}/stream",
+    responses={200: {"model": AnswerEvent, "description": "Server-sent events"}},
+)
+async def stream_message(
+    message_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
+) -> EventSourceResponse:
+    """Send `status` and `token` events, then each `citation`, then one `state`."""
+    await queries.get_message(session, user.id, message_id)
+    return EventSourceResponse(stream_answer_events(context, user, message_id))
+
+
+@router.post("/messages/{message_id}/stop")
+async def stop_answer(
+    message_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
+) -> MessageResponse:
+    await lifecycle.stop_answer(session, user.id, message_id)
+    await session.commit()
+    return await messages.load_message(context, session, user, message_id)
+
+
+@router.post("/messages/{message_id}/regenerate")
+async def regenerate_answer(
+    message_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
+) -> MessageResponse:
+    """Generate the answer again under the same id. Also retries a failed answer."""
+    await questions.regenerate_answer(context, session, user, message_id)
+    await session.commit()
+    return await messages.load_message(context, session, user, message_id)

@@ -1,0 +1,68 @@
+"""Lookups that are scoped to the owner."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlmodel import col, select
+
+from kastl.chats.models import Chat, Citation, Message, MessageRole
+from kastl.database import DatabaseSession
+from kastl.drive.models import DriveItem
+from kastl.drive.queries import match_any_id
+from kastl.errors import NotFoundError
+
+
+async def get_chat(session: DatabaseSession, user_id: UUID, chat_id: UUID) -> Chat:
+    statement = select(Chat).where(Chat.user_id == user_id, Chat.id == chat_id)
+    chat = (await session.exec(statement)).first()
+    if chat is None:
+        raise NotFoundError("chat", chat_id)
+    return chat
+
+
+async def get_message(session: DatabaseSession, user_id: UUID, message_id: UUID) -> Message:
+    statement = select(Message).join(Chat).where(Chat.user_id == user_id, Message.id == message_id)
+    message = (await session.exec(statement)).first()
+    if message is None:
+        raise NotFoundError("message", message_id)
+    return message
+
+
+async def get_answer(session: DatabaseSession, user_id: UUID, message_id: UUID) -> Message:
+    message = await get_message(session, user_id, message_id)
+    if message.role is not MessageRole.ASSISTANT:
+        raise NotFoundError("answer", message_id)
+    return message
+
+
+async def get_message_at(session: DatabaseSession, chat_id: UUID, position: int) -> Message:
+    statement = select(Message).where(Message.chat_id == chat_id, Message.position == position)
+    message = (await session.exec(statement)).first()
+    if message is None:
+        raise NotFoundError("chat", chat_id)
+    return message
+
+
+async def get_citation(session: DatabaseSession, user_id: UUID, citation_id: UUID) -> Citation:
+    statement = (
+        select(Citation)
+        .join(Message)
+        .join(Chat)
+        .where(Chat.user_id == user_id, Citation.id == citation_id)
+    )
+    citation = (await session.exec(statement)).first()
+    if citation is None:
+        raise NotFoundError("citation", citation_id)
+    return citation
+
+
+async def load_items_by_id(
+    session: DatabaseSession, user_id: UUID, item_ids: Collection[UUID]
+) -> dict[UUID | None, DriveItem]:
+    """Return the items that still exist, including those in the trash."""
+    if not item_ids:
+        return {}
+    statement = select(DriveItem).where(
+        DriveItem.user_id == user_id, match_any_id(col(DriveItem.id), item_ids)
+    )
+    return {item.id: item for item in await session.exec(statement)}

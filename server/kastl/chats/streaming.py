@@ -1,0 +1,70 @@
+"""Server-sent events that follow a stored message, from any API process."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import suppress
+from uuid import UUID
+
+from sqlmodel import col
+from sse_starlette import ServerSentEvent
+
+from kastl.accounts.models import User
+from kastl.chats.lifecycle import fail_expired_answers
+from kastl.chats.messages import load_message
+from kastl.chats.models import Message, MessageState
+from kastl.chats.schemas import (
+    AnyAnswerEvent,
+    CitationEvent,
+    MessageResponse,
+    StateEvent,
+    StatusEvent,
+    TokenEvent,
+)
+from kastl.context import AppContext
+from kastl.errors import NotFoundError
+
+IDLE_TIMEOUT_SECONDS = 2
+
+
+async def watch_message(
+    context: AppContext, user: User, message_id: UUID
+) -> AsyncIterator[MessageResponse]:
+    """Yield the message after each change, until it has a final state or is deleted."""
+    with context.notification_listener.subscribe(message_id) as queue, suppress(NotFoundError):
+        while True:
+            async with context.create_session() as session:
+                message = await load_message(context, session, user, message_id)
+            yield message
+            if message.state is not MessageState.STREAMING:
+                return
+            try:
+                await asyncio.wait_for(queue.get(), IDLE_TIMEOUT_SECONDS)
+            except TimeoutError:
+                async with context.create_session() as session:
+                    await fail_expired_answers(session, col(Message.id) == message_id)
+                    await session.commit()
+            while not queue.empty():
+                queue.get_nowait()
+
+
+def encode_event(event: AnyAnswerEvent) -> ServerSentEvent:
+    return ServerSentEvent(event.model_dump_json(by_alias=True), event=event.type)
+
+
+async def stream_answer_events(
+    context: AppContext, user: User, message_id: UUID
+) -> AsyncIterator[ServerSentEvent]:
+    sent_status = None
+    sent_text = ""
+    async for message in watch_message(context, user, message_id):
+        if message.phase and (status := StatusEvent.model_validate(message)) != sent_status:
+            yield encode_event(status)
+            sent_status = status
+        if message.text != sent_text:
+            new_text = message.text.removeprefix(sent_text)
+            yield encode_event(TokenEvent(text=new_text, replace=new_text == message.text))
+            sent_text = message.text
+        if message.state is not MessageState.STREAMING:
+            for citation in message.citations:
+                yield encode_event(CitationEvent.model_validate(citation))
+            yield encode_event(StateEvent(state=message.state, message=message))
