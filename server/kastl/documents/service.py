@@ -1,15 +1,104 @@
-import mimetypes
+"""Requests for processing: of a new file, with priority, or after a failure."""
+
+import asyncio
+from collections.abc import Collection
+from contextlib import closing
+from uuid import UUID
+
+from sqlmodel import col, or_, select
 
 from kastl.accounts.models import User
 from kastl.context import AppContext
 from kastl.database import DatabaseSession
-from kastl.drive.models import DriveItem, IndexState, PreviewState
+from kastl.documents import limits
+from kastl.documents.file_types import SUPPORTED_TYPES, TEXT_TYPES, detect_mime_type, is_ocr_likely
+from kastl.documents.jobs import enqueue_job
+from kastl.documents.models import Document, ProcessingStage
+from kastl.drive.blobs import open_file_blob
+from kastl.drive.changes import publish_item_change
+from kastl.drive.models import DriveItem, IndexState, OcrState, PreviewState, SkipReason
+from kastl.drive.queries import match_any_id
+
+HEADER_SIZE_BYTES = 64 * 1024
+TRANSIENT_SKIP_REASONS = (
+    SkipReason.TIMEOUT,
+    SkipReason.CONVERSION_FAILED,
+    SkipReason.OCR_FAILED,
+    SkipReason.PROCESSING_FAILED,
+)
+
+
+def find_skip_reason(file: DriveItem) -> SkipReason | None:
+    if file.mime_type not in SUPPORTED_TYPES:
+        return SkipReason.UNSUPPORTED_TYPE
+    if file.size_bytes == 0:
+        return SkipReason.EMPTY
+    is_text = file.mime_type in TEXT_TYPES
+    max_size_bytes = limits.MAX_TEXT_SIZE_BYTES if is_text else limits.MAX_DOCUMENT_SIZE_BYTES
+    return SkipReason.TOO_LARGE if file.size_bytes > max_size_bytes else None
 
 
 async def schedule_processing(
     context: AppContext, session: DatabaseSession, user: User, file: DriveItem
 ) -> None:
     """Set the type and the initial states of a new file, in the transaction that inserts it."""
-    file.mime_type = mimetypes.guess_type(file.name)[0] or "application/octet-stream"
-    file.index_state = IndexState.PENDING
-    file.preview_state = PreviewState.PENDING
+    with closing(await open_file_blob(context, user, file)) as reader:
+        end_offset = min(HEADER_SIZE_BYTES, reader.size_bytes)
+        header = bytes(await asyncio.to_thread(reader.read_range, 0, end_offset))
+    file.mime_type = detect_mime_type(file.name, header)
+    file.skip_reason = find_skip_reason(file)
+    if file.skip_reason is None:
+        file.index_state = IndexState.PENDING
+        file.preview_state = PreviewState.PENDING
+        if is_ocr_likely(file.mime_type, header):
+            file.ocr_state = OcrState.PENDING
+        await enqueue_job(context, session, Document(file_id=file.id), file)
+
+
+async def prioritize_processing(
+    context: AppContext, session: DatabaseSession, file_ids: Collection[UUID]
+) -> None:
+    """Move the unfinished jobs of `file_ids` ahead of the bulk queue's backlog."""
+    statement = (
+        select(Document, DriveItem)
+        .join(DriveItem)
+        .where(match_any_id(col(Document.file_id), file_ids))
+        .where(col(Document.stalls_at).is_not(None), ~col(Document.is_prioritized))
+        .order_by(col(Document.file_id))
+        .with_for_update(of=Document)
+    )
+    for document, file in (await session.exec(statement)).all():
+        document.is_prioritized = True
+        if document.claim_id is None:
+            await enqueue_job(context, session, document, file)
+
+
+async def retry_processing(
+    context: AppContext, session: DatabaseSession, file_ids: Collection[UUID]
+) -> None:
+    """Restart the jobs of `file_ids` that ended in a transient failure. Requires `lock_user`."""
+    statement = (
+        select(Document, DriveItem)
+        .join(DriveItem)
+        .where(
+            match_any_id(col(Document.file_id), file_ids),
+            or_(
+                col(DriveItem.skip_reason).in_(TRANSIENT_SKIP_REASONS),
+                DriveItem.ocr_state == OcrState.FAILED,
+            ),
+        )
+    )
+    rows = (await session.exec(statement)).all()
+    for document, file in rows:
+        document.stage = ProcessingStage.EXTRACTION
+        document.attempt_count = 0
+        file.index_state = IndexState.PENDING
+        file.skip_reason = None
+        if file.ocr_state is OcrState.FAILED:
+            file.ocr_state = OcrState.PENDING
+        if file.preview_state is PreviewState.UNAVAILABLE:
+            file.preview_state = PreviewState.PENDING
+        await enqueue_job(context, session, document, file)
+        await publish_item_change(session, file)
+    for user_id in {file.user_id for _, file in rows}:
+        context.task_queue.enqueue_task(session, "hubs.refresh_hubs", user_id)

@@ -1,0 +1,1 @@
+"""Generators of sample files for the seed, the tests and the benchmarks."""
