@@ -1,0 +1,1 @@
+"""Spreadsheet tables and the `aggregate_table` tool."""

@@ -1,0 +1,126 @@
+"""Detection of the tables in a sheet, with their headers and column types."""
+
+from collections import Counter
+from itertools import groupby, pairwise
+from statistics import median_high, mode
+
+from openpyxl.utils import get_column_letter
+
+from kastl.assistant.tables.cells import CellType, compute_text_key, detect_cell_type, format_cell
+from kastl.assistant.tables.description import describe_value
+from kastl.assistant.tables.table import Column, Row, Table
+from kastl.assistant.tables.totals import separate_total_rows
+
+HEADER_SEARCH_ROW_COUNT = 50
+TYPE_SAMPLE_SIZE = 200
+# A caption and a subtitle can precede the header of a second table.
+MAX_CAPTION_ROW_COUNT = 2
+YEARS = {str(year) for year in range(1990, 2051)}
+
+
+def is_text_row(row: Row) -> bool:
+    return all(detect_cell_type(value) is CellType.TEXT for value in row.cells.values())
+
+
+def is_period_header(row: Row) -> bool:
+    """Match a header such as `Item | 2025 | 2026`, or one with several dates."""
+    values = [value for value in row.cells.values() if detect_cell_type(value) is not CellType.TEXT]
+    return all(format_cell(value) in YEARS for value in values) or (
+        len(values) > 2 and all(detect_cell_type(value) is CellType.DATE for value in values)
+    )
+
+
+def split_blocks(rows: list[Row]) -> list[list[Row]]:
+    """Split `rows` at each empty row."""
+    runs = groupby(enumerate(rows), key=lambda entry: entry[1].number - entry[0])
+    return [[row for _, row in run] for _, run in runs]
+
+
+def find_header(rows: list[Row]) -> Row | None:
+    """Return the widest row of text above the data. Titles and metadata are narrower."""
+    rows = rows[:HEADER_SEARCH_ROW_COUNT]
+    typical_width = median_high([len(row.cells) for row in rows if len(row.cells) > 1] or [1])
+    candidates: list[Row] = []
+    for row in rows:
+        first_value = format_cell(next(iter(row.cells.values())))
+        if len(row.cells) * 2 <= typical_width or first_value.endswith(":"):
+            continue
+        if is_text_row(row):
+            candidates.append(row)
+        elif not candidates and is_period_header(row):
+            return row
+        elif len(row.cells) >= typical_width:
+            break
+    widest_rows = [max(block, key=lambda row: len(row.cells)) for block in split_blocks(candidates)]
+    # Above numeric data, the nearest of equally wide rows is the header.
+    if not all(map(is_text_row, rows)):
+        widest_rows.reverse()
+    return max(widest_rows, key=lambda row: len(row.cells), default=None)
+
+
+def is_new_table(block: list[Row], previous_rows: list[Row]) -> bool:
+    """Return whether `block` starts with a different header: text above numbers or dates."""
+    for header, next_row in pairwise(block[: MAX_CAPTION_ROW_COUNT + 2]):
+        if len(header.cells) == 1:
+            continue
+        covers_next_row = header.cells.keys() >= next_row.cells.keys()
+        if not (is_text_row(header) and covers_next_row) or is_text_row(next_row):
+            return False
+        previous_header = find_header(previous_rows)
+        return previous_header is None or previous_header.cells != header.cells
+    return False
+
+
+def build_columns(header: Row | None, rows: list[Row]) -> list[Column]:
+    types_by_column: dict[int, list[CellType]] = {}
+    for row in rows:
+        for number, value in row.cells.items():
+            if len(cell_types := types_by_column.setdefault(number, [])) < TYPE_SAMPLE_SIZE:
+                cell_types.append(detect_cell_type(value))
+    names = (
+        {number: describe_value(value) for number, value in header.cells.items()} if header else {}
+    )
+    name_counts = Counter(map(compute_text_key, names.values()))
+    columns = []
+    for number in sorted(names.keys() | types_by_column.keys()):
+        letter = get_column_letter(number)
+        name = names.get(number, f"Column {letter}")
+        if name_counts[compute_text_key(name)] > 1:
+            name = f"{name} ({letter})"
+        columns.append(Column(number, name, mode(types_by_column.get(number, [CellType.TEXT]))))
+    return columns
+
+
+def build_table(sheet_name: str, rows: list[Row]) -> Table:
+    header = find_header(rows)
+    repeated_header_rows = []
+    if header is not None:
+        rows = [row for row in rows if row.number > header.number]
+        repeated_header_rows = [row for row in rows if row.cells == header.cells]
+        rows = [row for row in rows if row.cells != header.cells]
+    columns = build_columns(header, rows)
+    data_rows, total_rows, suspected_rows = separate_total_rows(rows, columns)
+    return Table(
+        name=sheet_name,
+        sheet_name=sheet_name,
+        columns=columns,
+        rows=data_rows,
+        total_rows=total_rows,
+        repeated_header_rows=repeated_header_rows,
+        suspected_total_rows=suspected_rows,
+    )
+
+
+def detect_tables(sheet_name: str, rows: list[Row]) -> list[Table]:
+    sections: list[list[Row]] = []
+    for block in split_blocks(rows):
+        if not sections or is_new_table(block, sections[-1]):
+            sections.append([])
+        sections[-1].extend(block)
+    if len(sections) > 1 and all(len(row.cells) == 1 and is_text_row(row) for row in sections[0]):
+        del sections[0]  # The sheet's title.
+    tables = [table for section in sections if (table := build_table(sheet_name, section)).rows]
+    if len(tables) > 1:
+        for table in tables:
+            table.name = f"{sheet_name}!{table.cell_range}"
+    return tables

@@ -1,0 +1,57 @@
+"""Numbers that are stored as text, in German or English notation."""
+
+import re
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import Literal
+
+DecimalSeparator = Literal[",", "."]
+
+MAX_NUMBER_LENGTH = 40
+CURRENCY = r"€|\$|£|¥|Euro|EUR|USD|GBP|CHF|CZK|HUF|PLN|SEK|NOK|DKK|RON|JPY|Kč"
+CURRENCY_SYMBOLS = {"Euro": "€", "EUR": "€", "USD": "$", "GBP": "£", "JPY": "¥"}
+CHARACTER_REPLACEMENTS = str.maketrans("−–‑’\u00a0\u202f\u2009", "---'   ")
+AMOUNT_PATTERN = re.compile(
+    rf"(?P<outer_sign>[+-])? ?(?P<prefix>{CURRENCY})? ?(?P<inner_sign>[+-])?"
+    r"(?P<digits>[0-9.,' ]*[0-9](?:[.,]--?)?)(?P<exponent>E[+-]?[0-9]{1,2}|e[+-][0-9]{1,2})?"
+    rf"(?P<trailing_sign>-)? ?(?P<suffix>{CURRENCY}|%)?"
+)
+DIGIT_PATTERNS: dict[DecimalSeparator, re.Pattern[str]] = {
+    ",": re.compile(r"([0-9]*|[1-9][0-9]{0,2}(?:[.' ][0-9]{3})+)(?:,([0-9]+)|,--?)?"),
+    ".": re.compile(r"([0-9]*|[1-9][0-9]{0,2}(?:[,' ][0-9]{3})+)(?:\.([0-9]+)|\.--?)?"),
+}
+
+
+@dataclass(frozen=True)
+class Amount:
+    """`20 %` has the value 0.20 and the unit `%`."""
+
+    value: Decimal
+    unit: str = ""
+    has_grouping: bool = False
+
+
+def parse_amounts(text: str) -> dict[DecimalSeparator, Amount]:
+    """Return the amount for each decimal separator under which `text` is valid."""
+    text = text.translate(CHARACTER_REPLACEMENTS).strip()
+    if text.startswith("(") and text.endswith(")"):
+        text = f"-{text[1:-1]}"
+    match = AMOUNT_PATTERN.fullmatch(text) if len(text) <= MAX_NUMBER_LENGTH else None
+    if match is None or (match["prefix"] and match["suffix"]):
+        return {}
+    sign = "".join(filter(None, match.group("outer_sign", "inner_sign", "trailing_sign")))
+    if len(sign) > 1:
+        return {}
+    unit = match["prefix"] or match["suffix"] or ""
+    amounts = {}
+    for separator, pattern in DIGIT_PATTERNS.items():
+        if digits_match := pattern.fullmatch(match["digits"]):
+            grouped_integer, fraction = digits_match.groups("")
+            integer = re.sub("[^0-9]", "", grouped_integer)
+            value = Decimal(f"{sign}{integer}.{fraction}{match['exponent'] or ''}")
+            amounts[separator] = Amount(
+                value.scaleb(-2) if unit == "%" else value,
+                CURRENCY_SYMBOLS.get(unit, unit),
+                has_grouping=integer != grouped_integer,
+            )
+    return amounts

@@ -1,0 +1,45 @@
+"""The in-memory form of a table."""
+
+from dataclasses import dataclass
+
+from openpyxl.utils import get_column_letter
+
+from kastl.assistant.tables.cells import CellType, CellValue
+
+
+@dataclass(frozen=True, slots=True)
+class Row:
+    """The non-empty cells by column number. Row and column numbers start at 1, as in the sheet."""
+
+    number: int
+    cells: dict[int, CellValue]
+
+
+@dataclass(frozen=True)
+class Column:
+    number: int
+    name: str
+    cell_type: CellType
+
+    def format_address(self, row_number: int) -> str:
+        return f"{get_column_letter(self.number)}{row_number}"
+
+
+@dataclass
+class Table:
+    name: str
+    sheet_name: str
+    columns: list[Column]
+    rows: list[Row]
+    total_rows: list[Row]
+    repeated_header_rows: list[Row]
+    # Members of `rows` that resemble a total, without enough evidence to exclude them.
+    suspected_total_rows: list[Row]
+
+    @property
+    def cell_range(self) -> str:
+        return self.format_range(self.columns[0], self.columns[-1])
+
+    def format_range(self, first_column: Column, last_column: Column) -> str:
+        start = first_column.format_address(self.rows[0].number)
+        return f"{start}:{last_column.format_address(self.rows[-1].number)}"
