@@ -1,1 +1,1 @@
-"""Users, their keys and their quota."""
+"""Users, their keys, their quota and the mails to them."""

@@ -20,5 +20,18 @@ class User(SQLModel, table=True):
     storage_used_bytes: int = Field(default=0, sa_type=BigInteger)
     storage_quota_bytes: int = Field(sa_type=BigInteger)
     encrypted_totp_secret: bytes | None = None
+    # The time step of the last accepted code. Codes up to this step are rejected as replays.
+    last_totp_timecode: int = 0
     push_enabled: bool = False
     created_at: datetime = Field(default_factory=get_current_time)
+
+
+class OutgoingMail(SQLModel, table=True):
+    """A mail that the SMTP server has not accepted yet. It can outlive its recipient's account."""
+
+    __tablename__ = "outgoing_mails"
+
+    id: UUID = Field(primary_key=True)
+    encrypted_message: bytes
+    next_attempt_at: datetime = Field(default_factory=get_current_time)
+    expires_at: datetime

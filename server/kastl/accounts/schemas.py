@@ -24,12 +24,17 @@ class UserResponse(ApiModel):
     storage_used_bytes: int
     storage_quota_bytes: int
     two_factor_enabled: bool
+    passkey_count: int
     push_enabled: bool
     root_folder_id: UUID
     hosting: HostingResponse
 
 
-def build_user_response(settings: Settings, user: User) -> UserResponse:
+class UpdateProfileRequest(ApiModel):
+    push_enabled: bool
+
+
+def build_user_response(settings: Settings, user: User, passkey_count: int) -> UserResponse:
     return UserResponse(
         id=user.id,
         email=user.email,
@@ -37,6 +42,7 @@ def build_user_response(settings: Settings, user: User) -> UserResponse:
         storage_used_bytes=user.storage_used_bytes,
         storage_quota_bytes=user.storage_quota_bytes,
         two_factor_enabled=user.encrypted_totp_secret is not None,
+        passkey_count=passkey_count,
         push_enabled=user.push_enabled,
         root_folder_id=user.root_folder_id,
         hosting=HostingResponse(

@@ -1,5 +1,6 @@
 from uuid import UUID, uuid4
 
+from email_validator import EmailNotValidError, validate_email
 from sqlmodel import select
 
 from kastl.accounts.models import User
@@ -8,9 +9,21 @@ from kastl.database import DatabaseSession
 from kastl.errors import NotFoundError
 from kastl.storage.encryption import generate_key
 
+MAX_EMAIL_LENGTH = 254
+
 
 def normalize_email(email: str) -> str:
     return email.strip().lower()
+
+
+def is_valid_email(email: str) -> bool:
+    if len(email) > MAX_EMAIL_LENGTH:
+        return False
+    try:
+        validate_email(normalize_email(email), check_deliverability=False)
+    except EmailNotValidError:
+        return False
+    return True
 
 
 async def create_user(

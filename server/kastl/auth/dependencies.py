@@ -5,7 +5,7 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from kastl.accounts.models import User
-from kastl.auth.sessions import decode_access_token, find_session_user
+from kastl.auth.sessions import decode_session_token, find_session_user
 from kastl.context import ContextDependency
 from kastl.errors import ApiError, ErrorCode
 
@@ -17,7 +17,7 @@ BearerCredentials = Annotated[
 async def get_device_session_id(context: ContextDependency, credentials: BearerCredentials) -> UUID:
     if credentials is None:
         raise ApiError(ErrorCode.INVALID_TOKEN, "Authorization header has no bearer token")
-    return decode_access_token(context.settings, credentials.credentials)
+    return decode_session_token(context.settings, "access", credentials.credentials)
 
 
 DeviceSessionId = Annotated[UUID, Depends(get_device_session_id)]

@@ -1,13 +1,22 @@
 from fastapi import APIRouter
-from sqlmodel import col, delete
 
-from kastl.accounts.passwords import verify_password
-from kastl.accounts.schemas import UserResponse, build_user_response
-from kastl.accounts.service import find_user_by_email
+from kastl.accounts.schemas import UpdateProfileRequest, UserResponse, build_user_response
+from kastl.accounts.service import lock_user
+from kastl.auth import authorization_codes, passkeys, sessions, two_factor
+from kastl.auth.clients import CurrentClient
 from kastl.auth.dependencies import CurrentUser, DeviceSessionId
-from kastl.auth.models import DeviceSession
-from kastl.auth.schemas import LoginRequest, RefreshRequest, SessionResponse
-from kastl.auth.sessions import create_device_session, refresh_device_session
+from kastl.auth.passwords import authenticate_password
+from kastl.auth.rate_limits import CLIENT_PASSKEY_LIMIT
+from kastl.auth.schemas import (
+    AuthorizationGrant,
+    LoginRequest,
+    PasskeyOptionsResponse,
+    PasskeyVerifyRequest,
+    PasskeyVerifyResponse,
+    RefreshRequest,
+    SessionResponse,
+    TwoFactorRequest,
+)
 from kastl.context import ContextDependency, SessionDependency
 from kastl.errors import ApiError, ErrorCode
 
@@ -16,12 +25,71 @@ router = APIRouter(tags=["auth"])
 
 @router.post("/auth/login")
 async def log_in(
-    body: LoginRequest, context: ContextDependency, session: SessionDependency
+    body: LoginRequest,
+    client: CurrentClient,
+    context: ContextDependency,
+    session: SessionDependency,
 ) -> SessionResponse:
-    user = await find_user_by_email(session, body.email)
-    if user is None or not await verify_password(user.password_hash, body.password):
-        raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
-    tokens = await create_device_session(context.settings, session, user)
+    user = await authenticate_password(
+        context.settings, session, body.email, body.password, client.address
+    )
+    if user.encrypted_totp_secret is not None:
+        challenge_token = two_factor.create_challenge_token(session, user)
+        await session.commit()
+        raise ApiError(
+            ErrorCode.TWO_FACTOR_REQUIRED,
+            "send challengeToken and a code to /auth/2fa",
+            challenge_token=challenge_token,
+        )
+    tokens = sessions.create_app_session(context.settings, session, user, client.device_name)
+    await session.commit()
+    return tokens
+
+
+@router.post("/auth/2fa")
+async def verify_two_factor_code(
+    body: TwoFactorRequest,
+    client: CurrentClient,
+    context: ContextDependency,
+    session: SessionDependency,
+) -> SessionResponse:
+    user = await two_factor.authenticate_code(context, session, body.challenge_token, body.code)
+    tokens = sessions.create_app_session(context.settings, session, user, client.device_name)
+    await session.commit()
+    return tokens
+
+
+@router.post("/auth/passkey/options")
+async def create_passkey_options(
+    client: CurrentClient, context: ContextDependency, session: SessionDependency
+) -> PasskeyOptionsResponse:
+    await CLIENT_PASSKEY_LIMIT.count_attempt(context.settings, session, client.address)
+    options = passkeys.create_authentication_options(context.settings, session)
+    await session.commit()
+    return options
+
+
+@router.post("/auth/passkey/verify")
+async def verify_passkey(
+    body: PasskeyVerifyRequest, context: ContextDependency, session: SessionDependency
+) -> PasskeyVerifyResponse:
+    authorization_codes.check_redirect_uri(context.settings, body.redirect_uri)
+    user = await passkeys.authenticate_passkey(context.settings, session, body.credential)
+    code = authorization_codes.create_authorization_code(session, user, body.code_challenge)
+    await session.commit()
+    url = authorization_codes.build_redirect_url(body.redirect_uri, code=code, state=body.state)
+    return PasskeyVerifyResponse(redirect_url=url)
+
+
+@router.post("/auth/passkey/exchange")
+async def exchange_authorization_code(
+    body: AuthorizationGrant,
+    client: CurrentClient,
+    context: ContextDependency,
+    session: SessionDependency,
+) -> SessionResponse:
+    user = await authorization_codes.authenticate_grant(session, body)
+    tokens = sessions.create_app_session(context.settings, session, user, client.device_name)
     await session.commit()
     return tokens
 
@@ -30,17 +98,35 @@ async def log_in(
 async def refresh_session(
     body: RefreshRequest, context: ContextDependency, session: SessionDependency
 ) -> SessionResponse:
-    tokens = await refresh_device_session(context.settings, session, body.refresh_token)
+    tokens = await sessions.refresh_app_session(context.settings, session, body.refresh_token)
     await session.commit()
     return tokens
 
 
 @router.post("/auth/logout", status_code=204)
-async def log_out(device_session_id: DeviceSessionId, session: SessionDependency) -> None:
-    await session.exec(delete(DeviceSession).where(col(DeviceSession.id) == device_session_id))
+async def log_out(
+    user: CurrentUser, device_session_id: DeviceSessionId, session: SessionDependency
+) -> None:
+    await sessions.revoke_session(session, user.id, device_session_id)
     await session.commit()
 
 
 @router.get("/me")
-async def get_profile(user: CurrentUser, context: ContextDependency) -> UserResponse:
-    return build_user_response(context.settings, user)
+async def get_profile(
+    user: CurrentUser, context: ContextDependency, session: SessionDependency
+) -> UserResponse:
+    passkey_count = len(await passkeys.list_passkeys(session, user.id))
+    return build_user_response(context.settings, user, passkey_count)
+
+
+@router.patch("/me")
+async def update_profile(
+    body: UpdateProfileRequest,
+    user: CurrentUser,
+    context: ContextDependency,
+    session: SessionDependency,
+) -> UserResponse:
+    user = await lock_user(session, user.id)
+    user.push_enabled = body.push_enabled
+    await session.commit()
+    return await get_profile(user, context, session)

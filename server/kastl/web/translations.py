@@ -4,13 +4,15 @@ import tomllib
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cache
-from typing import Any
+from typing import Any, Literal
 from zoneinfo import ZoneInfo
 
 from babel import dates, numbers
 from fastapi import Request
 
 from kastl.web.resources import find_resource_directories
+
+Language = Literal["en", "de"]
 
 DEFAULT_LANGUAGE = "en"
 LANGUAGE_NAMES = {"en": "English", "de": "Deutsch"}
