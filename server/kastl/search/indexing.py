@@ -1,0 +1,206 @@
+"""Maintenance of a user's shards. Every shard is built from the stored page texts of its files."""
+
+import asyncio
+import logging
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import accumulate
+from uuid import UUID, uuid4
+
+from sqlmodel import and_, col, delete, exists, func, insert, or_, select, update
+
+from kastl.accounts.models import User
+from kastl.accounts.service import lock_user, unwrap_user_key
+from kastl.context import AppContext
+from kastl.database import DatabaseSession
+from kastl.documents.derived_blobs import read_page_texts
+from kastl.documents.models import Document, ProcessingStage
+from kastl.drive.changes import publish_item_change
+from kastl.drive.models import DriveItem, IndexState, SkipReason
+from kastl.drive.queries import match_any_id
+from kastl.search.merge_policy import select_shards_to_merge
+from kastl.search.models import IndexEntry, IndexShard
+from kastl.search.shard import FORMAT_VERSION, build_shard, serialize_shard
+from kastl.search.shard_store import get_shard_blob_id
+from kastl.storage.encryption import DecryptionError
+from kastl.storage.models import BlobDeletion
+from kastl.storage.service import schedule_blob_deletion
+
+logger = logging.getLogger(__name__)
+
+BATCH_FILE_COUNT = 250
+BATCH_PAGE_COUNT = 2_500
+IS_PENDING = col(DriveItem.index_state) == IndexState.PENDING
+IS_READY_TO_INDEX = and_(
+    IS_PENDING,
+    exists().where(
+        col(Document.file_id) == DriveItem.id, col(Document.stage) == ProcessingStage.DONE
+    ),
+)
+NEEDS_REBUILD = or_(
+    col(IndexShard.format_version).is_distinct_from(FORMAT_VERSION),
+    col(IndexShard.id).in_(select(IndexEntry.shard_id).where(col(IndexEntry.file_id).is_(None))),
+)
+
+
+@dataclass(frozen=True)
+class IndexJob:
+    """Write one shard of `files`, which replaces the shards `replaced_shard_ids`."""
+
+    files: Sequence[DriveItem]
+    replaced_shard_ids: Sequence[UUID] = ()
+
+
+async def list_new_files(session: DatabaseSession, user_id: UUID) -> Sequence[DriveItem]:
+    """Return the next batch, shortest first, so that an attachment does not wait for a backlog."""
+    statement = (
+        select(DriveItem)
+        .where(DriveItem.user_id == user_id, IS_READY_TO_INDEX)
+        .order_by(col(DriveItem.page_count))
+        .limit(BATCH_FILE_COUNT)
+    )
+    files = (await session.exec(statement)).all()
+    page_totals = accumulate(file.page_count or 0 for file in files)
+    return files[: max(1, sum(total <= BATCH_PAGE_COUNT for total in page_totals))]
+
+
+async def list_shards_to_replace(session: DatabaseSession, user_id: UUID) -> list[IndexShard]:
+    statement = select(IndexShard).where(IndexShard.user_id == user_id)
+    if outdated_shard := (await session.exec(statement.where(NEEDS_REBUILD))).first():
+        return [outdated_shard]
+    has_backlog = await session.scalar(
+        select(exists().where(col(DriveItem.user_id) == user_id, IS_PENDING))
+    )
+    shards = (await session.exec(statement)).all()
+    return select_shards_to_merge(shards, has_backlog=bool(has_backlog))
+
+
+async def find_next_job(context: AppContext, user_id: UUID) -> IndexJob | None:
+    async with context.create_session() as session:
+        if new_files := await list_new_files(session, user_id):
+            return IndexJob(new_files)
+        shard_ids = [shard.id for shard in await list_shards_to_replace(session, user_id)]
+        if not shard_ids:
+            return None
+        statement = (
+            select(DriveItem)
+            .join(IndexEntry)
+            .where(match_any_id(col(IndexEntry.shard_id), shard_ids))
+        )
+        return IndexJob((await session.exec(statement)).all(), shard_ids)
+
+
+def read_available_texts(
+    context: AppContext, user: User, files: Sequence[DriveItem]
+) -> dict[UUID, list[str]]:
+    """Omit a file whose text is gone or corrupted, so that it does not block the others."""
+    user_key = unwrap_user_key(context, user)
+    texts_by_file_id = {}
+    for file in files:
+        try:
+            texts_by_file_id[file.id] = read_page_texts(context.blob_store, user_key, file)
+        except (FileNotFoundError, DecryptionError):
+            logger.warning("page texts are unreadable: file_id=%s", file.id)
+    return texts_by_file_id
+
+
+async def insert_shard(
+    context: AppContext,
+    session: DatabaseSession,
+    locked_user: User,
+    shard_id: UUID,
+    data: memoryview,
+) -> None:
+    """Write the blob, and cancel its scheduled deletion in the transaction that adds its row."""
+    await session.exec(delete(BlobDeletion).where(col(BlobDeletion.resource_id) == shard_id))
+    await asyncio.to_thread(
+        context.blob_store.write_blob,
+        get_shard_blob_id(locked_user.id, shard_id),
+        unwrap_user_key(context, locked_user),
+        data,
+    )
+    session.add(
+        IndexShard(
+            id=shard_id, user_id=locked_user.id, format_version=FORMAT_VERSION, size_bytes=len(data)
+        )
+    )
+
+
+async def insert_entries(session: DatabaseSession, shard_id: UUID, file_ids: list[UUID]) -> None:
+    """Replace earlier entries of `file_ids`. A file purged during the job gets a null entry."""
+    select_existing_ids = select(DriveItem.id).where(match_any_id(col(DriveItem.id), file_ids))
+    await session.exec(
+        update(IndexEntry)
+        .where(col(IndexEntry.file_id).in_(select_existing_ids))
+        .values(file_id=None)
+    )
+    existing_ids = set(await session.exec(select_existing_ids))
+    rows = [
+        {
+            "shard_id": shard_id,
+            "file_index": file_index,
+            "file_id": file_id if file_id in existing_ids else None,
+        }
+        for file_index, file_id in enumerate(file_ids)
+    ]
+    await session.exec(insert(IndexEntry), params=rows)
+
+
+async def update_index_states(
+    session: DatabaseSession, indexed_ids: set[UUID], unreadable_ids: set[UUID]
+) -> None:
+    statement = select(DriveItem).where(
+        or_(
+            and_(match_any_id(col(DriveItem.id), indexed_ids), IS_READY_TO_INDEX),
+            match_any_id(col(DriveItem.id), unreadable_ids),
+        )
+    )
+    for file in (await session.exec(statement)).all():
+        if file.id in indexed_ids:
+            file.index_state = IndexState.DONE
+        else:
+            file.index_state, file.skip_reason = IndexState.SKIPPED, SkipReason.PROCESSING_FAILED
+        await publish_item_change(session, file)
+
+
+async def run_job(context: AppContext, user: User, job: IndexJob) -> None:
+    texts = await asyncio.to_thread(read_available_texts, context, user, job.files)
+    data = serialize_shard(await asyncio.to_thread(build_shard, texts))
+    shard_id = uuid4()
+    async with context.create_session() as session:
+        # Removes the blob if the process dies before the second commit.
+        session.add(BlobDeletion(user_id=user.id, resource_id=shard_id))
+        await session.commit()
+
+        locked_user = await lock_user(session, user.id)
+        replaced_ids = job.replaced_shard_ids
+        await session.exec(delete(IndexShard).where(match_any_id(col(IndexShard.id), replaced_ids)))
+        await schedule_blob_deletion(context.task_queue, session, user.id, replaced_ids)
+        if texts:
+            await insert_shard(context, session, locked_user, shard_id, data)
+            await insert_entries(session, shard_id, list(texts))
+        await update_index_states(session, set(texts), {file.id for file in job.files} - set(texts))
+        context.task_queue.enqueue_task(session, "hubs.refresh_hubs", user.id)
+        await session.commit()
+
+
+async def update_index(context: AppContext, user_id: UUID) -> None:
+    """Run jobs until none is left, or return at once if another worker is running them.
+
+    The lock holder looks for a job again after releasing the lock, so none is missed.
+    """
+    lock_key = func.hashtextextended(f"search-index:{user_id}", 0)
+    while await find_next_job(context, user_id):
+        async with context.create_session() as lock_session:
+            if not await lock_session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+                return
+            user = await lock_session.get(User, user_id)
+            if user and (job := await find_next_job(context, user_id)):
+                await run_job(context, user, job)
+
+
+async def list_users_with_jobs(session: DatabaseSession) -> set[UUID]:
+    return {
+        *await session.exec(select(DriveItem.user_id).where(IS_READY_TO_INDEX).distinct()),
+        *await session.exec(select(IndexShard.user_id).where(NEEDS_REBUILD).distinct()),
+    }

@@ -1,0 +1,136 @@
+"""Ranking of the pages that are in a scope now."""
+
+import asyncio
+from collections.abc import Sequence
+from contextlib import suppress
+from dataclasses import dataclass
+from uuid import UUID
+
+import numpy as np
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlmodel import col, func, select, update
+
+from kastl.accounts.models import User
+from kastl.accounts.service import unwrap_user_key
+from kastl.context import AppContext
+from kastl.documents.derived_blobs import read_page_texts
+from kastl.drive.models import DriveItem
+from kastl.errors import ApiError, ErrorCode
+from kastl.search.models import IndexEntry, IndexShard
+from kastl.search.ranking import PageScore, ScopedShard, score_pages
+from kastl.search.scope import SearchScope, list_scope_files, match_searchable_files
+from kastl.search.shard import ShardFormatError
+from kastl.search.shard_store import get_shard_blob_id, load_shard
+from kastl.search.terms import parse_query
+from kastl.storage.encryption import DecryptionError
+
+LOAD_ATTEMPT_COUNT = 3
+REBUILD_RETRY_AFTER_SECONDS = 10
+
+
+@dataclass(frozen=True)
+class RankedPage:
+    file: DriveItem
+    page: int
+    text: str
+    score: float
+    # Whether the page covers enough of a query to be a source for an answer.
+    is_relevant: bool
+
+
+async def request_rebuild(context: AppContext, user_id: UUID, shard_id: UUID) -> None:
+    async with context.create_session() as session:
+        await session.exec(
+            update(IndexShard).where(col(IndexShard.id) == shard_id).values(format_version=None)
+        )
+        context.task_queue.enqueue_task(session, "search.update_index", user_id)
+        await session.commit()
+
+
+async def load_scoped_shards(
+    context: AppContext, user: User, scope: SearchScope
+) -> list[ScopedShard]:
+    file_index = col(IndexEntry.file_index)
+    statement = (
+        select(
+            IndexEntry.shard_id,
+            func.array_agg(aggregate_order_by(file_index, file_index)),
+            func.array_agg(aggregate_order_by(col(DriveItem.name), file_index)),
+        )
+        .join(DriveItem)
+        .where(match_searchable_files(user.id, scope))
+        .group_by(col(IndexEntry.shard_id))
+        .order_by(col(IndexEntry.shard_id))
+    )
+    user_key = unwrap_user_key(context, user)
+    # A merge can delete a blob after the statement has run. The next attempt sees its successor.
+    for _ in range(LOAD_ATTEMPT_COUNT):
+        async with context.create_session() as session:
+            rows = (await session.exec(statement)).all()
+        shards = []
+        try:
+            for shard_id, file_indexes, file_names in rows:
+                blob_id = get_shard_blob_id(user.id, shard_id)
+                shard = await asyncio.to_thread(load_shard, context.blob_store, user_key, blob_id)
+                shards.append(ScopedShard(shard, np.array(file_indexes), file_names))
+        except (FileNotFoundError, DecryptionError, ShardFormatError):
+            await request_rebuild(context, user.id, shard_id)
+        else:
+            return shards
+    raise ApiError(
+        ErrorCode.SERVICE_UNAVAILABLE,
+        f"index shard id={shard_id} is being rebuilt",
+        retry_after_seconds=REBUILD_RETRY_AFTER_SECONDS,
+    )
+
+
+def score_queries(
+    shards: Sequence[ScopedShard], queries: Sequence[str], limit: int, is_incomplete: bool
+) -> list[PageScore]:
+    """Return the best pages, each with its highest score over `queries`."""
+    term_lists = dict.fromkeys(
+        tuple(parse_query(query, is_incomplete=is_incomplete)) for query in queries
+    )
+    scores = [score for terms in term_lists for score in score_pages(shards, terms, limit)]
+    best_scores: dict[tuple[UUID, int], PageScore] = {}
+    for score in sorted(scores, key=lambda score: -score.score):
+        best_scores.setdefault((score.file_id, score.page), score)
+    return list(best_scores.values())[:limit]
+
+
+def read_ranked_pages(
+    context: AppContext, user: User, files: Sequence[DriveItem], scores: Sequence[PageScore]
+) -> list[RankedPage]:
+    user_key = unwrap_user_key(context, user)
+    pages = []
+    for file in files:
+        # The blob is missing when the file was purged after ranking.
+        with suppress(FileNotFoundError):
+            texts = read_page_texts(context.blob_store, user_key, file)
+            pages += [
+                RankedPage(file, score.page, texts[score.page - 1], score.score, score.is_relevant)
+                for score in scores
+                if score.file_id == file.id
+            ]
+    return sorted(pages, key=lambda page: (-page.score, page.file.sort_key, page.page))
+
+
+async def rank_pages(
+    context: AppContext,
+    user: User,
+    scope: SearchScope,
+    queries: Sequence[str],
+    limit: int,
+    *,
+    is_incomplete: bool = False,
+) -> list[RankedPage]:
+    """Return up to `limit` pages that match one of `queries`, best first.
+
+    With `is_incomplete`, the last word of a query also matches as a prefix.
+    """
+    shards = await load_scoped_shards(context, user, scope)
+    scores = await asyncio.to_thread(score_queries, shards, queries, limit, is_incomplete)
+    result_scope = SearchScope(file_ids={score.file_id for score in scores})
+    async with context.create_session() as session:
+        files = await list_scope_files(session, user.id, result_scope)
+    return await asyncio.to_thread(read_ranked_pages, context, user, files, scores)

@@ -1,0 +1,95 @@
+"""Verbatim excerpts of a page, and the ranges in them that match a query."""
+
+import re
+from collections.abc import Iterator, Sequence
+from typing import NamedTuple
+
+import numpy as np
+
+from kastl.search.arrays import FloatArray
+from kastl.search.sentences import split_sentences
+from kastl.search.terms import Term, parse_query
+from kastl.search.vocabulary import build_vocabulary, match_terms
+from kastl.search.words import TOKEN_PATTERN, split_token
+
+Span = tuple[int, int]
+
+DEFAULT_SNIPPET_LENGTH = 300
+# The share of the matched terms' weight that a further sentence must add to be included.
+MIN_SENTENCE_GAIN = 0.15
+MAX_SENTENCE_COUNT = 3
+
+
+class TokenMatches(NamedTuple):
+    """`strengths[i, j]` is how well the token at `spans[i]` matches term `j`."""
+
+    spans: list[Span]
+    strengths: FloatArray
+
+
+def match_tokens(text: str, terms: Sequence[Term]) -> TokenMatches:
+    spans_by_word: dict[str, list[Span]] = {}
+    for token in TOKEN_PATTERN.finditer(text):
+        for word in split_token(token[0]):
+            spans_by_word.setdefault(word, []).append(token.span())
+    words = list(spans_by_word)
+    matches = match_terms(build_vocabulary(words), terms)
+    occurrences = sorted(
+        (span, row)
+        for row, word_id in enumerate(matches.word_ids)
+        for span in spans_by_word[words[word_id]]
+    )
+    return TokenMatches(
+        [span for span, _ in occurrences], matches.strengths[[row for _, row in occurrences]]
+    )
+
+
+def split_long_sentence(text: str, sentence: Span, max_length: int) -> Iterator[Span]:
+    """Yield windows of whole words that overlap by half, or `sentence` if it is short enough."""
+    start, end = sentence
+    window_pattern = re.compile(rf"\S.{{0,{max_length - 1}}}(?<=\S)(?!\S)|\S{{{max_length}}}")
+    while window := window_pattern.search(text, start, end):
+        yield window.span()
+        if window.end() == end:
+            return
+        space_offset = text.find(" ", window.start() + max_length // 2, window.end())
+        start = window.end() if space_offset == -1 else space_offset
+
+
+def list_excerpts(text: str, max_length: int) -> Iterator[tuple[Span, int]]:
+    """Yield each candidate span with the number of sentences that it touches."""
+    sentences = split_sentences(text)
+    for index, (start, end) in enumerate(sentences):
+        for window in split_long_sentence(text, (start, end), max_length):
+            yield window, 1
+        following_sentences = sentences[index + 1 : index + MAX_SENTENCE_COUNT]
+        for sentence_count, (_, following_end) in enumerate(following_sentences, start=2):
+            if following_end - start <= max_length:
+                yield (start, following_end), sentence_count
+
+
+def find_snippet_span(text: str, matches: TokenMatches, max_length: int) -> Span:
+    excerpts = list(list_excerpts(text, max_length))
+    if not matches.spans:
+        return excerpts[0][0] if excerpts else (0, 0)
+    # A term that is rare on the page identifies a sentence better than a frequent one.
+    weights = 1 / np.sqrt(1 + matches.strengths.sum(axis=0))
+    weights /= weights @ matches.strengths.max(axis=0)
+    match_starts = np.array([start for start, _ in matches.spans])
+
+    def score_excerpt(excerpt: tuple[Span, int]) -> float:
+        span, sentence_count = excerpt
+        first_index, end_index = match_starts.searchsorted(span)
+        coverage = matches.strengths[first_index:end_index].max(axis=0, initial=0) @ weights
+        return float(coverage) - MIN_SENTENCE_GAIN * sentence_count
+
+    return max(excerpts, key=score_excerpt)[0]
+
+
+def select_snippet(
+    page_text: str, target_text: str, max_length: int = DEFAULT_SNIPPET_LENGTH
+) -> str:
+    """Return the sentences of `page_text` that best match `target_text`, as an exact substring."""
+    matches = match_tokens(page_text, parse_query(target_text))
+    start, end = find_snippet_span(page_text, matches, max_length)
+    return page_text[start:end]
