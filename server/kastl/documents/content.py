@@ -25,11 +25,3 @@ class DocumentText:
     # The pages whose text still lacks the result of OCR.
     ocr_page_indexes: list[int]
     has_ocr_failure: bool = False
-
-
-@dataclass(frozen=True)
-class Extraction:
-    text: DocumentText
-    thumbnail: bytes
-    # None if the original file is its own preview.
-    preview: bytes | None = None

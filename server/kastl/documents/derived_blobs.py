@@ -11,6 +11,7 @@ from kastl.storage.blob_store import BlobId, BlobStore
 PREVIEW_BLOB_NAME = "preview"
 THUMBNAIL_BLOB_NAME = "thumbnail"
 TEXT_BLOB_NAME = "text"
+WORKBOOK_BLOB_NAME = "workbook"
 
 TEXT_ADAPTER = TypeAdapter(DocumentText)
 WORD_BOXES_ADAPTER = TypeAdapter(list[TextBox])

@@ -30,6 +30,7 @@ class MimeType(StrEnum):
 SUPPORTED_TYPES = frozenset(MimeType)
 IMAGE_TYPES = frozenset({MimeType.JPEG, MimeType.PNG, MimeType.HEIC, MimeType.WEBP})
 TEXT_TYPES = frozenset({MimeType.TEXT, MimeType.CSV})
+SPREADSHEET_TYPES = frozenset({MimeType.XLSX, MimeType.XLS, MimeType.ODS, MimeType.CSV})
 CONVERTED_TYPES = SUPPORTED_TYPES - IMAGE_TYPES - {MimeType.PDF}
 
 TYPES_BY_EXTENSION = {f".{mime_type.name.lower()}": mime_type for mime_type in MimeType} | {
@@ -61,6 +62,7 @@ PACKAGE_SIGNATURES = {
     MimeType.PPTX: rb"(?=PK).*" + ZIP_ENTRY_HEADER + b"ppt/",
     MimeType.XLSX: rb"(?=PK).*" + ZIP_ENTRY_HEADER + b"xl/",
 }
+PACKAGE_TYPES = frozenset(PACKAGE_SIGNATURES)
 
 
 def match_signature(signatures: dict[MimeType, bytes], header: bytes) -> MimeType | None:

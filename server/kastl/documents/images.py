@@ -5,7 +5,6 @@ from io import BytesIO
 from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
 
-from kastl.documents.content import DocumentText, Extraction
 from kastl.documents.errors import ProcessingError
 from kastl.documents.limits import MAX_PIXEL_COUNT
 from kastl.drive.models import SkipReason
@@ -48,11 +47,11 @@ def convert_to_rgb(image: Image.Image) -> Image.Image:
     return background
 
 
-def extract_image(content: bytes) -> Extraction:
+def render_photo(content: bytes) -> tuple[bytes, bytes]:
+    """Return the preview and the thumbnail."""
     image = open_image(content)
     image.thumbnail((PREVIEW_SIZE_PIXELS, PREVIEW_SIZE_PIXELS), reducing_gap=1)
     image = convert_to_rgb(ImageOps.exif_transpose(image))
     preview = encode_jpeg(image)
     image.thumbnail((THUMBNAIL_SIZE_PIXELS, THUMBNAIL_SIZE_PIXELS))
-    text = DocumentText(page_texts=[""], ocr_page_indexes=[0])
-    return Extraction(text, encode_jpeg(image), preview)
+    return preview, encode_jpeg(image)

@@ -8,7 +8,7 @@ import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 from PIL import Image
 
-from kastl.documents.content import DocumentText, Extraction
+from kastl.documents.content import DocumentText
 from kastl.documents.errors import ProcessingError
 from kastl.documents.images import THUMBNAIL_SIZE_PIXELS, encode_jpeg
 from kastl.documents.limits import MAX_CHARACTER_COUNT, MAX_PAGE_COUNT
@@ -98,11 +98,16 @@ def extract_text(pdf: pdfium.PdfDocument, *, is_table: bool = False) -> Document
     return document_text
 
 
-def extract_pdf(content: bytes, *, is_table: bool = False) -> Extraction:
-    """With `is_table`, each line is a row and is never joined with the next."""
+def extract_pdf(content: bytes, *, is_table: bool = False) -> tuple[DocumentText, bytes]:
+    """Return the text and the thumbnail. With `is_table`, lines are rows and stay separate."""
     with open_pdf(content) as pdf:
         thumbnail = encode_jpeg(render_page(pdf[0], THUMBNAIL_SIZE_PIXELS))
         if len(pdf) > MAX_PAGE_COUNT:
             # The file is skipped unread, but keeps its preview and page count.
-            return Extraction(DocumentText([""] * len(pdf), ocr_page_indexes=[]), thumbnail)
-        return Extraction(extract_text(pdf, is_table=is_table), thumbnail)
+            return DocumentText([""] * len(pdf), ocr_page_indexes=[]), thumbnail
+        return extract_text(pdf, is_table=is_table), thumbnail
+
+
+def render_page_jpeg(content: bytes, page_index: int, long_side_pixels: int) -> bytes:
+    with open_pdf(content) as pdf:
+        return encode_jpeg(render_page(pdf[page_index], long_side_pixels))
