@@ -1,0 +1,5 @@
+import type { AccountServices } from './types';
+
+export function createDeviceAccountServices(): AccountServices {
+  return {};
+}

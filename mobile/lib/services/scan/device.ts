@@ -1,0 +1,5 @@
+import type { ScanServices } from './types';
+
+export function createDeviceScanServices(): ScanServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { UploadServices } from './types';
+
+export function createDeviceUploadServices(): UploadServices {
+  return {};
+}

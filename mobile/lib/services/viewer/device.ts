@@ -1,0 +1,5 @@
+import type { ViewerServices } from './types';
+
+export function createDeviceViewerServices(): ViewerServices {
+  return {};
+}

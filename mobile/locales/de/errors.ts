@@ -1,0 +1,62 @@
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
+  network_error:
+    'Kastl ist nicht erreichbar. Prüfen Sie die Verbindung und versuchen Sie es erneut.',
+  internal_error: 'Etwas ist schiefgegangen. Bitte versuchen Sie es erneut.',
+  invalid_request: 'Das hat nicht geklappt. Prüfen Sie Ihre Eingabe und versuchen Sie es erneut.',
+  not_found: 'Das ist nicht mehr vorhanden. Vielleicht wurde es gelöscht.',
+  request_too_large: 'Das ist zu groß zum Senden.',
+  range_not_satisfiable: 'Der Download ließ sich nicht fortsetzen. Bitte starten Sie ihn neu.',
+  rate_limited: 'Zu viele Versuche. Warten Sie kurz und versuchen Sie es erneut.',
+  service_unavailable: 'Kastl ist kurz nicht verfügbar. Versuchen Sie es gleich noch einmal.',
+  server_storage_full: 'Auf dem Server ist kein Platz mehr. Versuchen Sie es später erneut.',
+  invalid_token: 'Ihre Anmeldung ist abgelaufen. Bitte melden Sie sich erneut an.',
+  invalid_credentials: 'E-Mail-Adresse oder Passwort ist falsch.',
+  two_factor_required: 'Geben Sie den Code aus Ihrer Authenticator-App ein.',
+  invalid_code: 'Code falsch',
+  challenge_expired: 'Das hat zu lange gedauert. Bitte beginnen Sie von vorn.',
+  invalid_passkey:
+    'Dieser Passkey wurde nicht angenommen. Versuchen Sie es erneut oder nutzen Sie Ihr Passwort.',
+  account_deleted: 'Ihr Konto und alle Ihre Daten wurden gelöscht.',
+  reauthentication_failed:
+    'Wir konnten nicht bestätigen, dass Sie es sind. Bitte versuchen Sie es erneut.',
+  account_locked: 'Dieses Konto ist nach zu vielen Versuchen gesperrt.',
+  invalid_name: 'Ein Name braucht 1 bis 255 Zeichen und darf kein „/“ enthalten.',
+  name_conflict: 'Dieser Name ist in diesem Ordner schon vergeben.',
+  invalid_move: 'Ein Ordner lässt sich nicht in sich selbst verschieben.',
+  folder_too_deep: 'Ordner lassen sich höchstens 64 Ebenen tief verschachteln.',
+  quota_exceeded: 'Speicher voll',
+  file_too_large: 'Dateien dürfen höchstens 5 GB groß sein.',
+  too_many_uploads: 'Zu viele Uploads sind offen. Schließen Sie zuerst einige ab.',
+  upload_conflict: 'Die Datei hat sich beim Hochladen geändert. Bitte fügen Sie sie erneut hinzu.',
+  upload_incomplete: 'Ein Teil der Datei ist nicht angekommen. Bitte versuchen Sie es erneut.',
+  invalid_part: 'Ein Teil der Datei kam unvollständig an. Bitte versuchen Sie es erneut.',
+  digest_mismatch: 'Die Datei wurde unterwegs beschädigt. Bitte versuchen Sie es erneut.',
+  part_conflict: 'Die Datei hat sich beim Hochladen geändert. Bitte fügen Sie sie erneut hinzu.',
+  file_corrupted: 'Die gespeicherte Datei ist beschädigt. Der Betreiber kann sie wiederherstellen.',
+  preview_pending: 'Die Vorschau wird noch vorbereitet.',
+  preview_unavailable: 'Für diese Datei gibt es keine Vorschau.',
+  invalid_image: 'Dieses Foto ließ sich nicht lesen. Bitte nehmen Sie es erneut auf.',
+  hub_too_large: 'Ein Hub fasst höchstens 10.000 Seiten.',
+  hub_not_ready: 'Dieser Hub ist noch nicht bereit.',
+  hub_removed: 'Der Hub dieses Chats wurde entfernt.',
+  question_too_long:
+    'Diese Frage ist zu lang. Kürzen Sie sie oder hängen Sie den Text als Datei an.',
+  too_many_attachments: 'Sie können bis zu 5 Dateien an eine Nachricht anhängen.',
+  attachment_too_large: 'Ein Anhang darf höchstens 100 MB groß sein.',
+  attachment_unsupported: 'Sie können PDF-, DOCX-, XLSX-, JPG-, PNG- und HEIC-Dateien anhängen.',
+  attachment_unreadable:
+    'Ein Anhang ließ sich nicht lesen. Vielleicht ist er beschädigt oder passwortgeschützt.',
+  attachment_missing: 'Ein Anhang ist nicht mehr in Ihrem Drive.',
+  answer_in_progress: 'Warten Sie die laufende Antwort ab oder stoppen Sie sie.',
+  answer_not_finished: 'Diese Antwort ist noch nicht fertig.',
+  answer_interrupted: 'Die Antwort wurde unterbrochen. Ihre Frage ist gespeichert.',
+  too_many_answers:
+    'Es werden schon mehrere Antworten geschrieben. Warten Sie, bis eine fertig ist.',
+  model_unavailable: 'Der Assistent ist gerade nicht erreichbar. Ihre Frage ist gespeichert.',
+  model_failed: 'Der Assistent konnte die Antwort nicht abschließen. Ihre Frage ist gespeichert.',
+  context_overflow:
+    'Das ist mehr, als der Assistent auf einmal lesen kann. Beginnen Sie einen neuen Chat oder hängen Sie weniger an.',
+  too_many_links: 'Sie haben zu viele aktive Links. Widerrufen Sie zuerst einige.',
+};

@@ -1,0 +1,3 @@
+import type { hubs as english } from '../en/hubs';
+
+export const hubs: typeof english = {};
