@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { MIN_TOUCH_SIZE, radii, type Tone, tones } from '@/constants/theme';
+import { usePalette } from '@/hooks/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  /** Bold words in front of the message. */
+  title?: string;
+  message: string;
+  icon?: IconName;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  title,
+  message,
+  icon = 'warning',
+  tone = 'warning',
+  action,
+  style,
+}: BannerProps): ReactElement {
+  const { content, container } = tones[tone];
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: usePalette()[container] }, style]}
+    >
+      <Icon name={icon} size={18} color={content} />
+      <Text variant="label" color={content} style={styles.message}>
+        {title && <Text variant="label" weight="semibold" color={content}>{`${title} `}</Text>}
+        {message}
+      </Text>
+      {action && (
+        <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="label" weight="bold" color={content}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: radii.input,
+  },
+  message: { flex: 1, paddingVertical: 11 },
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
