@@ -1,0 +1,5 @@
+import type { ScanServices } from '@/lib/services/scan/types';
+
+export function createBrowserScanServices(): ScanServices {
+  return {};
+}

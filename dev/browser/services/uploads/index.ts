@@ -1,0 +1,5 @@
+import type { UploadServices } from '@/lib/services/uploads/types';
+
+export function createBrowserUploadServices(): UploadServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ViewerServices } from '@/lib/services/viewer/types';
+
+export function createBrowserViewerServices(): ViewerServices {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { AccountServices } from '@/lib/services/account/types';
+
+export type FakeAccountServices = AccountServices;
+
+export function createFakeAccountServices(): FakeAccountServices {
+  return {};
+}

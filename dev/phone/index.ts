@@ -1,0 +1,7 @@
+import { parseServerUrl } from '@/lib/serverUrl';
+import { createDeviceServices } from '@/lib/services/device';
+import { registerApp } from '@/registerApp';
+
+registerApp(
+  createDeviceServices(parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL, ['http', 'https'])),
+);

@@ -1,0 +1,6 @@
+import { parseServerUrl } from '@/lib/serverUrl';
+import { createDeviceServices } from '@/lib/services/device';
+
+import { registerApp } from './registerApp';
+
+registerApp(createDeviceServices(parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL)));

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { SkeletonRows } from '@/components/ui/Skeleton';
+
+export function HubsScreen(): ReactElement {
+  return <SkeletonRows />;
+}
