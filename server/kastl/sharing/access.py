@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from kastl.accounts.models import User
-from kastl.auth.sessions import hash_token
+from kastl.auth.one_time_tokens import hash_token
 from kastl.database import DatabaseSession
 from kastl.drive.models import DriveItem
 from kastl.drive.queries import list_path

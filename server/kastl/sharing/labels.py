@@ -5,10 +5,16 @@ from kastl.sharing.snapshots import AnswerSnapshot, SnapshotCitation
 from kastl.web.translations import Translator
 
 MAX_TITLE_LENGTH = 80
+MAX_HEADLINE_LENGTH = 140
 
 
 def build_title(answer: AnswerSnapshot) -> str:
     return truncate_text(" ".join(answer.question.split()), MAX_TITLE_LENGTH)
+
+
+def has_long_question(answer: AnswerSnapshot) -> bool:
+    """Return whether the question is too long for the font size of a headline."""
+    return len(answer.question) > MAX_HEADLINE_LENGTH
 
 
 def format_location(translator: Translator, citation: SnapshotCitation) -> str:

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from kastl.auth.dependencies import CurrentUser
 from kastl.context import ContextDependency, SessionDependency
-from kastl.sharing import service
+from kastl.sharing import public_router, service
 from kastl.sharing.schemas import (
     CreateShareLinkRequest,
     ShareLinkListOptions,
@@ -14,6 +14,7 @@ from kastl.sharing.schemas import (
 )
 
 router = APIRouter(tags=["sharing"])
+router.include_router(public_router.router)
 
 
 @router.post("/share-links", status_code=201)

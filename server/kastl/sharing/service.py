@@ -11,7 +11,7 @@ from sqlmodel.sql.expression import Select
 
 from kastl.accounts.models import User
 from kastl.accounts.service import lock_user, unwrap_user_key
-from kastl.auth.sessions import hash_token
+from kastl.auth.one_time_tokens import hash_token
 from kastl.chats.messages import load_finished_answer
 from kastl.columns import get_current_time
 from kastl.context import AppContext
