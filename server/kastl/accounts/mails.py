@@ -12,7 +12,7 @@ from uuid import uuid4
 import aiosmtplib
 from sqlmodel import col, delete, select
 
-from kastl.accounts.models import OutgoingMail
+from kastl.accounts.models import OutgoingMail, User
 from kastl.columns import get_current_time
 from kastl.context import AppContext
 from kastl.database import DatabaseSession
@@ -90,6 +90,13 @@ def enqueue_mail(
         OutgoingMail(id=mail_id, encrypted_message=encrypted_message, expires_at=expires_at)
     )
     context.task_queue.enqueue_task(session, "auth.send_mails")
+
+
+def enqueue_security_mail(
+    context: AppContext, session: DatabaseSession, mail_type: MailType, user: User, language: str
+) -> None:
+    """Tell `user` about a change to their credentials."""
+    enqueue_mail(context, session, mail_type, user.email, language, "/account")
 
 
 async def deliver_mail(settings: Settings, mail: OutgoingMail) -> None:

@@ -5,9 +5,9 @@ from uuid import UUID
 
 from sqlmodel import col, delete
 
-from kastl.accounts.mails import MailType, enqueue_mail
+from kastl.accounts.mails import MailType, enqueue_mail, enqueue_security_mail
 from kastl.accounts.models import User
-from kastl.accounts.passwords import hash_password, verify_password
+from kastl.accounts.passwords import verify_password
 from kastl.accounts.service import find_user_by_email, lock_user, normalize_email
 from kastl.auth.models import OneTimeToken, TokenPurpose
 from kastl.auth.one_time_tokens import consume_token, create_token, get_token_user
@@ -58,7 +58,7 @@ async def replace_password(
     await session.exec(delete(OneTimeToken).where(col(OneTimeToken.user_id) == user.id))
     await revoke_other_sessions(session, user.id, current_session_id)
     await PASSWORD_LIMIT.reset_attempts(context.settings, session, user.email)
-    enqueue_mail(context, session, MailType.PASSWORD_CHANGED, user.email, language, "/account")
+    enqueue_security_mail(context, session, MailType.PASSWORD_CHANGED, user, language)
 
 
 def enqueue_password_link(
@@ -79,10 +79,9 @@ async def start_password_reset(context: AppContext, email: str, language: str) -
 
 
 async def complete_password_reset(
-    context: AppContext, session: DatabaseSession, token: str, password: str, language: str
+    context: AppContext, session: DatabaseSession, token: str, password_hash: str, language: str
 ) -> None:
     """Start no session, so that the next sign-in still needs the second factor."""
-    password_hash = await hash_password(password)
     user = await get_token_user(session, TokenPurpose.PASSWORD_RESET, token)
     await lock_user(session, user.id)
     await consume_token(session, TokenPurpose.PASSWORD_RESET, token)

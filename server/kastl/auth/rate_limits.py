@@ -87,6 +87,13 @@ CLIENT_PASSKEY_LIMIT = RateLimit("client_passkey", 120, timedelta(minutes=1))
 CLIENT_MAIL_LIMIT = RateLimit("client_mail", 30, timedelta(hours=1))
 
 
+async def count_mail_request(
+    settings: Settings, session: DatabaseSession, email: str, client_address: str
+) -> None:
+    await CLIENT_MAIL_LIMIT.count_attempt(settings, session, client_address)
+    await RECIPIENT_MAIL_LIMIT.count_attempt(settings, session, email)
+
+
 async def reset_email_limits(settings: Settings, session: DatabaseSession, email: str) -> None:
     for limit in (PASSWORD_LIMIT, CODE_LIMIT, RECIPIENT_MAIL_LIMIT):
         await limit.reset_attempts(settings, session, email)

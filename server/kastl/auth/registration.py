@@ -7,7 +7,6 @@ from sqlmodel import col, delete
 
 from kastl.accounts.mails import MailType, enqueue_mail
 from kastl.accounts.models import User
-from kastl.accounts.passwords import hash_password
 from kastl.accounts.service import create_user, find_user_by_email
 from kastl.auth.models import OneTimeToken, TokenPurpose
 from kastl.auth.one_time_tokens import TokenExpiredError, consume_token, create_token
@@ -29,9 +28,8 @@ async def start_registration(context: AppContext, email: str, language: str) -> 
 
 
 async def complete_registration(
-    context: AppContext, session: DatabaseSession, token: str, display_name: str, password: str
+    context: AppContext, session: DatabaseSession, token: str, display_name: str, password_hash: str
 ) -> User:
-    password_hash = await hash_password(password)
     email = (await consume_token(session, TokenPurpose.REGISTRATION, token)).payload
     try:
         return await create_user(

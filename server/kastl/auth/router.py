@@ -5,6 +5,7 @@ from kastl.accounts.service import lock_user
 from kastl.auth import authorization_codes, passkeys, sessions, two_factor
 from kastl.auth.clients import CurrentClient
 from kastl.auth.dependencies import CurrentUser, DeviceSessionId
+from kastl.auth.pages.router import router as pages_router
 from kastl.auth.passwords import authenticate_password
 from kastl.auth.rate_limits import CLIENT_PASSKEY_LIMIT
 from kastl.auth.schemas import (
@@ -21,6 +22,7 @@ from kastl.context import ContextDependency, SessionDependency
 from kastl.errors import ApiError, ErrorCode
 
 router = APIRouter(tags=["auth"])
+router.include_router(pages_router)
 
 
 @router.post("/auth/login")

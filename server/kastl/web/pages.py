@@ -7,12 +7,7 @@ from jinja2 import Environment, FileSystemLoader, PrefixLoader, StrictUndefined,
 from kastl.settings import Settings
 from kastl.web.assets import build_asset_url
 from kastl.web.resources import find_resource_directories
-from kastl.web.translations import (
-    LANGUAGE_NAMES,
-    LANGUAGE_PARAMETER,
-    Translator,
-    negotiate_language,
-)
+from kastl.web.translations import LANGUAGE_NAMES, Translator, negotiate_language
 
 CONTENT_SECURITY_POLICY = (
     "default-src 'none'; style-src 'self'; script-src 'self'; img-src 'self'; connect-src 'self'; "
@@ -60,7 +55,4 @@ def render_page(
         language_names=LANGUAGE_NAMES,
         **values,
     )
-    response = HTMLResponse(html, status_code, {"Content-Security-Policy": CONTENT_SECURITY_POLICY})
-    if LANGUAGE_PARAMETER in request.query_params:
-        response.set_cookie(LANGUAGE_PARAMETER, language, httponly=True)
-    return response
+    return HTMLResponse(html, status_code, {"Content-Security-Policy": CONTENT_SECURITY_POLICY})

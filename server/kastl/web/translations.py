@@ -2,7 +2,7 @@
 
 import tomllib
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from functools import cache
 from typing import Any, Literal
 from zoneinfo import ZoneInfo
@@ -61,9 +61,6 @@ class Translator:
 
     def format_date(self, time: datetime) -> str:
         return dates.format_date(time.astimezone(TIME_ZONE), "long", locale=self.locale)
-
-    def format_duration(self, duration: timedelta) -> str:
-        return dates.format_timedelta(duration, threshold=1, locale=self.locale)
 
     def format_size(self, size_bytes: int) -> str:
         exponent = min((len(str(size_bytes)) - 1) // 3, len(SIZE_UNITS) - 1)

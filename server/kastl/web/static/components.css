@@ -159,8 +159,15 @@
   text-align: center;
 }
 
+.empty-state.card {
+  padding: 32px 20px;
+}
+
+.empty-state .tile {
+  margin-bottom: 12px;
+}
+
 .empty-state h1 {
-  margin-top: 12px;
   font-size: 1.5rem;
 }
 

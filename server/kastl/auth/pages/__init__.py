@@ -1,0 +1,1 @@
+"""The web account page and the passkey page of the app."""
