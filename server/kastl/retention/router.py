@@ -4,10 +4,11 @@ from kastl.auth.clients import CurrentClient
 from kastl.auth.dependencies import CurrentUser
 from kastl.auth.reauthentication import reauthenticate_user
 from kastl.context import ContextDependency, SessionDependency
-from kastl.retention import deletion
+from kastl.retention import deletion, pages
 from kastl.retention.schemas import CreateDeletionRequest, DeletionRequestResponse
 
 router = APIRouter(tags=["retention"])
+router.include_router(pages.router)
 
 
 @router.post("/me/deletion-request")

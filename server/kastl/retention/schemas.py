@@ -28,3 +28,15 @@ class DeletionRequestResponse(ApiModel):
     id: UUID
     requested_at: datetime
     state: DeletionState
+
+
+class ExportedPasskey(ApiModel):
+    name: str
+    created_at: datetime
+    last_used_at: datetime | None
+
+
+class ExportedDevice(ApiModel):
+    client_type: str
+    device_name: str
+    created_at: datetime

@@ -1,10 +1,15 @@
-"""The requests of the sign-in flows."""
+"""The set-up and the requests of the sign-in flows."""
 
+from dataclasses import replace
 from datetime import timedelta
 
 import httpx2
+from pyotp import TOTP, random_base32
 from sqlmodel import update
 
+from dev.seed.accounts import create_dev_authenticator, seed_passkey
+from kastl.accounts.service import find_user_by_email, lock_user
+from kastl.auth.two_factor import encrypt_totp_secret, replace_recovery_codes
 from kastl.columns import get_current_time
 
 EMAIL = "user@example.com"
@@ -70,3 +75,28 @@ async def backdate_rows(context, model, column_name="expires_at", age=timedelta(
     async with context.create_session() as session:
         await session.exec(update(model).values({column_name: get_current_time() - age}))
         await session.commit()
+
+
+async def add_passkey(context, user, **overrides):
+    """Register a passkey and return its authenticator."""
+    authenticator = replace(create_dev_authenticator(context.settings, user), **overrides)
+    async with context.create_session() as session:
+        await seed_passkey(context.settings, session, user, authenticator)
+        await session.commit()
+    return authenticator
+
+
+async def add_totp(context, user):
+    """Turn on 2FA and return the code generator and the recovery codes."""
+    totp = TOTP(random_base32())
+    async with context.create_session() as session:
+        user = await lock_user(session, user.id)
+        user.encrypted_totp_secret = encrypt_totp_secret(context, user, totp.secret)
+        recovery_codes = await replace_recovery_codes(context, session, user)
+        await session.commit()
+    return totp, recovery_codes
+
+
+async def load_user(context, client):
+    async with context.create_session() as session:
+        return await find_user_by_email(session, (await client.get_json("/me"))["email"])

@@ -10,7 +10,13 @@ const MESSAGE_NAMES_BY_ERROR = {
   InvalidStateError: 'passkey_exists',
   invalid_passkey: 'invalid_passkey',
 };
-const RESPONSE_FIELD_NAMES = ['attestationObject', 'authenticatorData', 'clientDataJSON', 'signature', 'userHandle'];
+const RESPONSE_FIELD_NAMES = [
+  'attestationObject',
+  'authenticatorData',
+  'clientDataJSON',
+  'signature',
+  'userHandle',
+];
 
 function decodeBase64Url(text) {
   const binary = atob(text.replaceAll('-', '+').replaceAll('_', '/'));
@@ -23,7 +29,10 @@ function encodeBase64Url(buffer) {
 }
 
 function serializeCredential({ id, type, response }) {
-  const entries = RESPONSE_FIELD_NAMES.filter((name) => response[name]).map((name) => [name, encodeBase64Url(response[name])]);
+  const entries = RESPONSE_FIELD_NAMES.filter((name) => response[name]).map((name) => [
+    name,
+    encodeBase64Url(response[name]),
+  ]);
   return { id, rawId: id, type, response: Object.fromEntries(entries) };
 }
 

@@ -1,5 +1,6 @@
 {% extends "auth/layout.html" %}
 {% from "web/macros.html" import notice %}
+{% import "auth/macros.html" as ui with context %}
 {% set page = "recovery_codes" %}
 {% block content %}
 {{ ui.heading(t("auth.recovery_codes.title"), t("auth.recovery_codes.text")) }}

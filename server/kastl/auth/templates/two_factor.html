@@ -1,5 +1,6 @@
 {% extends "auth/layout.html" %}
 {% from "web/macros.html" import icon %}
+{% import "auth/macros.html" as ui with context %}
 {% set page = "two_factor" %}
 {% set back_path = "/account" %}
 {% block content %}
