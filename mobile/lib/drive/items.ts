@@ -1,0 +1,38 @@
+import type { Schemas } from '@/lib/api/types';
+import { type FileType, getFileType } from '@/lib/fileTypes';
+import { formatBytes } from '@/lib/formatting';
+import { i18n } from '@/lib/i18n';
+
+export type DriveFile = Schemas['FileResponse'];
+export type DriveFolder = Schemas['FolderResponse'];
+export type DriveItem = DriveFile | DriveFolder;
+export type FolderDetails = Schemas['FolderDetailResponse'];
+export type FolderReference = Schemas['FolderReference'];
+
+export const MAX_NAME_LENGTH = 255;
+
+/** Returns null for the root folder and for an item in the trash. */
+export function getParentId(item: DriveItem): string | null {
+  return item.kind === 'folder' ? item.parentId : item.folderId;
+}
+
+export function getItemType(item: DriveItem): FileType {
+  return item.kind === 'folder' ? 'folder' : getFileType(item.mimeType);
+}
+
+/** Returns the length of the name without a file's extension. */
+export function getStemLength({ kind, name }: Pick<DriveItem, 'kind' | 'name'>): number {
+  const dotIndex = name.lastIndexOf('.');
+  return kind === 'file' && dotIndex > 0 ? dotIndex : name.length;
+}
+
+export function formatItemSize(item: DriveItem): string {
+  return item.kind === 'folder'
+    ? i18n.t('common.itemCount', { count: item.itemCount })
+    : formatBytes(item.sizeBytes);
+}
+
+/** Returns the values of a message that names one item, or counts several. */
+export function summarizeItems(items: DriveItem[]): { count: number; name: string } {
+  return { count: items.length, name: items[0]?.name ?? '' };
+}

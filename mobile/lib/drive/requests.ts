@@ -1,0 +1,60 @@
+import type { ApiClient } from '@/lib/api/client';
+import { isTransientError } from '@/lib/api/errors';
+import type { Schemas } from '@/lib/api/types';
+
+import type { DriveItem } from './items';
+
+export function updateItem(
+  api: ApiClient,
+  { kind, id }: DriveItem,
+  { parentId, ...fields }: Schemas['UpdateFolderRequest'],
+): Promise<DriveItem> {
+  return kind === 'folder'
+    ? api.patch('/folders/{folder_id}', { path: { folder_id: id }, body: { ...fields, parentId } })
+    : api.patch('/files/{file_id}', {
+        path: { file_id: id },
+        body: { ...fields, folderId: parentId },
+      });
+}
+
+export function trashItem(api: ApiClient, { kind, id }: DriveItem): Promise<void> {
+  return kind === 'folder'
+    ? api.delete('/folders/{folder_id}', { path: { folder_id: id } })
+    : api.delete('/files/{file_id}', { path: { file_id: id } });
+}
+
+export function restoreItem(api: ApiClient, { id }: DriveItem): Promise<DriveItem> {
+  return api.post('/trash/{item_id}/restore', { path: { item_id: id } });
+}
+
+export interface BatchResult<Response> {
+  /** In their state before the request. */
+  changedItems: DriveItem[];
+  responses: Response[];
+  failures: { item: DriveItem; error: unknown }[];
+}
+
+/**
+ * Sends one request for each item, in order, because one item can contain another.
+ * After a transient error the remaining items fail without a request.
+ */
+export async function sendBatch<Response>(
+  items: DriveItem[],
+  sendRequest: (item: DriveItem) => Promise<Response>,
+): Promise<BatchResult<Response>> {
+  const result: BatchResult<Response> = { changedItems: [], responses: [], failures: [] };
+  for (const item of items) {
+    const previousError = result.failures.at(-1)?.error;
+    if (isTransientError(previousError)) {
+      result.failures.push({ item, error: previousError });
+      continue;
+    }
+    try {
+      result.responses.push(await sendRequest(item));
+      result.changedItems.push(item);
+    } catch (error) {
+      result.failures.push({ item, error });
+    }
+  }
+  return result;
+}
