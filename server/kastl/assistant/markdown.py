@@ -1,15 +1,46 @@
-"""Plain-text views of an answer's Markdown."""
+"""Transformations of an answer's Markdown."""
 
 import re
+from collections.abc import Callable
 
 from markdown_it import MarkdownIt
 
-MARKER_PATTERN = re.compile(r" ?\[\d+\]")
+# Patterns start with this alternative to skip code, including code that is not closed yet.
+CODE_REGEX = r"(?P<code>```[\s\S]*?(?:```|\Z)|`[^`\n]*(?:`|\Z))"
+STORED_MARKER_PATTERN = re.compile(rf"{CODE_REGEX}| ?\[\d{{1,3}}\]")
+LINK_PATTERN = re.compile(
+    rf"{CODE_REGEX}|(?P<image>!)?\[(?P<label>[^\[\]\n]*)\]"
+    r"\((?P<target>(?:[^()\n]|\([^()\n]*\))*)\)"
+)
+URL_PATTERN = re.compile(
+    rf"{CODE_REGEX}|(?:https?://|www\.)[^\s<>`\[\]]*[^\s<>`\[\].,;:!?)*\"'“”]", re.IGNORECASE
+)
+# The last word, from the start of the marker or link label that it belongs to.
+INCOMPLETE_SUFFIX_PATTERN = re.compile(r"(?:!?[\[【][^\]】\n]*+)?[!-~]*+\Z")
+MAX_INCOMPLETE_SUFFIX_LENGTH = 200
 MARKDOWN_PARSER = MarkdownIt("commonmark", {"html": False}).enable("table")
 
 
 def remove_markers(text: str) -> str:
-    return MARKER_PATTERN.sub("", text)
+    return STORED_MARKER_PATTERN.sub(r"\g<code>", text)
+
+
+def remove_incomplete_suffix(text: str) -> str:
+    match = INCOMPLETE_SUFFIX_PATTERN.search(text, max(len(text) - MAX_INCOMPLETE_SUFFIX_LENGTH, 0))
+    return text[: match.start()] if match else text
+
+
+def disable_links(text: str, is_trusted_url: Callable[[str], bool]) -> str:
+    """Reduce images and untrusted links to their label, and untrusted bare URLs to code."""
+
+    def replace_link(match: re.Match[str]) -> str:
+        is_kept = match["code"] or (not match["image"] and is_trusted_url(match["target"]))
+        return match[0] if is_kept else match["label"]
+
+    def replace_url(match: re.Match[str]) -> str:
+        return match[0] if match["code"] or is_trusted_url(match[0]) else f"`{match[0]}`"
+
+    return URL_PATTERN.sub(replace_url, LINK_PATTERN.sub(replace_link, text))
 
 
 def convert_to_plain_text(markdown: str) -> str:

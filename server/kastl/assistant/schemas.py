@@ -28,6 +28,13 @@ class Coverage(ApiModel):
     used_page_count: int
     total_page_count: int
 
+    @property
+    def is_partial(self) -> bool:
+        return (
+            self.used_file_count < self.total_file_count
+            or self.used_page_count < self.total_page_count
+        )
+
 
 class AnswerDetails(ApiModel):
     search_queries: list[str] = Field(default_factory=list)

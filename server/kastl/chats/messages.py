@@ -22,8 +22,8 @@ from kastl.chats.schemas import CitationResponse, MessagePage, MessagePair, Mess
 from kastl.context import AppContext
 from kastl.database import DatabaseSession
 from kastl.drive.models import DriveItem
-from kastl.drive.queries import match_any_id
-from kastl.errors import ApiError, ErrorCode
+from kastl.drive.queries import get_file, match_any_id
+from kastl.errors import ApiError, ErrorCode, NotFoundError
 from kastl.pagination import decode_cursor, encode_cursor
 
 CURSOR_ADAPTER: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(ge=0, lt=2**31)])
@@ -72,8 +72,9 @@ async def build_message_responses(
         content = decrypt_content(user_key, message)
         for attachment in content.attachments:
             file = files_by_id.get(attachment.file_id)
-            attachment.name = file.name if file else attachment.name
             attachment.file_gone = is_item_gone(file)
+            if file:
+                attachment.name, attachment.skip_reason = file.name, file.skip_reason
         responses.append(
             MessageResponse(
                 **message.model_dump(),
@@ -134,3 +135,15 @@ async def load_finished_answer(
         assistant_message=assistant_message,
         chat_title=decrypt_title(unwrap_user_key(context, user), chat),
     )
+
+
+async def load_cited_passage(
+    context: AppContext, session: DatabaseSession, user: User, citation_id: UUID
+) -> tuple[DriveItem, int, str]:
+    """Return the live file, the page and the snippet of a file citation."""
+    citation = await queries.get_citation(session, user.id, citation_id)
+    if citation.file_id is None or citation.page is None:
+        raise NotFoundError("file citation", citation_id)
+    file = await get_file(session, user.id, citation.file_id)
+    excerpt = decrypt_excerpt(unwrap_user_key(context, user), citation, file)
+    return file, citation.page, excerpt.snippet

@@ -6,16 +6,22 @@ from sqlmodel import col, delete, func, select
 
 from kastl.accounts.models import User
 from kastl.accounts.service import lock_user, unwrap_user_key
+from kastl.assistant.draft import AnswerDraft
 from kastl.assistant.markdown import truncate_text
+from kastl.assistant.question import Question
 from kastl.assistant.schemas import AnswerPhase
 from kastl.chats import queries, validation
+from kastl.chats.answer_writer import AnswerWriter
 from kastl.chats.encryption import decrypt_title, encrypt_content, encrypt_title
+from kastl.chats.history import load_question
 from kastl.chats.messages import build_message_responses
 from kastl.chats.models import Chat, Citation, Message, MessageRole, MessageState
 from kastl.chats.schemas import MessageContent, MessagePair, SendMessageRequest
 from kastl.columns import get_current_time
 from kastl.context import AppContext
 from kastl.database import DatabaseSession
+from kastl.documents.service import prioritize_processing, retry_processing
+from kastl.drive.models import IndexState
 from kastl.errors import ApiError, ErrorCode
 from kastl.events.schemas import EventType
 from kastl.events.service import publish_event
@@ -23,26 +29,53 @@ from kastl.events.service import publish_event
 DEFAULT_TITLE_LENGTH = 60
 
 
+async def prepare_attachments(
+    context: AppContext, session: DatabaseSession, user_id: UUID, question: Question
+) -> AnswerPhase:
+    """Move the attachments ahead of other documents, and return the answer's first phase."""
+    file_ids = [*question.attachment_file_ids, *question.earlier_file_ids]
+    files = (await queries.load_items_by_id(session, user_id, file_ids)).values()
+    skipped_ids = {file.id for file in files if file.index_state is IndexState.SKIPPED}
+    await retry_processing(context, session, skipped_ids.intersection(question.attachment_file_ids))
+    if any(file.index_state is IndexState.PENDING for file in files):
+        await prioritize_processing(context, session, file_ids)
+        return AnswerPhase.WAITING_FOR_ATTACHMENT
+    is_searching = question.has_file_scope or question.web_search
+    return AnswerPhase.SEARCHING if is_searching else AnswerPhase.THINKING
+
+
 async def start_answer(
-    context: AppContext, session: DatabaseSession, user: User, chat: Chat, answer: Message
+    context: AppContext,
+    session: DatabaseSession,
+    user: User,
+    chat: Chat,
+    answer: Message,
+    language: str,
 ) -> None:
     """Reset `answer`, and generate it in this process once `session` commits."""
-    answer.encrypted_content = encrypt_content(
-        unwrap_user_key(context, user), answer, MessageContent()
-    )
+    user_key = unwrap_user_key(context, user)
+    question = await load_question(session, user_key, chat, answer, language)
+    answer.phase = await prepare_attachments(context, session, user.id, question)
+    answer.encrypted_content = encrypt_content(user_key, answer, MessageContent())
     answer.state = MessageState.STREAMING
-    answer.phase = AnswerPhase.SEARCHING if chat.hub_id else AnswerPhase.THINKING
     answer.error_code = None
     answer.attempt_number += 1
     answer.heartbeat_at = chat.last_message_at = get_current_time()
     session.add(answer)
     await publish_event(session, user.id, EventType.CHAT_CHANGED, chat.id)
+    writer = AnswerWriter(context, user, answer, AnswerDraft(question, answer.phase))
+
+    async def start_writer() -> None:
+        context.start_background_task(writer.write_answer())
+
+    session.add_commit_callback(start_writer)
 
 
 async def insert_question(
     context: AppContext, session: DatabaseSession, user: User, chat: Chat, body: SendMessageRequest
 ) -> Message:
     attachments = await validation.validate_attachments(session, user.id, body.attachment_file_ids)
+    await validation.validate_hub(session, chat)
     await validation.validate_concurrency(session, chat)
     user_key = unwrap_user_key(context, user)
     message_count = (
@@ -74,6 +107,7 @@ async def send_question(
     user: User,
     chat_id: UUID,
     body: SendMessageRequest,
+    language: str,
 ) -> MessagePair:
     validation.validate_question_length(body.text)
     await lock_user(session, user.id)
@@ -85,10 +119,11 @@ async def send_question(
             chat_id=chat.id,
             position=question.position + 1,
             role=MessageRole.ASSISTANT,
+            state=MessageState.STREAMING,
             deep_think=body.deep_think,
             web_search=body.web_search,
         )
-        await start_answer(context, session, user, chat, answer)
+        await start_answer(context, session, user, chat, answer, language)
     elif question.chat_id == chat.id and question.role is MessageRole.USER:
         answer = await queries.get_message_at(session, chat.id, question.position + 1)
     else:
@@ -100,12 +135,13 @@ async def send_question(
 
 
 async def regenerate_answer(
-    context: AppContext, session: DatabaseSession, user: User, message_id: UUID
+    context: AppContext, session: DatabaseSession, user: User, message_id: UUID, language: str
 ) -> None:
     await lock_user(session, user.id)
     answer = await queries.get_answer(session, user.id, message_id)
     chat = await queries.get_chat(session, user.id, answer.chat_id)
+    await validation.validate_hub(session, chat)
     await validation.validate_concurrency(session, chat)
     await session.refresh(answer)
     await session.exec(delete(Citation).where(col(Citation.message_id) == answer.id))
-    await start_answer(context, session, user, chat, answer)
+    await start_answer(context, session, user, chat, answer, language)

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request, Response
 from sse_starlette import EventSourceResponse
 
 from kastl.auth.dependencies import CurrentUser
@@ -19,7 +19,10 @@ from kastl.chats.schemas import (
 )
 from kastl.chats.streaming import stream_answer_events
 from kastl.context import ContextDependency, SessionDependency
+from kastl.documents.previews import create_highlighted_preview
 from kastl.pagination import DEFAULT_PAGE_SIZE, PageSize
+from kastl.storage.responses import BINARY_RESPONSES
+from kastl.web.translations import negotiate_language
 
 router = APIRouter(tags=["chats"])
 
@@ -91,11 +94,13 @@ async def list_messages(
 async def send_message(
     chat_id: UUID,
     body: SendMessageRequest,
+    request: Request,
     user: CurrentUser,
     context: ContextDependency,
     session: SessionDependency,
 ) -> MessagePair:
-    pair = await questions.send_question(context, session, user, chat_id, body)
+    language = negotiate_language(request)
+    pair = await questions.send_question(context, session, user, chat_id, body, language)
     await session.commit()
     return pair
 
@@ -130,9 +135,26 @@ async def stop_answer(
 
 @router.post("/messages/{message_id}/regenerate")
 async def regenerate_answer(
-    message_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
+    message_id: UUID,
+    request: Request,
+    user: CurrentUser,
+    context: ContextDependency,
+    session: SessionDependency,
 ) -> MessageResponse:
     """Generate the answer again under the same id. Also retries a failed answer."""
-    await questions.regenerate_answer(context, session, user, message_id)
+    await questions.regenerate_answer(
+        context, session, user, message_id, negotiate_language(request)
+    )
     await session.commit()
     return await messages.load_message(context, session, user, message_id)
+
+
+@router.get("/citations/{citation_id}/preview", response_class=Response, responses=BINARY_RESPONSES)
+async def get_citation_preview(
+    citation_id: UUID, user: CurrentUser, context: ContextDependency
+) -> Response:
+    """Return a copy of the cited file's preview, PDF or JPEG, with the snippet highlighted."""
+    async with context.create_session() as session:
+        file, page, snippet = await messages.load_cited_passage(context, session, user, citation_id)
+    content, media_type = await create_highlighted_preview(context, user, file, page, snippet)
+    return Response(content, media_type=media_type)

@@ -6,6 +6,7 @@ from pydantic import Field, RootModel, StringConstraints
 
 from kastl.assistant.schemas import AnswerDetails, AnswerPhase, CitationKind
 from kastl.chats.models import MessageRole, MessageState
+from kastl.drive.models import SkipReason
 from kastl.errors import ErrorCode
 from kastl.schemas import ApiModel, CursorPage
 
@@ -50,6 +51,7 @@ class AttachmentResponse(ApiModel):
     name: str
     mime_type: str
     file_gone: bool = Field(default=False, description="The file is in the trash or purged")
+    skip_reason: SkipReason | None = Field(default=None, description="Why the file is unreadable")
 
 
 class CitationReference(ApiModel):

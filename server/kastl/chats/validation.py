@@ -10,20 +10,33 @@ from kastl.chats.models import Chat, Message
 from kastl.chats.queries import load_items_by_id
 from kastl.chats.schemas import AttachmentResponse
 from kastl.database import DatabaseSession
+from kastl.documents.file_types import MimeType
 from kastl.errors import ApiError, ErrorCode, NotFoundError
+from kastl.hubs.models import HubState
+from kastl.hubs.service import find_hub
 
 MAX_QUESTION_LENGTH = 8_000
 MAX_CONCURRENT_ANSWER_COUNT = 3
 MAX_ATTACHMENT_COUNT = 5
 MAX_ATTACHMENT_SIZE_BYTES = 100 * 10**6
 ATTACHMENT_MIME_TYPES = {
-    "application/pdf",
-    "application/vnd.openxmlformats-officedocument.wordprocessingml.document",
-    "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
-    "image/jpeg",
-    "image/png",
-    "image/heic",
+    MimeType.PDF,
+    MimeType.DOCX,
+    MimeType.XLSX,
+    MimeType.JPEG,
+    MimeType.PNG,
+    MimeType.HEIC,
 }
+
+
+async def validate_hub(session: DatabaseSession, chat: Chat) -> None:
+    if chat.hub_id is None:
+        return
+    hub = await find_hub(session, chat.user_id, chat.hub_id)
+    if hub is None:
+        raise ApiError(ErrorCode.HUB_REMOVED, f"hub id={chat.hub_id} was removed")
+    if hub.state not in (HubState.READY, HubState.STALE):
+        raise ApiError(ErrorCode.HUB_NOT_READY, f"hub id={hub.id} has state={hub.state}")
 
 
 def validate_question_length(text: str) -> None:

@@ -1,0 +1,49 @@
+"""Finding the sentence of a source that supports a claim."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from kastl.assistant.sources import Source
+from kastl.search.snippets import select_snippet
+from kastl.search.stopwords import STOPWORDS
+from kastl.search.words import compute_stems, extract_words
+
+# The share of a claim's words from which a sentence counts as its origin.
+MIN_SUPPORT = 0.5
+
+
+@dataclass(frozen=True)
+class Quotation:
+    source: Source
+    snippet: str
+
+
+def compute_support(text: str, claim: str) -> float:
+    """Return the share of the content words of `claim` that occur in `text`."""
+    stems = {stem for word in set(extract_words(text)) for stem in compute_stems(word)}
+    words = set(extract_words(claim)) - STOPWORDS
+    return sum(not stems.isdisjoint(compute_stems(word)) for word in words) / max(len(words), 1)
+
+
+def is_adjacent_page(source: Source, other: Source) -> bool:
+    if source.page is None or other.page is None or source.sheet_range or other.sheet_range:
+        return False
+    return source.file_id == other.file_id and abs(source.page - other.page) == 1
+
+
+def find_quotation(
+    cited_source: Source, claim: str, sources: Sequence[Source], queries: Sequence[str]
+) -> Quotation:
+    """Search adjacent pages too: a model often cites the page on which a table or clause starts."""
+    adjacent_pages = [source for source in sources if is_adjacent_page(cited_source, source)]
+    quotation = max(
+        (
+            Quotation(source, select_snippet(source.text, claim))
+            for source in (cited_source, *adjacent_pages)
+        ),
+        key=lambda candidate: compute_support(candidate.snippet, claim),
+    )
+    if compute_support(quotation.snippet, claim) >= MIN_SUPPORT:
+        return quotation
+    # The claim is a paraphrase or a translation. The queries supply words of both languages.
+    return Quotation(cited_source, select_snippet(cited_source.text, " ".join([claim, *queries])))

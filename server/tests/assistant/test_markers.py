@@ -1,0 +1,75 @@
+import pytest
+
+from kastl.assistant.citations import resolve_citations
+from kastl.assistant.markdown import disable_links, remove_incomplete_suffix
+from kastl.assistant.sources import Source
+from kastl.assistant.support import Quotation
+
+SOURCES = [Source(title=title, text="") for title in "ABC"]
+
+
+def resolve_text(text):
+    return resolve_citations(text, SOURCES, lambda source, _: Quotation(source, ""))[0]
+
+
+def list_claims(text):
+    _, quotations = resolve_citations(text, SOURCES, Quotation)
+    return [" ".join(quotation.snippet.split()) for quotation in quotations]
+
+
+def test_markers_are_numbered_in_order_of_appearance():
+    assert resolve_text("One [3]. Two [1]. Three [3].") == "One [1]. Two [2]. Three [1]."
+
+
+@pytest.mark.parametrize(
+    "markers",
+    ["[2][3]", " [2] [3]", " [2, 3]", " [2-3]", " [^2][^3]", " [Source 2; Quelle 3]", "【2】【3】"],
+)
+def test_marker_spellings_are_normalized(markers):
+    assert resolve_text(f"Claim{markers}.") == "Claim [1][2]."
+
+
+@pytest.mark.parametrize("text", ["Use `rows[2]`.", "```\nrows[9]\n```", "In [2024] or [0]."])
+def test_brackets_that_are_no_markers_are_unchanged(text):
+    assert resolve_text(text) == text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Hello there. Rent is due [1]. Goodbye.", ["Rent is due"]),
+        ("Rent is due. [1] Goodbye.", ["Rent is due."]),
+        ("Rent is due [1], and dogs bark [2].", ["Rent is due", ", and dogs bark"]),
+        ("According to [1] rent is due. Goodbye.", ["According to rent is due."]),
+        ("Rent is due [1], [2].", ["Rent is due", "Rent is due"]),
+        ("| Item | Price |\n| Desk | 900 [1] |", ["| Desk | 900"]),
+    ],
+)
+def test_claim_is_the_statement_that_carries_the_marker(text, expected):
+    assert list_claims(text) == expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Rent is due [3, 1]. Dogs bark [9]. Keys [Source 2].",
+        "See ![the chart](https://example.com/a.png) and `rows[2]` at https://example.com/b.",
+    ],
+)
+def test_streamed_text_only_grows(text):
+    def render_text(model_text):
+        return disable_links(resolve_text(model_text), lambda _: False).strip()
+
+    prefixes = [render_text(remove_incomplete_suffix(text[:end])) for end in range(len(text))]
+
+    assert [prefix for prefix in prefixes if not render_text(text).startswith(prefix)] == []
+
+
+def test_trusted_link_is_kept():
+    text = "See [the portal](https://example.com/a_(b)) or https://example.com."
+
+    assert disable_links(text, lambda _: True) == text
+
+
+def test_image_is_removed_even_with_a_trusted_url():
+    assert disable_links("![Chart](https://example.com/a.png)", lambda _: True) == "Chart"
