@@ -12,7 +12,14 @@ const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['server', '**/dist', '**/.expo', 'test-results', 'mobile/lib/api/generated.ts']),
+  globalIgnores([
+    'server',
+    '**/dist',
+    '**/.expo',
+    'test-results',
+    'dev/browser/public',
+    'mobile/lib/api/generated.ts',
+  ]),
   expoConfig,
   prettierConfig,
   {
@@ -33,6 +40,8 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // Playwright reads a fixture's dependencies from its object pattern.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

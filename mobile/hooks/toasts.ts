@@ -16,7 +16,8 @@ export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
 }
 
-export function showErrorToast(error: unknown): void {
+/** Generic, so that passing it as `onError` leaves the error type of a mutation as it is. */
+export function showErrorToast<Failure>(error: Failure): void {
   showToast({ message: getErrorMessage(error), isError: true });
 }
 

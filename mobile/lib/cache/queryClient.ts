@@ -1,4 +1,4 @@
-import { QueryClient, type QueryOptions } from '@tanstack/react-query';
+import { type InfiniteData, QueryClient, type QueryOptions } from '@tanstack/react-query';
 
 import { isTransientError } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
@@ -36,6 +36,12 @@ export const cursorPageOptions = {
   initialPageParam: undefined as string | undefined,
   getNextPageParam: (page: { nextCursor: string | null }): string | null => page.nextCursor,
 };
+
+export function flattenPages<Item>(
+  data: InfiniteData<{ items: Item[]; nextCursor: string | null }>,
+): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -1,3 +1,40 @@
 import type { hubs as english } from '../en/hubs';
 
-export const hubs: typeof english = {};
+export const hubs: typeof english = {
+  tagline: 'Fragen Sie einen ganzen Ordner. Jede Antwort nennt ihre Seite.',
+  newHub: 'Neuer Hub',
+  makeHub: 'Hub erstellen',
+  emptyTitle: 'Noch keine Hubs',
+  emptyMessage:
+    'Machen Sie aus einem Ordner einen Hub und fragen Sie nach allem darin, auch nach Scans.',
+  chooseFolder: 'Ordner wählen',
+  offline: 'Fragen können Sie wieder, sobald Sie online sind.',
+  created: '„{{name}}“ ist jetzt ein Hub',
+  view: 'Ansehen',
+  ask: 'Zu {{name}} fragen',
+  details: 'Details zu {{name}}',
+  title: 'Hub',
+  state: {
+    ready: 'Bereit',
+    indexing: 'Liest ein',
+    stale: 'Update läuft',
+    failed: 'Fehler',
+  },
+  progress: '{{readCount, number}} von {{totalCount, number}} Dateien gelesen',
+  staleMessage: 'Dateien haben sich geändert. Sie können weiter fragen.',
+  noReadableFiles: 'Keine der Dateien ließ sich lesen.',
+  tooLargeTitle: 'Zu groß für einen Hub',
+  tooLarge_one:
+    '{{count, number}} Seite über der Grenze von 10.000. Verschieben Sie Dateien aus diesem Ordner.',
+  tooLarge_other:
+    '{{count, number}} Seiten über der Grenze von 10.000. Verschieben Sie Dateien aus diesem Ordner.',
+  skipped_one: '{{count, number}} Datei übersprungen',
+  skipped_other: '{{count, number}} Dateien übersprungen',
+  skippedFooter: 'Diese Dateien bleiben in Ihrem Drive, fließen aber nicht in Antworten ein.',
+  openFolder: 'Ordner öffnen',
+  coverageFooter:
+    'Ein Hub umfasst alle Unterordner und aktualisiert sich, wenn sich Dateien ändern.',
+  remove: 'Hub entfernen',
+  removeTitle: 'Hub „{{name}}“ entfernen?',
+  removeMessage: 'Der Ordner, seine Dateien und Ihre Chats bleiben erhalten.',
+};

@@ -1,3 +1,32 @@
 import type { sharing as english } from '../en/sharing';
 
-export const sharing: typeof english = {};
+export const sharing: typeof english = {
+  title: 'Link teilen',
+  audience: {
+    file: 'Alle mit dem Link können diese Datei ansehen und herunterladen.',
+    folder: 'Alle mit dem Link können alles in diesem Ordner ansehen und herunterladen.',
+    answer: 'Alle mit dem Link können diese Antwort samt Zitaten lesen, nicht aber Ihre Dateien.',
+  },
+  expiresAfter: 'Link läuft ab nach',
+  days_one: '{{count}} Tag',
+  days_other: '{{count}} Tagen',
+  never: 'Nie',
+  copy: 'Kopieren',
+  share: 'Teilen …',
+  copied: 'Link kopiert',
+  offline: 'Links können Sie erstellen, sobald Sie online sind.',
+  activeLinks: 'Aktive Links',
+  expiresInDays_one: 'Läuft binnen 1 Tag ab',
+  expiresInDays_other: 'Läuft in {{count}} Tagen ab',
+  neverExpires: 'Läuft nie ab',
+  createdOn: 'Erstellt am {{date}}',
+  revoke: 'Widerrufen',
+  revokeTitle: 'Diesen Link zu „{{name}}“ widerrufen?',
+  revokeMessage: 'Er funktioniert sofort für niemanden mehr.',
+  revokeConfirm: 'Link widerrufen',
+  revoked: 'Link widerrufen',
+  listTitle: 'Geteilte Links',
+  emptyTitle: 'Keine aktiven Links',
+  emptyMessage: 'Links, die Sie für Dateien, Ordner und Antworten erstellen, erscheinen hier.',
+  openDrive: 'Drive öffnen',
+};

@@ -1,1 +1,36 @@
-export const hubs = {};
+export const hubs = {
+  tagline: 'Chat with a whole folder. Every answer cites its page.',
+  newHub: 'New hub',
+  makeHub: 'Make hub',
+  emptyTitle: 'No hubs yet',
+  emptyMessage: 'Turn a folder into a hub and ask about everything in it, scans included.',
+  chooseFolder: 'Choose a folder',
+  offline: 'You can ask again when you’re back.',
+  created: '“{{name}}” is now a hub',
+  view: 'View',
+  ask: 'Ask about {{name}}',
+  details: 'Details of {{name}}',
+  title: 'Hub',
+  state: {
+    ready: 'Ready',
+    indexing: 'Indexing',
+    stale: 'Updating',
+    failed: 'Failed',
+  },
+  progress: '{{readCount, number}} of {{totalCount, number}} files read',
+  staleMessage: 'Files changed. You can keep chatting.',
+  noReadableFiles: 'None of the files could be read.',
+  tooLargeTitle: 'Too large for a hub',
+  tooLarge_one:
+    '{{count, number}} page over the limit of 10,000. Move some files out of this folder.',
+  tooLarge_other:
+    '{{count, number}} pages over the limit of 10,000. Move some files out of this folder.',
+  skipped_one: '{{count, number}} file skipped',
+  skipped_other: '{{count, number}} files skipped',
+  skippedFooter: 'These files stay in your Drive, but answers can’t use them.',
+  openFolder: 'Open folder',
+  coverageFooter: 'A hub includes all subfolders and updates itself when files change.',
+  remove: 'Remove hub',
+  removeTitle: 'Remove the hub “{{name}}”?',
+  removeMessage: 'The folder, its files and your chats stay.',
+};

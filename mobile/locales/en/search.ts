@@ -1,1 +1,12 @@
-export const search = {};
+export const search = {
+  label: 'Search',
+  placeholder: 'Search names and contents',
+  clear: 'Clear search',
+  thisFolder: 'This folder',
+  idleTitle: 'Find it by what it says',
+  idleMessage: 'Search file names and the text inside your documents, scans and photos.',
+  emptyTitle: 'No results',
+  emptyMessage: 'No name or page contains this. Try fewer or other words.',
+  searchEverywhere: 'Search all of Drive',
+  offline: 'Search needs a connection.',
+};
