@@ -34,7 +34,7 @@ RESERVED_SHEET_NAME = "History"
 # Column widths are in characters.
 MIN_COLUMN_WIDTH = 8
 MAX_COLUMN_WIDTH = 60
-TEXT_COLUMN_WIDTH = 100
+TEXT_COLUMN_WIDTH = 76
 # A row is at most 409 points high, so longer text continues in the next row.
 TEXT_ROW_PATTERN = re.compile(r".{1,1500}(?: |$)|.{1,1500}", re.MULTILINE)
 MAX_ROW_HEIGHT = 409
@@ -85,8 +85,9 @@ class WorkbookWriter:
         value: object,
         properties: FormatProperties,
     ) -> None:
-        defaults = {"font_size": theme.BODY_FONT_SIZE, "valign": "vcenter", "text_wrap": True}
-        cell_format = self._workbook.add_format(defaults | properties)
+        cell_format = self._workbook.add_format(
+            {"valign": "vcenter", "text_wrap": True} | properties
+        )
         if isinstance(value, str) and value:
             # write() would turn "=…" into a formula. The prefix keeps it text after an edit too.
             cell_format.set_quote_prefix()
@@ -228,8 +229,9 @@ class WorkbookWriter:
 
 def write_xlsx(document: ExportDocument) -> bytes:
     output = BytesIO()
+    font = {"font_name": theme.OFFICE_BODY_FONT, "font_size": theme.BODY_FONT_SIZE}
     # Without `in_memory`, each sheet's plaintext passes through a temporary file.
-    with Workbook(output, {"in_memory": True}) as workbook:
+    with Workbook(output, {"in_memory": True, "default_format_properties": font}) as workbook:
         workbook.set_properties({"title": document.title, "author": "Kastl"})
         writer = WorkbookWriter(workbook, document)
         writer.add_answer_sheets()

@@ -94,7 +94,8 @@ def sanitize_url(url: str | None) -> str | None:
 
 
 def join_text(spans: list[Span]) -> str:
-    return "".join(span.text for span in spans)
+    """Return plain text. Struck text keeps its tildes, or it would read as valid."""
+    return "".join(f"~~{span.text}~~" if span.is_struck else span.text for span in spans)
 
 
 def strip_markers(spans: list[Span]) -> str:

@@ -33,6 +33,8 @@ Reducer = Callable[[list[Row]], Decimal | date]
 
 
 def get_table(tables: list[Table], arguments: AggregateArguments) -> Table:
+    if not tables:
+        raise TableError("workbook has no data rows")
     matches = tables
     if arguments.table:
         key = compute_text_key(arguments.table)
@@ -73,7 +75,9 @@ def create_reducer(
 ) -> tuple[Reducer, str]:
     """Narrow `selection` to the rows with a value, and return the reducer and the values' unit."""
     if operation == "count":
-        if column is not None:
+        if column is None:
+            selection.exclude_caption_rows()
+        else:
             selection.read_cells(column)
         return lambda rows: Decimal(len(rows)), ""
     if column is None:
@@ -158,6 +162,8 @@ def aggregate_table(tables: list[Table], arguments: AggregateArguments) -> Aggre
     groups = (
         compute_groups(rows, group_keys, reduce_rows, arguments.operation) if group_keys else []
     )
+    if table.name != table.sheet_name:
+        notes.append("the sheet has other tables, which are not included")
     if len(groups) > MAX_GROUP_COUNT:
         notes.append(f"only the top {MAX_GROUP_COUNT} of {len(groups)} groups are listed")
     elif period is not None:

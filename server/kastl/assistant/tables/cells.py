@@ -11,7 +11,7 @@ from decimal import Decimal
 from enum import StrEnum
 from typing import TypeVar
 
-from kastl.assistant.tables.dates import DateOrder, parse_dates
+from kastl.assistant.tables.dates import DateOrder, parse_dates, parse_numeric_date
 from kastl.assistant.tables.numbers import Amount, DecimalSeparator, parse_amounts
 
 NotationT = TypeVar("NotationT")
@@ -33,8 +33,9 @@ def interpret_amount(value: CellValue) -> dict[DecimalSeparator, Amount]:
 
 
 def interpret_date(value: CellValue) -> dict[DateOrder, date]:
-    if isinstance(value, date):
-        return {"day_first": value, "month_first": value}
+    day = value if isinstance(value, date) else parse_numeric_date(str(value))
+    if day is not None:
+        return {"day_first": day, "month_first": day}
     return parse_dates(value) if isinstance(value, str) else {}
 
 

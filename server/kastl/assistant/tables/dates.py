@@ -2,7 +2,7 @@
 
 import re
 from contextlib import suppress
-from datetime import date
+from datetime import date, timedelta
 from typing import Literal
 
 from babel.dates import get_month_names
@@ -12,6 +12,8 @@ DateOrder = Literal["day_first", "month_first"]
 MAX_DATE_LENGTH = 50
 # Two-digit years below this value belong to the 21st century, as in POSIX strptime.
 CENTURY_PIVOT = 69
+SERIAL_EPOCH = date(1899, 12, 30)
+SERIAL_DAY_NUMBERS = range(20_000, 80_000)
 MONTH_NUMBERS = {
     name.casefold().rstrip("."): number
     for locale in ("de", "de_AT", "en")
@@ -35,6 +37,16 @@ def build_date(year: str, month: str, day: str) -> date:
         raise ValueError(f"year has {len(year)} digits, expected 2 or 4")
     century = 0 if len(year) == 4 else 2000 if int(year) < CENTURY_PIVOT else 1900
     return date(century + int(year), MONTH_NUMBERS.get(month) or int(month), int(day))
+
+
+def parse_numeric_date(text: str) -> date | None:
+    """Parse YYYYMMDD or a spreadsheet's serial day number."""
+    with suppress(ValueError):
+        if len(text) == len("YYYYMMDD"):
+            return date.fromisoformat(text)
+        if int(text) in SERIAL_DAY_NUMBERS:
+            return SERIAL_EPOCH + timedelta(days=int(text))
+    return None
 
 
 def parse_dates(text: str) -> dict[DateOrder, date]:

@@ -1,12 +1,20 @@
 """Detection of the tables in a sheet, with their headers and column types."""
 
+import re
 from collections import Counter
 from itertools import groupby, pairwise
 from statistics import median_high, mode
 
 from openpyxl.utils import get_column_letter
 
-from kastl.assistant.tables.cells import CellType, compute_text_key, detect_cell_type, format_cell
+from kastl.assistant.tables.cells import (
+    CellType,
+    CellValue,
+    compute_text_key,
+    detect_cell_type,
+    format_cell,
+    interpret_date,
+)
 from kastl.assistant.tables.description import describe_value
 from kastl.assistant.tables.table import Column, Row, Table
 from kastl.assistant.tables.totals import separate_total_rows
@@ -15,6 +23,7 @@ HEADER_SEARCH_ROW_COUNT = 50
 TYPE_SAMPLE_SIZE = 200
 # A caption and a subtitle can precede the header of a second table.
 MAX_CAPTION_ROW_COUNT = 2
+DATE_HEADER_PATTERN = re.compile(r"datum|^date|(?<!to) date$", re.IGNORECASE)
 YEARS = {str(year) for year in range(1990, 2051)}
 
 
@@ -71,23 +80,32 @@ def is_new_table(block: list[Row], previous_rows: list[Row]) -> bool:
     return False
 
 
+def detect_column_type(name: str, samples: list[CellValue]) -> CellType:
+    # Only the header distinguishes a date such as 20260131 from a number.
+    if samples and DATE_HEADER_PATTERN.search(name) and all(map(interpret_date, samples)):
+        return CellType.DATE
+    return mode(map(detect_cell_type, samples)) if samples else CellType.TEXT
+
+
 def build_columns(header: Row | None, rows: list[Row]) -> list[Column]:
-    types_by_column: dict[int, list[CellType]] = {}
+    samples_by_column: dict[int, list[CellValue]] = {}
     for row in rows:
         for number, value in row.cells.items():
-            if len(cell_types := types_by_column.setdefault(number, [])) < TYPE_SAMPLE_SIZE:
-                cell_types.append(detect_cell_type(value))
+            if len(samples := samples_by_column.setdefault(number, [])) < TYPE_SAMPLE_SIZE:
+                samples.append(value)
     names = (
         {number: describe_value(value) for number, value in header.cells.items()} if header else {}
     )
     name_counts = Counter(map(compute_text_key, names.values()))
     columns = []
-    for number in sorted(names.keys() | types_by_column.keys()):
+    for number in sorted(names.keys() | samples_by_column.keys()):
         letter = get_column_letter(number)
         name = names.get(number, f"Column {letter}")
         if name_counts[compute_text_key(name)] > 1:
             name = f"{name} ({letter})"
-        columns.append(Column(number, name, mode(types_by_column.get(number, [CellType.TEXT]))))
+        columns.append(
+            Column(number, name, detect_column_type(name, samples_by_column.get(number, [])))
+        )
     return columns
 
 

@@ -5,6 +5,7 @@ import re
 from collections.abc import Callable, Mapping
 from datetime import date
 from decimal import Decimal
+from statistics import median_high
 from typing import Any
 
 from kastl.assistant.tables.cells import (
@@ -21,6 +22,7 @@ from kastl.assistant.tables.cells import (
     select_interpretation,
 )
 from kastl.assistant.tables.description import MAX_COLUMN_COUNT, describe_row
+from kastl.assistant.tables.layout import is_text_row
 from kastl.assistant.tables.numbers import Amount
 from kastl.assistant.tables.schemas import AggregateArguments, ExcludedRows, RowFilter, TableError
 from kastl.assistant.tables.table import Column, Row, Table
@@ -71,12 +73,22 @@ class RowSelection:
                 ExcludedRows(reason=reason, row_count=len(rows), examples=examples)
             )
 
-    def exclude_rows(self, reason: str, predicate: Callable[[Row], bool]) -> None:
+    def _exclude_rows(self, reason: str, predicate: Callable[[Row], bool]) -> None:
         self._record_exclusion(reason, [row for row in self.rows if predicate(row)])
         self.rows = [row for row in self.rows if not predicate(row)]
 
+    def exclude_caption_rows(self) -> None:
+        """Drop section titles, units and footnotes, which a row count would otherwise include."""
+        typical_width = median_high(len(row.cells) for row in self._table.rows)
+        self._exclude_rows(
+            "caption or note without data",
+            lambda row: (
+                typical_width > 2 and len(row.cells) * 2 <= typical_width and is_text_row(row)
+            ),
+        )
+
     def read_cells(self, column: Column) -> dict[int, CellValue]:
-        self.exclude_rows(f"{column.name} is empty", lambda row: column.number not in row.cells)
+        self._exclude_rows(f"{column.name} is empty", lambda row: column.number not in row.cells)
         return {row.number: row.cells[column.number] for row in self.rows}
 
     def _read_values(
@@ -105,7 +117,7 @@ class RowSelection:
                     f"{problem}: ask the user, or set {argument_name} and state that assumption"
                 )
             self.notes.append(f"{problem}: assumed {argument_name}={notation!r}")
-        self.exclude_rows(
+        self._exclude_rows(
             f"{column.name} is not a {cell_type}", lambda row: row.number not in values
         )
         return values

@@ -83,10 +83,14 @@
   border-radius: 16px;
 }
 
+/* A shadow marks hidden columns. The first layer scrolls along and covers it at the end. */
 .table-container {
   overflow-x: auto;
   border: 1px solid var(--border);
   border-radius: 16px;
+  background:
+    linear-gradient(to left, var(--surface) 50%, transparent) right / 48px 100% no-repeat local,
+    linear-gradient(to left, rgb(128 128 136 / 35%), transparent) right / 20px 100% no-repeat;
 }
 
 .markdown table {
@@ -114,7 +118,7 @@
 }
 
 .align-left {
-  max-width: 55vw;
+  max-width: 45vw;
   text-align: left;
   overflow-wrap: break-word;
 }

@@ -109,6 +109,7 @@
 
 .card.item-placeholder {
   padding: 56px 24px;
+  text-wrap: balance;
 }
 
 .item-placeholder h2 {
@@ -125,8 +126,7 @@
 .preview-page {
   width: 100%;
   height: auto;
-  background: #fff;
-  color: #66666e;
+  background: var(--surface);
 }
 
 audio,

@@ -4,7 +4,7 @@
 {% block head %}
 {{ super() }}
 {% if item.preview_state == "pending" %}
-<meta http-equiv="refresh" content="5">
+<meta http-equiv="refresh" content="15">
 {% endif %}
 {% endblock %}
 {% block content %}

@@ -148,3 +148,14 @@ def test_unknown_column_error_lists_the_columns(aggregate_rows):
 
 def test_repeated_amount_without_a_date_is_not_a_total(aggregate_rows):
     assert aggregate_rows([HEADER, ["1.1.2026", "Huber", 50], [None, "Maier", 50]]).value == "100"
+
+
+def test_row_count_excludes_a_footnote(aggregate_rows):
+    result = aggregate_rows([*LEDGER, [], ["Alle Beträge brutto"]], operation="count", column=None)
+    assert result.value == "4"
+
+
+@pytest.mark.parametrize("value", [46053, "46053", 20260131])
+def test_number_below_a_date_header_is_a_date(aggregate_rows, value):
+    [group] = aggregate_rows([HEADER, [value, "Huber", 1]], group_by="Datum").groups
+    assert group.key == "2026-01-31"

@@ -1,0 +1,31 @@
+from uuid import UUID
+
+import pytest
+
+from kastl.assistant.tables.aggregation import aggregate_table
+from kastl.assistant.tables.reader import load_tables
+from kastl.assistant.tables.schemas import AggregateArguments
+from kastl.documents.service import read_workbook
+from kastl.drive.queries import get_file
+
+
+@pytest.fixture
+def sum_uploaded_file(context, session, user, client, run_tasks):
+    async def sum_uploaded_file(name, content):
+        file_id = UUID((await client.upload_file(name, content))["id"])
+        await run_tasks()
+        workbook = await read_workbook(context, user, await get_file(session, user.id, file_id))
+        arguments = AggregateArguments(operation="sum", column="Betrag")
+        return aggregate_table(load_tables(workbook), arguments).value
+
+    return sum_uploaded_file
+
+
+async def test_formulas_without_cached_values_are_computed(build_workbook, sum_uploaded_file):
+    rows = [["Menge", "Preis", "Betrag"], [3, 19.99, "=A2*B2"], [7, 0.1, "=A3*B3"]]
+    assert await sum_uploaded_file("Belege.xlsx", build_workbook(Belege=rows)) == "60.67"
+
+
+async def test_german_csv_is_read_like_a_workbook(sum_uploaded_file):
+    content = "Belege\r\n\r\nName;Betrag\r\nMüller;1.234,56 €\r\nHuber;1.000\r\n".encode("cp1252")
+    assert await sum_uploaded_file("Belege.csv", content) == "2234.56"
