@@ -22,6 +22,11 @@ body :is([dir], input, textarea):not([class*='r-fontFamily']) {
   scrollbar-width: none;
 }
 
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .long-press-target {
   display: flex;
   flex-direction: column;

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
+import { deleteAllDrafts } from '@/hooks/chatDrafts';
 import { dismissDialogs } from '@/hooks/dialogs';
 import { dismissToast } from '@/hooks/toasts';
 
@@ -38,6 +39,7 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(async () => {
+  deleteAllDrafts();
   dismissDialogs();
   dismissToast();
   onlineManager.setOnline(true);

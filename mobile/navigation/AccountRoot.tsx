@@ -9,6 +9,7 @@ import { type ReactElement, useState } from 'react';
 
 import { UploadQueueProvider } from '@/components/UploadQueueProvider';
 import { darkPalette, type Palette } from '@/constants/theme';
+import { useDraftCleanup } from '@/hooks/chatDrafts';
 import { dismissDialogs } from '@/hooks/dialogs';
 import { useDownloadCleanup } from '@/hooks/downloads';
 import { useLiveUpdates } from '@/hooks/liveEvents';
@@ -45,6 +46,7 @@ function AccountEffects(): null {
   useLiveUpdates();
   usePushNotifications();
   useDownloadCleanup();
+  useDraftCleanup();
   return null;
 }
 

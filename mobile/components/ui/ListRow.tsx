@@ -18,6 +18,8 @@ interface ListRowProps {
   /** A tile or thumbnail of `TILE_SIZE`. */
   leading: ReactNode;
   title: string;
+  /** `middle` keeps the extension of a file name visible. */
+  ellipsizeMode?: 'middle' | 'tail';
   subtitle?: string;
   /** Further lines below the subtitle. */
   children?: ReactNode;
@@ -34,6 +36,7 @@ interface ListRowProps {
 export function ListRow({
   leading,
   title,
+  ellipsizeMode = 'middle',
   subtitle,
   children,
   indicators,
@@ -47,7 +50,7 @@ export function ListRow({
     <View style={[styles.content, !controls && styles.contentWithoutControls]}>
       {leading}
       <View style={styles.flexible}>
-        <Text weight="medium" numberOfLines={1} ellipsizeMode="middle">
+        <Text weight="medium" numberOfLines={1} ellipsizeMode={ellipsizeMode}>
           {title}
         </Text>
         {subtitle ? (
