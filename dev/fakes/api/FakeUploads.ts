@@ -1,12 +1,188 @@
+import { createHash } from 'node:crypto';
+import { parse as parsePath } from 'node:path';
+
+import mime from 'mime';
+
 import type { Schemas } from '@/lib/api/types';
 
 import type { FakeDrive } from './FakeDrive';
-import type { FakeRouter } from './FakeRouter';
+import { createErrorResponse, type FakeRequest, type FakeRouter } from './FakeRouter';
 
+const MAX_NAME_LENGTH = 255;
+
+export const UPLOAD_ROUTES = {
+  create: 'post /uploads',
+  part: 'put /uploads/{upload_id}/parts/{part_index}',
+  complete: 'post /uploads/{upload_id}/complete',
+  cancel: 'delete /uploads/{upload_id}',
+};
+
+type FakeUpload = Schemas['CreateUploadRequest'] & {
+  parts: Map<number, Buffer>;
+  /** Set on completion. */
+  file?: Schemas['FileResponse'];
+};
+
+function computeNameKey(name: string): string {
+  return name.toLowerCase().normalize();
+}
+
+/** The upload routes with the server's rules, and faults on demand. */
 export class FakeUploads {
+  /** Tests lower it to get several parts from a small file. */
+  partSizeBytes = 8 * 1024 * 1024;
+  /** The uploaded bytes by file id. */
+  readonly contents = new Map<string, Buffer>();
+  private readonly uploads = new Map<string, FakeUpload>();
+
   constructor(
-    readonly router: FakeRouter,
-    readonly drive: FakeDrive,
-    readonly user: Schemas['UserResponse'],
-  ) {}
+    private readonly router: FakeRouter,
+    private readonly drive: FakeDrive,
+    private readonly user: Schemas['UserResponse'],
+  ) {
+    router.setHandler('post', '/uploads', ({ body }) => this.createUpload(body));
+    router.setHandler('put', '/uploads/{upload_id}/parts/{part_index}', (request) =>
+      this.storePart(request),
+    );
+    router.setHandler('post', '/uploads/{upload_id}/complete', ({ path }) =>
+      this.completeUpload(path.upload_id),
+    );
+    router.setHandler('delete', '/uploads/{upload_id}', ({ path }) =>
+      this.cancelUpload(path.upload_id),
+    );
+  }
+
+  get reservedBytes(): number {
+    return this.listOpenUploads().reduce((sum, upload) => sum + upload.sizeBytes, 0);
+  }
+
+  expireUploads(): void {
+    this.listOpenUploads().forEach(({ id }) => this.uploads.delete(id));
+  }
+
+  /** The next request for `partIndex` fails before the part is stored. */
+  dropNextPart(partIndex: number): void {
+    const removeInterceptor = this.router.addInterceptor(async ({ path }, handleRequest) => {
+      if (Number(path.part_index) !== partIndex) return handleRequest();
+      removeInterceptor();
+      throw new TypeError(`partIndex=${partIndex} was dropped`);
+    });
+  }
+
+  /** The next request to `route` is processed, but its response is lost. */
+  dropNextResponse(route: string): void {
+    const removeInterceptor = this.router.addInterceptor(async (request, handleRequest) => {
+      if (request.route !== route) return handleRequest();
+      removeInterceptor();
+      await handleRequest();
+      throw new TypeError(`response of route=${route} was dropped`);
+    });
+  }
+
+  /** Parts from `firstPartIndex` on stay in flight until the returned function is called. */
+  stallParts(firstPartIndex = 0): () => void {
+    const resumeCallbacks: (() => void)[] = [];
+    const removeInterceptor = this.router.addInterceptor(async (request, handleRequest) => {
+      if (Number(request.path.part_index) >= firstPartIndex) {
+        await new Promise<void>((resolve, reject) => {
+          resumeCallbacks.push(resolve);
+          request.signal.addEventListener('abort', reject);
+        });
+      }
+      return handleRequest();
+    });
+    return () => {
+      removeInterceptor();
+      resumeCallbacks.forEach((resumePart) => resumePart());
+    };
+  }
+
+  private listOpenUploads(): FakeUpload[] {
+    return [...this.uploads.values()].filter((upload) => !upload.file);
+  }
+
+  private hasNameConflict(folderId: string, name: string): boolean {
+    const nameKey = computeNameKey(name);
+    return this.drive.listChildren(folderId).some((item) => computeNameKey(item.name) === nameKey);
+  }
+
+  private findFreeName(folderId: string, name: string): string {
+    const { name: stem, ext: extension } = parsePath(name.normalize());
+    let freeName = stem + extension;
+    for (let copyNumber = 1; this.hasNameConflict(folderId, freeName); copyNumber += 1) {
+      const suffix = ` (${copyNumber})${extension}`;
+      freeName = stem.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
+    }
+    return freeName;
+  }
+
+  private createUpload(
+    request: Schemas['CreateUploadRequest'],
+  ): Schemas['UploadResponse'] | Response {
+    const { id, folderId, name, sizeBytes, conflictStrategy } = request;
+    let upload = this.uploads.get(id);
+    if (!upload) {
+      const { storageQuotaBytes, storageUsedBytes } = this.user;
+      if (!this.drive.folders.has(folderId)) return createErrorResponse(404, 'not_found');
+      if (sizeBytes > storageQuotaBytes - storageUsedBytes - this.reservedBytes) {
+        return createErrorResponse(413, 'quota_exceeded');
+      }
+      if (conflictStrategy !== 'rename' && this.hasNameConflict(folderId, name)) {
+        return createErrorResponse(409, 'name_conflict');
+      }
+      upload = { ...request, parts: new Map() };
+      this.uploads.set(id, upload);
+    }
+    const receivedPartIndexes = [...upload.parts.keys()];
+    return { id, sizeBytes, partSizeBytes: this.partSizeBytes, receivedPartIndexes };
+  }
+
+  private storePart({
+    path,
+    headers,
+    body,
+  }: FakeRequest<ArrayBuffer, 'upload_id' | 'part_index'>): Response | undefined {
+    const upload = this.uploads.get(path.upload_id);
+    if (!upload) return createErrorResponse(404, 'not_found');
+    const partIndex = Number(path.part_index);
+    const bytes = Buffer.from(body);
+    const remainingBytes = upload.sizeBytes - partIndex * this.partSizeBytes;
+    if (bytes.length !== Math.min(this.partSizeBytes, remainingBytes)) {
+      return createErrorResponse(422, 'invalid_part');
+    }
+    const digest = createHash('sha256').update(bytes).digest('base64');
+    if (headers.get('Content-Digest') !== `sha-256=:${digest}:`) {
+      return createErrorResponse(400, 'digest_mismatch');
+    }
+    if (upload.parts.get(partIndex)?.equals(bytes) === false) {
+      return createErrorResponse(409, 'part_conflict');
+    }
+    upload.parts.set(partIndex, bytes);
+    return undefined;
+  }
+
+  private completeUpload(uploadId: string): Schemas['FileResponse'] | Response {
+    const upload = this.uploads.get(uploadId);
+    if (!upload) return createErrorResponse(404, 'not_found');
+    if (upload.file) return upload.file;
+    const sortedParts = [...upload.parts].sort(([left], [right]) => left - right);
+    const content = Buffer.concat(sortedParts.map(([, bytes]) => bytes));
+    if (content.length < upload.sizeBytes) return createErrorResponse(409, 'upload_incomplete');
+    const hasFolder = this.drive.folders.get(upload.folderId)?.trashedAt === null;
+    const folderId = hasFolder ? upload.folderId : this.drive.rootFolderId;
+    upload.file = this.drive.addFile({
+      folderId,
+      name: this.findFreeName(folderId, upload.name),
+      mimeType: mime.getType(upload.name) ?? 'application/octet-stream',
+      sizeBytes: upload.sizeBytes,
+    });
+    this.contents.set(upload.file.id, content);
+    this.user.storageUsedBytes += upload.sizeBytes;
+    return upload.file;
+  }
+
+  private cancelUpload(uploadId: string): Response | undefined {
+    if (this.uploads.get(uploadId)?.file) return createErrorResponse(409, 'upload_conflict');
+    return this.uploads.delete(uploadId) ? undefined : createErrorResponse(404, 'not_found');
+  }
 }

@@ -1,7 +1,82 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SkeletonRows } from '@/components/ui/Skeleton';
+import { getFileTypeTile } from '@/components/FileTypeTile';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SheetHeader } from '@/components/ui/Header';
+import { MenuButton } from '@/components/ui/IconButton';
+import { UploadRow } from '@/components/UploadRow';
+import { GUTTER } from '@/constants/theme';
+import { useBulkUploadActions } from '@/hooks/uploadActions';
+import { useUploadIds } from '@/hooks/uploads';
+import type { RootScreenProps } from '@/lib/routes';
+import { isDone, isFailed, isPending } from '@/lib/uploads/states';
 
-export function UploadsSheet(): ReactElement {
-  return <SkeletonRows />;
+import { UploadOverview } from './UploadOverview';
+import { type UploadSection, UploadSectionHeader } from './UploadSectionHeader';
+
+export function UploadsSheet({ navigation }: RootScreenProps<'UploadsSheet'>): ReactElement {
+  const { t } = useTranslation();
+  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const bulkActions = useBulkUploadActions();
+  const menuActions = Object.values(bulkActions).filter(({ isDisabled }) => !isDisabled);
+  const sections: UploadSection[] = [
+    {
+      title: t('uploads.needsAttention'),
+      uploadIds: useUploadIds(isFailed),
+      actions: [bulkActions.retry, bulkActions.keepBoth],
+    },
+    {
+      title: t('uploads.inProgress'),
+      uploadIds: useUploadIds(isPending),
+      actions: [bulkActions.pause, bulkActions.resume],
+    },
+    { title: t('uploads.uploaded'), uploadIds: useUploadIds(isDone), actions: [] },
+  ];
+  // An item is a section header or an upload id.
+  const items = sections
+    .filter(({ uploadIds }) => uploadIds.length > 0)
+    .flatMap((section) => [section, ...section.uploadIds]);
+  const openFile = useCallback(
+    (fileId: string) => navigation.replace('Preview', { fileId }),
+    [navigation],
+  );
+
+  return (
+    <>
+      <SheetHeader title={t('uploads.title')}>
+        {menuActions.length > 0 && (
+          <MenuButton variant="header" label={t('uploads.bulkActions')} actions={menuActions} />
+        )}
+      </SheetHeader>
+      {items.length === 0 ? (
+        <EmptyState
+          tile={{ icon: 'cloud-upload' }}
+          sideTiles={[getFileTypeTile('image'), getFileTypeTile('document')]}
+          title={t('uploads.emptyTitle')}
+          message={t('uploads.emptyMessage')}
+          action={{ label: t('common.done'), onPress: () => navigation.goBack() }}
+        />
+      ) : (
+        <FlashList
+          data={items}
+          keyExtractor={(item) => (typeof item === 'string' ? item : item.title)}
+          getItemType={(item) => typeof item}
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <UploadRow uploadId={item} onOpenFile={openFile} />
+            ) : (
+              <UploadSectionHeader {...item} />
+            )
+          }
+          // The list would otherwise follow a finished row to the last section.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={UploadOverview}
+          contentContainerStyle={{ paddingBottom }}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,77 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+
+import type { LocalCopyStore } from './types';
+
+export function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** A picker returns its own copy as a file URI, and the user's original as a content URI. */
+function isTemporaryCopy(uri: string): boolean {
+  return uri.startsWith('file:');
+}
+
+export async function discardPickedFile(uri: string): Promise<void> {
+  if (isTemporaryCopy(uri)) deleteIfExists(new File(uri));
+}
+
+async function copyOriginal(original: File, destination: File): Promise<void> {
+  const { lastModified } = original;
+  await original.copy(destination, { overwrite: true });
+  if (original.lastModified !== lastModified) {
+    throw new Error(`source with lastModified=${lastModified} changed while it was copied`);
+  }
+}
+
+export function openLocalCopies(userId: string): LocalCopyStore {
+  // No absolute path is stored, because iOS moves the app's container on an update.
+  const directory = new Directory(Paths.document, 'uploads', userId);
+  const getCopy = (uploadId: string): File => new File(directory, uploadId);
+  const getPartialCopy = (uploadId: string): File => new File(directory, `${uploadId}.partial`);
+
+  async function createDirectory(): Promise<void> {
+    directory.create({ intermediates: true, idempotent: true });
+    // On Android, `allowBackup: false` in app.json excludes the whole app.
+    if (Platform.OS === 'ios') {
+      await BlobUtil.ios.excludeFromBackupKey(directory.uri.replace('file://', ''));
+    }
+  }
+
+  return {
+    importFile: async (uploadId, sourceUri) => {
+      await createDirectory();
+      if (isTemporaryCopy(sourceUri)) return new File(sourceUri).move(getCopy(uploadId));
+      try {
+        await copyOriginal(new File(sourceUri), getPartialCopy(uploadId));
+        await getPartialCopy(uploadId).move(getCopy(uploadId));
+      } finally {
+        deleteIfExists(getPartialCopy(uploadId));
+      }
+    },
+    writeBytes: async (uploadId, bytes) => {
+      await createDirectory();
+      getCopy(uploadId).write(bytes);
+    },
+    getInfo: async (uploadId) => {
+      const copy = getCopy(uploadId);
+      return copy.exists ? { sizeBytes: copy.size, modifiedAt: copy.lastModified ?? 0 } : null;
+    },
+    readRange: async (uploadId, offset, length) => {
+      // `File.slice` would read the whole file into memory.
+      const handle = getCopy(uploadId).open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      } finally {
+        handle.close();
+      }
+    },
+    deleteCopy: async (uploadId) => {
+      deleteIfExists(getCopy(uploadId));
+      deleteIfExists(getPartialCopy(uploadId));
+    },
+    deleteAllCopies: async () => deleteIfExists(directory),
+  };
+}
