@@ -17,11 +17,13 @@ export async function discardPickedFile(uri: string): Promise<void> {
   if (isTemporaryCopy(uri)) deleteIfExists(new File(uri));
 }
 
-async function copyOriginal(original: File, destination: File): Promise<void> {
-  const { lastModified } = original;
-  await original.copy(destination, { overwrite: true });
-  if (original.lastModified !== lastModified) {
-    throw new Error(`source with lastModified=${lastModified} changed while it was copied`);
+async function copyOriginal(contentUri: string, destination: File): Promise<void> {
+  const original = new File(contentUri);
+  const { lastModified, size } = original;
+  // `File.copy` yields an empty file if a cloud provider streams the document through a pipe.
+  await BlobUtil.fs.cp(contentUri, destination.uri);
+  if (original.lastModified !== lastModified || destination.size < size) {
+    throw new Error(`source of size=${size} changed or ended after size=${destination.size}`);
   }
 }
 
@@ -44,7 +46,7 @@ export function openLocalCopies(userId: string): LocalCopyStore {
       await createDirectory();
       if (isTemporaryCopy(sourceUri)) return new File(sourceUri).move(getCopy(uploadId));
       try {
-        await copyOriginal(new File(sourceUri), getPartialCopy(uploadId));
+        await copyOriginal(sourceUri, getPartialCopy(uploadId));
         await getPartialCopy(uploadId).move(getCopy(uploadId));
       } finally {
         deleteIfExists(getPartialCopy(uploadId));
