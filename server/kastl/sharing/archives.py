@@ -26,7 +26,9 @@ def build_path_segment(item: DriveItem) -> str:
 async def load_items_by_path(session: DatabaseSession, folder: DriveItem) -> dict[str, DriveItem]:
     """Return `folder` and its descendants by their path in the archive."""
     children_by_parent_id = defaultdict(list)
-    for item in await session.exec(select(DriveItem).where(match_descendants(folder.id))):
+    statement = select(DriveItem).where(match_descendants(folder.id))
+    # In batches, so that a large folder does not block the event loop.
+    async for item in await session.stream_scalars(statement.execution_options(yield_per=500)):
         children_by_parent_id[item.parent_id].append(item)
     items_by_path = {}
     pending_items = [("", folder)]

@@ -1,6 +1,6 @@
 """The texts around an answer that its public page and its exports have in common."""
 
-from kastl.assistant.tables.description import truncate_text
+from kastl.assistant.markdown import truncate_text
 from kastl.sharing.snapshots import AnswerSnapshot, SnapshotCitation
 from kastl.web.translations import Translator
 

@@ -34,8 +34,6 @@ def render_public_page(
     request: Request, template_name: str, /, status_code: int = 200, **values: object
 ) -> Response:
     response = render_page(request, f"sharing/{template_name}", status_code, **values)
-    # A recipient gets no cookie. `build_link_url` carries the chosen language instead.
-    del response.headers["Set-Cookie"]
     response.headers["Content-Security-Policy"] += "; media-src 'self'"
     return response
 
@@ -62,6 +60,7 @@ class PublicPageRoute(APIRoute):
 
 
 def build_link_url(request: Request, token: str, *segments: object, **parameters: str) -> str:
+    # A recipient gets no cookie, so each URL carries the chosen language.
     if LANGUAGE_PARAMETER in request.query_params:
         parameters[LANGUAGE_PARAMETER] = negotiate_language(request)
     path = "/".join([PUBLIC_PATH_PREFIX, token, *map(str, segments)])

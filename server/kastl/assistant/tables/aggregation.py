@@ -7,7 +7,7 @@ from functools import partial
 
 from kastl.assistant.tables.cells import CellType, compute_text_key, format_cell
 from kastl.assistant.tables.description import MAX_TABLE_COUNT, describe_row, describe_value
-from kastl.assistant.tables.numbers import Amount
+from kastl.assistant.tables.numbers import CURRENCIES, Amount
 from kastl.assistant.tables.schemas import (
     AggregateArguments,
     AggregateResult,
@@ -143,6 +143,15 @@ def list_row_notes(
     return notes
 
 
+def list_currency_notes(table: Table, rows: list[Row]) -> list[str]:
+    notes = []
+    for column in table.columns:
+        currencies = sorted(CURRENCIES & {row.cells.get(column.number) for row in rows})
+        if len(currencies) > 1:
+            notes.append(f"the overall value mixes {currencies}: filter or group by {column.name}")
+    return notes
+
+
 def aggregate_table(tables: list[Table], arguments: AggregateArguments) -> AggregateResult:
     table = get_table(tables, arguments)
     column = get_column(table, arguments.column) if arguments.column else None
@@ -162,6 +171,8 @@ def aggregate_table(tables: list[Table], arguments: AggregateArguments) -> Aggre
     groups = (
         compute_groups(rows, group_keys, reduce_rows, arguments.operation) if group_keys else []
     )
+    if arguments.operation != "count":
+        notes += list_currency_notes(table, rows)
     if table.name != table.sheet_name:
         notes.append("the sheet has other tables, which are not included")
     if len(groups) > MAX_GROUP_COUNT:

@@ -2,6 +2,7 @@
 
 import json
 
+from kastl.assistant.markdown import truncate_text
 from kastl.assistant.tables.cells import CellValue, format_cell
 from kastl.assistant.tables.table import Column, Row, Table
 
@@ -10,10 +11,6 @@ MAX_COLUMN_COUNT = 50
 MAX_VALUE_LENGTH = 60
 MAX_ROW_LENGTH = 120
 SAMPLE_COUNT = 4
-
-
-def truncate_text(text: str, max_length: int) -> str:
-    return text if len(text) <= max_length else f"{text[: max_length - 1]}…"
 
 
 def describe_value(value: CellValue) -> str:

@@ -8,13 +8,18 @@ from typing import Literal
 DecimalSeparator = Literal[",", "."]
 
 MAX_NUMBER_LENGTH = 40
-CURRENCY = r"€|\$|£|¥|Euro|EUR|USD|GBP|CHF|CZK|HUF|PLN|SEK|NOK|DKK|RON|JPY|Kč"
 CURRENCY_SYMBOLS = {"Euro": "€", "EUR": "€", "USD": "$", "GBP": "£", "JPY": "¥"}
+CURRENCIES = {
+    *CURRENCY_SYMBOLS,
+    *CURRENCY_SYMBOLS.values(),
+    *("CHF", "CZK", "Kč", "HUF", "PLN", "SEK", "NOK", "DKK", "RON"),
+}
+CURRENCY_REGEX = "|".join(map(re.escape, sorted(CURRENCIES)))
 CHARACTER_REPLACEMENTS = str.maketrans("−–‑’\u00a0\u202f\u2009", "---'   ")
 AMOUNT_PATTERN = re.compile(
-    rf"(?P<outer_sign>[+-])? ?(?P<prefix>{CURRENCY})? ?(?P<inner_sign>[+-])?"
+    rf"(?P<outer_sign>[+-])? ?(?P<prefix>{CURRENCY_REGEX})? ?(?P<inner_sign>[+-])?"
     r"(?P<digits>[0-9.,' ]*[0-9](?:[.,]--?)?)(?P<exponent>E[+-]?[0-9]{1,2}|e[+-][0-9]{1,2})?"
-    rf"(?P<trailing_sign>-)? ?(?P<suffix>{CURRENCY}|%)?"
+    rf"(?P<trailing_sign>-)? ?(?P<suffix>{CURRENCY_REGEX}|%)?"
 )
 DIGIT_PATTERNS: dict[DecimalSeparator, re.Pattern[str]] = {
     ",": re.compile(r"([0-9]*|[1-9][0-9]{0,2}(?:[.' ][0-9]{3})+)(?:,([0-9]+)|,--?)?"),

@@ -27,6 +27,10 @@
   color: var(--muted-foreground);
 }
 
+.error-card .tile {
+  color: var(--warning);
+}
+
 .breadcrumb {
   display: flex;
   flex-wrap: wrap;

@@ -1,9 +1,10 @@
-{% extends "web/layout.html" %}
+{% extends "sharing/layout.html" %}
 {% from "web/macros.html" import empty_state %}
 {% block title %}{{ t("sharing.error.title") }}{% endblock %}
 {% block body_class %}narrow{% endblock %}
+{% block header_actions %}{% endblock %}
 {% block content %}
-<div class="card stack">
+<div class="card stack error-card">
   {{ empty_state("warning", t("sharing.error.title"), t("sharing.error.text")) }}
   <a class="button" href="">{{ t("sharing.error.retry") }}</a>
 </div>

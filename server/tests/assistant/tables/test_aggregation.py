@@ -159,3 +159,8 @@ def test_row_count_excludes_a_footnote(aggregate_rows):
 def test_number_below_a_date_header_is_a_date(aggregate_rows, value):
     [group] = aggregate_rows([HEADER, [value, "Huber", 1]], group_by="Datum").groups
     assert group.key == "2026-01-31"
+
+
+def test_currency_column_with_several_values_is_noted(aggregate_rows):
+    notes = aggregate_rows([["Betrag", "Währung"], [5, "EUR"], [7, "USD"]]).notes
+    assert notes == ["the overall value mixes ['EUR', 'USD']: filter or group by Währung"]
