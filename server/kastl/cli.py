@@ -1,19 +1,26 @@
 """The `kastl` command."""
 
+import asyncio
 import logging.config
-from typing import Annotated
+from collections.abc import Awaitable, Callable
+from contextlib import aclosing
+from typing import Annotated, TypeVar
 
 import typer
 import uvicorn
 
 from kastl.app import create_app
 from kastl.auth.commands import users_cli
-from kastl.context import create_context
+from kastl.context import AppContext, create_context
 from kastl.logs import LOGGING_CONFIG
+from kastl.maintenance.key_rotation import rewrap_user_keys
+from kastl.maintenance.verification import verify_storage
 from kastl.migrations import migrate_database
 from kastl.settings import load_settings
 from kastl.task_queue import QueueName
 from kastl.worker import run_scheduler, run_worker
+
+ResultT = TypeVar("ResultT")
 
 # Open event streams would otherwise delay a shutdown indefinitely.
 SHUTDOWN_TIMEOUT_SECONDS = 10
@@ -62,3 +69,25 @@ def start_scheduler() -> None:
 def run_migrations() -> None:
     """Upgrade the database schema."""
     migrate_database(load_settings().database_url)
+
+
+async def run_with_context(operation: Callable[[AppContext], Awaitable[ResultT]]) -> ResultT:
+    async with aclosing(create_context(load_settings())) as context:
+        return await operation(context)
+
+
+@cli.command("rotate-master-key")
+def rotate_master_key() -> None:
+    """Rewrap the user keys from KASTL_PREVIOUS_MASTER_KEYS to KASTL_MASTER_KEY."""
+    key_count = asyncio.run(run_with_context(rewrap_user_keys))
+    typer.echo(f"Rewrapped {key_count} user keys.")
+
+
+@cli.command("verify-storage")
+def report_storage_problems() -> None:
+    """Decrypt every blob, and report missing, corrupted and orphan blobs and wrong quotas."""
+    report = asyncio.run(run_with_context(verify_storage))
+    for problem in report.problems:
+        typer.echo(problem)
+    typer.echo(f"Verified {report.file_count} files: {len(report.problems)} problems.")
+    raise typer.Exit(1 if report.problems else 0)

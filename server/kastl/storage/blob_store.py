@@ -16,6 +16,8 @@ from kastl.storage.segments import (
     count_segments,
 )
 
+TEMPORARY_SUFFIX = ".tmp"
+
 
 @dataclass(frozen=True)
 class BlobId:
@@ -111,7 +113,7 @@ class BlobStore:
         """Create or replace a whole blob atomically and durably."""
         path = self.get_path(blob_id)
         ciphertext = SegmentCipher(key, str(blob_id), len(data)).encrypt_segments(data, 0)
-        temporary_path = path.with_name(f"{uuid4()}.tmp")
+        temporary_path = path.with_name(f"{uuid4()}{TEMPORARY_SUFFIX}")
         try:
             write_at_offset(temporary_path, ciphertext, 0)
             temporary_path.replace(path)
@@ -125,6 +127,13 @@ class BlobStore:
     def read_blob(self, blob_id: BlobId, key: bytes) -> bytes:
         with closing(self.open_blob(blob_id, key)) as reader:
             return bytes(reader.read_range(0, reader.size_bytes))
+
+    def list_blob_names(self, user_id: UUID, resource_id: UUID) -> list[str]:
+        paths = self._get_resource_directory(user_id, resource_id).iterdir()
+        return [path.name for path in paths if path.suffix != TEMPORARY_SUFFIX]
+
+    def list_resource_ids(self) -> set[UUID]:
+        return {UUID(path.name) for path in self.root_directory.glob("*-*/??/*-*")}
 
     def delete_resource(self, user_id: UUID, resource_id: UUID) -> None:
         with suppress(FileNotFoundError):

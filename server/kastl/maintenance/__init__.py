@@ -1,0 +1,1 @@
+"""Operator tasks across all users: key rotation and storage verification."""
