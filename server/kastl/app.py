@@ -16,7 +16,7 @@ from kastl.events.router import router as events_router
 from kastl.exports.router import router as exports_router
 from kastl.health import router as health_router
 from kastl.hubs.router import router as hubs_router
-from kastl.middleware import PrivacyHeadersMiddleware, RequestLogMiddleware
+from kastl.middleware import BodyLimitMiddleware, PrivacyHeadersMiddleware, RequestLogMiddleware
 from kastl.retention.router import router as retention_router
 from kastl.scans.router import router as scans_router
 from kastl.search.router import router as search_router
@@ -61,10 +61,10 @@ def create_unbound_app() -> FastAPI:
         # The documentation pages would load scripts from a CDN.
         docs=None,
         telemetry={"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
-        max_body_size=MAX_BODY_SIZE_BYTES,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
     )
+    app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_SIZE_BYTES)
     app.add_middleware(PrivacyHeadersMiddleware)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)

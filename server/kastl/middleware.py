@@ -1,10 +1,16 @@
-"""ASGI middleware: privacy headers and the request log."""
+"""ASGI middleware: privacy headers, the request log and the body limit."""
 
 import logging
 import time
+from http import HTTPStatus
 
-from starlette.datastructures import MutableHeaders
+from starlette.datastructures import Headers, MutableHeaders
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from kastl.error_handlers import handle_exception
+from kastl.errors import ApiError, ErrorCode
 
 logger = logging.getLogger("kastl.requests")
 
@@ -51,3 +57,26 @@ class RequestLogMiddleware:
             await send(message)
 
         await self.app(scope, receive, send_and_log)
+
+
+class BodyLimitMiddleware:
+    """Starlette's body limit, with its plain-text refusal replaced by the API's error format."""
+
+    def __init__(self, app: ASGIApp, max_body_size: int) -> None:
+        self.app = RequestBodyLimitMiddleware(app, max_body_size)
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_refused = False
+
+        async def send_unless_refused(message: Message) -> None:
+            nonlocal is_refused
+            if message.get("status") == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+                is_refused = Headers(scope=message)["Content-Type"].startswith("text/plain")
+            if not is_refused:
+                await send(message)
+
+        await self.app(scope, receive, send_unless_refused)
+        if is_refused:
+            error = ApiError(ErrorCode.REQUEST_TOO_LARGE, "request body exceeds max_body_size")
+            response = await handle_exception(Request(scope), error)
+            await response(scope, receive, send)

@@ -25,5 +25,4 @@ class FakeTaskQueue(TaskQueue):
     async def run_pending_tasks(self, context):
         while self.pending_tasks:
             task = self.pending_tasks.pop(0)
-            if task.task_name in TASK_DEFINITIONS:
-                await TASK_DEFINITIONS[task.task_name].handler(context, *task.ids)
+            await TASK_DEFINITIONS[task.task_name].handler(context, *task.ids)
