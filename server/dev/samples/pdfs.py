@@ -50,3 +50,12 @@ def encrypt_pdf(content: bytes, *, user_password: str) -> bytes:
     writer = PdfWriter(clone_from=BytesIO(content))
     writer.encrypt(user_password, owner_password="owner", algorithm="AES-128")
     return serialize_pdf(writer)
+
+
+def store_pages_rotated(content: bytes, rotation_degrees: int) -> bytes:
+    """Return a PDF that looks the same, but whose pages need their /Rotate entry to be upright."""
+    writer = PdfWriter(clone_from=BytesIO(content))
+    for page in writer.pages:
+        page.rotate(-rotation_degrees).transfer_rotation_to_content()
+        page.rotate(rotation_degrees)
+    return serialize_pdf(writer)

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from operator import attrgetter
 from typing import NamedTuple
 
 MIN_WRAPPED_LINE_LENGTH = 25
@@ -10,6 +11,7 @@ MAX_PROSE_CHARACTER_WIDTH = 0.62
 MAX_LINE_PITCH = 1.75
 MAX_HEIGHT_DIFFERENCE = 0.3
 
+AMOUNT_CHARACTERS = "0123456789€$%"
 LIST_MARKER_PATTERN = re.compile(r"[•▪◦●*–-]\s|\(?[0-9a-z]{1,2}\)\s|\d{1,2}(\.\d{1,2})+\.?\s[A-Z]")
 # In "Heiz- und Betriebskosten" the hyphen stands for an omitted word part.
 CONJUNCTION_PATTERN = re.compile(r"(und|oder|bzw|sowie|and|or)\b")
@@ -24,13 +26,19 @@ class TextLine(NamedTuple):
     height: float
 
 
+def is_same_line(line: TextLine, next_line: TextLine) -> bool:
+    """PDFium starts a new line before and after a superscript, such as a footnote mark."""
+    height = max(line.height, next_line.height)
+    return abs(next_line.left - line.right) < height and abs(next_line.top - line.top) < height / 2
+
+
 def is_wrapped(line: TextLine, next_line: TextLine, right_margin: float) -> bool:
     """Return whether `next_line` continues the paragraph of `line`."""
     if len(line.text) < MIN_WRAPPED_LINE_LENGTH or LIST_MARKER_PATTERN.match(next_line.text):
         return False
     character_width = (line.right - line.left) / len(line.text)
     is_table_row = character_width > MAX_PROSE_CHARACTER_WIDTH * line.height or (
-        line.text[-1].isdigit() and next_line.text[-1].isdigit()
+        line.text[-1] in AMOUNT_CHARACTERS and next_line.text[-1] in AMOUNT_CHARACTERS
     )
     if is_table_row:
         return False
@@ -64,5 +72,19 @@ def join_lines(lines: Sequence[TextLine]) -> str:
         for neighbor in lines[max(index - 2, 0) : index + 3]:
             if neighbor.right > right_margin and neighbor.left < line.right:
                 right_margin = neighbor.right
-        parts.append(line.text + (" " if is_wrapped(line, next_line, right_margin) else "\n"))
+        is_continued = is_wrapped(line, next_line, right_margin) or is_same_line(line, next_line)
+        parts.append(line.text + (" " if is_continued else "\n"))
     return "".join(parts) + lines[-1].text if lines else ""
+
+
+def join_table_rows(lines: Sequence[TextLine]) -> str:
+    """Order by position, because LibreOffice draws wrapped cells after all the others."""
+    rows: list[list[TextLine]] = []
+    for line in sorted(lines, key=attrgetter("top")):
+        if rows and line.top - rows[-1][0].top < line.height / 2:
+            rows[-1].append(line)
+        else:
+            rows.append([line])
+    return "\n".join(
+        " ".join(line.text for line in sorted(row, key=attrgetter("left"))) for row in rows
+    )

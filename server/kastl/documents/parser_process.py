@@ -48,10 +48,9 @@ class ParserProcess:
             return self._connection.recv()
         except (EOFError, ConnectionError):
             exit_code = self._process.wait()
-            reason = SkipReason.TIMEOUT if exit_code == -signal.SIGALRM else None
-            return ProcessingError(
-                reason or SkipReason.PROCESSING_FAILED, f"parser ended with exit_code={exit_code}"
-            )
+            is_timeout = exit_code == -signal.SIGALRM
+            reason = SkipReason.TIMEOUT if is_timeout else SkipReason.PROCESSING_FAILED
+            return ProcessingError(reason, f"parser ended with exit_code={exit_code}")
 
     def close(self) -> None:
         self._connection.close()
@@ -110,8 +109,7 @@ def handle_request(connection: Connection) -> None:
 
 def serve_requests() -> None:
     resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
-    # macOS rejects this limit.
-    with suppress(ValueError):
+    if sys.platform == "linux":
         resource.setrlimit(resource.RLIMIT_DATA, (limits.PARSER_MEMORY_LIMIT_BYTES,) * 2)
     connection = Connection(sys.stdin.fileno())
     with suppress(EOFError):

@@ -7,7 +7,7 @@ from collections.abc import Callable, Iterator
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 
-from kastl.documents.paragraphs import TextLine, join_lines
+from kastl.documents.paragraphs import TextLine, join_lines, join_table_rows
 
 # PDFium replaces a hyphen and the line break after it with U+FFFE.
 LINE_PATTERN = re.compile(r"[^\s\ufffe][^\r\n\ufffe]*\ufffe?")
@@ -19,25 +19,39 @@ MAX_UNMAPPED_RATIO = 0.3
 Bounds = tuple[float, float, float, float]
 
 
+def create_line(
+    text: str, first: pdfium_c.FS_RECTF, last: pdfium_c.FS_RECTF, rotation_degrees: int
+) -> TextLine:
+    """Position the line on the displayed page, from the boxes of its first and last character."""
+    match rotation_degrees:
+        case 0:
+            return TextLine(text, first.left, last.right, -last.top, last.top - last.bottom)
+        case 90:
+            return TextLine(text, first.bottom, last.top, last.left, last.right - last.left)
+        case 180:
+            return TextLine(text, -first.right, -last.left, last.bottom, last.top - last.bottom)
+        case _:
+            return TextLine(text, -first.top, -last.bottom, -last.right, last.right - last.left)
+
+
 def read_lines(text_page: pdfium.PdfTextPage) -> list[TextLine]:
     first_box, last_box = pdfium_c.FS_RECTF(), pdfium_c.FS_RECTF()
-    handle = text_page.raw
+    handle, rotation_degrees = text_page.raw, text_page.page.get_rotation()
     lines = []
-    for match in LINE_PATTERN.finditer(text_page.get_text_range()):
+    for match in LINE_PATTERN.finditer(text_page.get_text_range().replace("\xa0", " ")):
         text = match[0].rstrip()
         pdfium_c.FPDFText_GetLooseCharBox(handle, match.start(), first_box)
         pdfium_c.FPDFText_GetLooseCharBox(handle, match.start() + len(text) - 1, last_box)
         if text[-1] in "\ufffe\xad":
             text = f"{text[:-1]}-"
-        top = last_box.top
-        lines.append(TextLine(text, first_box.left, last_box.right, -top, top - last_box.bottom))
+        lines.append(create_line(text, first_box, last_box, rotation_degrees))
     return lines
 
 
 def read_text_layer(text_page: pdfium.PdfTextPage, *, is_table: bool = False) -> str:
     """Return an empty string if the layer is unreadable, so that the page is left to OCR."""
     lines = read_lines(text_page)
-    raw_text = "\n".join(line.text for line in lines) if is_table else join_lines(lines)
+    raw_text = join_table_rows(lines) if is_table else join_lines(lines)
     text, unmapped_count = UNMAPPED_PATTERN.subn("", raw_text)
     if unmapped_count > MAX_UNMAPPED_RATIO * len(raw_text):
         return ""

@@ -20,6 +20,7 @@ from kastl.drive.models import SkipReason
 # The first one wins a tie, as between the semicolon and the decimal comma of "Miete;1.200,50".
 DELIMITERS = "\t;|,"
 DELIMITER_HINT_PATTERN = re.compile(r'"?sep=([^"\r\n])"?[,;]*\r?\n')
+DECIMAL_COMMA_NUMBER_PATTERN = re.compile(r"[-+€ ]*[\d.]+,\d+[-€% ]*")
 SAMPLE_ROW_COUNT = 200
 NON_XML_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
@@ -45,7 +46,12 @@ def convert_text_to_utf8(content: bytes) -> bytes:
 def score_delimiter(text: str, delimiter: str) -> int:
     """Count the sampled rows that split into the most common number of fields."""
     rows = islice(csv.reader(StringIO(text, newline=None), delimiter=delimiter), SAMPLE_ROW_COUNT)
-    return max(Counter(len(row) for row in rows if len(row) > 1).values(), default=0)
+    field_counts = Counter(
+        len(row)
+        for row in rows
+        if len(row) > 1 and not DECIMAL_COMMA_NUMBER_PATTERN.fullmatch(delimiter.join(row))
+    )
+    return max(field_counts.values(), default=0)
 
 
 def read_csv_rows(content: bytes) -> list[list[str]]:

@@ -1,26 +1,29 @@
 """Execution of external programs in a private directory, under a timeout and a memory limit."""
 
+import logging
 import math
 import os
 import shutil
 import signal
 import subprocess
+import sys
 import tempfile
 import time
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
+from functools import cache
 from pathlib import Path
 
-from kastl.documents import limits
+from kastl.documents import limits, sandbox
 from kastl.documents.errors import ProcessingError
 from kastl.drive.models import SkipReason
 from kastl.settings import Settings
 
+logger = logging.getLogger(__name__)
+
 DIRECTORY_PREFIX = "kastl-program-"
 # The other variables of a worker include the master key.
 INHERITED_VARIABLE_NAMES = ("PATH", "TESSDATA_PREFIX")
-# Core dumps would contain plaintext. The CPU limit also ends a program whose worker was killed.
-LIMIT_SCRIPT = 'ulimit -c 0; ulimit -d "$1"; ulimit -f "$1"; ulimit -t "$2"; shift 2; exec "$@"'
 
 
 def delete_abandoned_directories(settings: Settings) -> None:
@@ -41,17 +44,25 @@ def create_private_directory(settings: Settings) -> Iterator[Path]:
         yield Path(directory).absolute()
 
 
+@cache
+def log_missing_sandbox_once() -> None:
+    abi_version = sandbox.get_landlock_abi_version()
+    if abi_version < sandbox.MIN_NETWORK_ABI_VERSION:
+        logger.warning("Landlock abi_version=%s cannot fully confine programs", abi_version)
+
+
 def run_program(
     command: list[str], directory: Path, timeout_seconds: float, failure_reason: SkipReason
 ) -> None:
     """Raise ProcessingError with `failure_reason` if the program is missing or fails."""
+    log_missing_sandbox_once()
     environment = {
         name: os.environ[name] for name in INHERITED_VARIABLE_NAMES if name in os.environ
     }
     environment |= {"HOME": str(directory), "TMPDIR": str(directory), "OMP_THREAD_LIMIT": "1"}
-    limit_values = [limits.PROGRAM_MEMORY_LIMIT_BYTES // 1024, math.ceil(2 * timeout_seconds)]
+    limit_values = [limits.PROGRAM_MEMORY_LIMIT_BYTES, math.ceil(2 * timeout_seconds)]
     process = subprocess.Popen(
-        ["/bin/sh", "-c", LIMIT_SCRIPT, "sh", *map(str, limit_values), *command],
+        [sys.executable, "-I", "-S", sandbox.__file__, *map(str, limit_values), *command],
         cwd=directory,
         env=environment,
         stdin=subprocess.DEVNULL,

@@ -3,6 +3,7 @@
 The XML is edited directly, because openpyxl would drop shapes and cached formula results.
 """
 
+import math
 import re
 from collections import defaultdict
 from collections.abc import Iterator
@@ -26,8 +27,12 @@ REPLACED_ELEMENT_NAMES = ("cols", "printOptions", "pageSetup", "rowBreaks", "col
 # Widths are counts of digits, as in the file format.
 DEFAULT_COLUMN_WIDTH = 9.0
 MAX_COLUMN_WIDTH = 60.0
+WRAPPED_LINE_WIDTH = 52.0
+LETTER_WIDTH = 1.15
 FORMATTED_NUMBER_WIDTH = 15.0
 MAX_PORTRAIT_WIDTH = 110
+
+LINE_HEIGHT_POINTS = 15
 A4_PAPER_SIZE = "9"
 
 
@@ -75,7 +80,7 @@ def remove_trailing_blank_rows(rows: Element) -> None:
 
 
 def measure_cells(row: Element, shared_strings: list[str]) -> Iterator[Cell]:
-    """Yield the cells whose value must fit its column: numbers, and text with a right neighbor."""
+    """Yield every value except short text that can overflow to the right, such as a title."""
     cells_by_column = {}
     column_number = 0
     for element in row:
@@ -89,10 +94,11 @@ def measure_cells(row: Element, shared_strings: list[str]) -> Iterator[Cell]:
         if cell_type == "n":
             is_formatted = element.get("s", "0") != "0"
             width = FORMATTED_NUMBER_WIDTH if is_formatted else 0
-            yield Cell(element, column_number, max(width, len(value) + 2))
-        elif column_number + 1 in cells_by_column:
-            text = shared_strings[int(value)] if cell_type == "s" and value else value
-            yield Cell(element, column_number, 1.15 * len(text) + 2)
+            yield Cell(element, column_number, max(width, len(value.partition(".")[0]) + 6))
+            continue
+        text = shared_strings[int(value)] if cell_type == "s" and value else value
+        if column_number + 1 in cells_by_column or len(text) > MAX_PORTRAIT_WIDTH:
+            yield Cell(element, column_number, LETTER_WIDTH * len(text) + 2)
 
 
 def append_wrapping_styles(styles: Element) -> int:
@@ -106,6 +112,13 @@ def append_wrapping_styles(styles: Element) -> int:
     return len(copies)
 
 
+def wrap_cell(row: Element, cell: Cell, wrap_style_offset: int) -> None:
+    cell.element.set("s", str(int(cell.element.get("s", 0)) + wrap_style_offset))
+    line_count = math.ceil(cell.required_width / WRAPPED_LINE_WIDTH)
+    height_points = max(float(row.get("ht", 0)), line_count * LINE_HEIGHT_POINTS)
+    row.attrib.update(ht=str(height_points), customHeight="1")
+
+
 def fit_cells(rows: Element, shared_strings: list[str], wrap_style_offset: int) -> dict[int, float]:
     """Wrap very long values, and return the width that each column needs to clip none."""
     widths: dict[int, float] = defaultdict(float)
@@ -114,9 +127,7 @@ def fit_cells(rows: Element, shared_strings: list[str], wrap_style_offset: int) 
             width = min(cell.required_width, MAX_COLUMN_WIDTH)
             widths[cell.column_number] = max(widths[cell.column_number], width)
             if cell.required_width > MAX_COLUMN_WIDTH:
-                cell.element.set("s", str(int(cell.element.get("s", 0)) + wrap_style_offset))
-                row.attrib.pop("ht", None)
-                row.attrib.pop("customHeight", None)
+                wrap_cell(row, cell, wrap_style_offset)
     return widths
 
 

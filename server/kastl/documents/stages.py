@@ -20,6 +20,7 @@ from kastl.documents.jobs import ClaimedJob
 from kastl.documents.ocr import recognize_text
 from kastl.documents.ocr_images import OcrImage, prepare_pdf_page, prepare_photo
 from kastl.documents.office import convert_document
+from kastl.documents.office_links import remove_external_links
 from kastl.documents.office_packages import validate_package
 from kastl.documents.parser_process import run_parser
 from kastl.documents.pdf import extract_pdf
@@ -54,6 +55,7 @@ def convert_content(settings: Settings, content: bytes, mime_type: MimeType) -> 
     blobs_by_name = {}
     if mime_type in PACKAGE_TYPES:
         run_parser(validate_package, content)
+        content = run_parser(remove_external_links, content)
     if mime_type in SPREADSHEET_TYPES:
         workbook = blobs_by_name[WORKBOOK_BLOB_NAME] = create_workbook(settings, content, mime_type)
         content, mime_type = run_parser(create_printable_workbook, workbook), MimeType.XLSX
