@@ -13,6 +13,7 @@ import aiosmtplib
 from sqlmodel import col, delete, select
 
 from kastl.accounts.models import OutgoingMail, User
+from kastl.accounts.service import parse_email
 from kastl.columns import get_current_time
 from kastl.context import AppContext
 from kastl.database import DatabaseSession
@@ -58,7 +59,7 @@ def build_mail(
     message = EmailMessage()
     message["Subject"] = Translator(language).translate(f"accounts.{mail_type}.subject")
     message["From"] = formataddr(("Kastl", settings.mail_sender))
-    message["To"] = recipient
+    message["To"] = parse_email(recipient).ascii_email
     message["Date"] = get_current_time()
     message["Message-ID"] = make_msgid(domain=settings.mail_sender.rpartition("@")[2])
     message["Auto-Submitted"] = "auto-generated"
@@ -81,9 +82,7 @@ def enqueue_mail(
     mail_id = uuid4()
     message = build_mail(context.settings, mail_type, recipient, language, link_path)
     encrypted_message = encrypt_bytes(
-        derive_outbox_key(context.settings),
-        message.as_bytes(policy=policy.SMTPUTF8),
-        f"mail:{mail_id}",
+        derive_outbox_key(context.settings), message.as_bytes(), f"mail:{mail_id}"
     )
     expires_at = get_current_time() + MAIL_LIFETIME
     session.add(

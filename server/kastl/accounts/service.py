@@ -1,6 +1,6 @@
 from uuid import UUID, uuid4
 
-from email_validator import EmailNotValidError, validate_email
+from email_validator import EmailNotValidError, ValidatedEmail, validate_email
 from sqlmodel import select
 
 from kastl.accounts.models import User
@@ -12,15 +12,27 @@ from kastl.storage.encryption import generate_key
 MAX_EMAIL_LENGTH = 254
 
 
+def parse_email(email: str) -> ValidatedEmail:
+    email = email.strip().lower()
+    if len(email) > MAX_EMAIL_LENGTH:
+        raise EmailNotValidError(f"email length={len(email)} exceeds {MAX_EMAIL_LENGTH}")
+    # A mail header would decode it to another address.
+    if "=?" in email:
+        raise EmailNotValidError("email contains an RFC 2047 encoded word")
+    return validate_email(email, allow_smtputf8=False, check_deliverability=False)
+
+
 def normalize_email(email: str) -> str:
-    return email.strip().lower()
+    """Ignore case, surrounding spaces and Punycode, in which browsers submit a domain."""
+    try:
+        return parse_email(email).normalized
+    except EmailNotValidError:
+        return email.strip().lower()
 
 
 def is_valid_email(email: str) -> bool:
-    if len(email) > MAX_EMAIL_LENGTH:
-        return False
     try:
-        validate_email(normalize_email(email), check_deliverability=False)
+        parse_email(email)
     except EmailNotValidError:
         return False
     return True

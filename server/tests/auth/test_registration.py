@@ -31,6 +31,14 @@ async def test_registration_signs_browser_in(anonymous_client, request_link, pas
     assert await is_signed_in(anonymous_client)
 
 
+async def test_domain_with_umlaut_matches_its_punycode(anonymous_client, receive_mails, password):
+    await submit_form(anonymous_client, "/account/register", email="a@xn--bro-hoa.example.com")
+    [mail] = await receive_mails()
+    await submit_form(anonymous_client, find_link(mail), name="Büro", new_password=password)
+
+    assert (await send_login(anonymous_client, password, "a@Büro.example.com")).status_code == 200
+
+
 async def test_second_link_cannot_replace_account(anonymous_client, request_link, password):
     first_link, second_link = await request_link(), await request_link()
     await submit_form(anonymous_client, first_link, name="First", new_password=password)
@@ -66,7 +74,9 @@ async def test_existing_account_gets_sign_in_link(anonymous_client, user, receiv
     assert find_link(mail) == "https://kastl.test/account"
 
 
-@pytest.mark.parametrize("email", ["", "office", "a@example.com\nBcc: b@example.com"])
+@pytest.mark.parametrize(
+    "email", ["", "office", "=?utf-8?q?a?=@example.com", "a@example.com\nBcc: b@example.com"]
+)
 async def test_invalid_email_gets_no_mail(anonymous_client, receive_mails, email):
     response = await submit_form(anonymous_client, "/account/register", email=email)
 

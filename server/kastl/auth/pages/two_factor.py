@@ -1,6 +1,5 @@
 import qrcode
 from fastapi import Request, Response
-from markupsafe import Markup
 from pyotp import TOTP, random_base32
 from qrcode.image.svg import SvgPathFillImage
 
@@ -34,9 +33,9 @@ def render_setup_form(
     request: Request, user: User, secret: str, error: ApiError | None = None
 ) -> Response:
     uri = TOTP(secret).provisioning_uri(user.email, issuer_name="Kastl")
-    qr_code = Markup(qrcode.make(uri, image_factory=SvgPathFillImage).to_string().decode())
+    svg = qrcode.make(uri, image_factory=SvgPathFillImage).to_string().decode()
     return render_form(
-        request, "auth/two_factor_setup.html", error, secret=secret, uri=uri, qr_code=qr_code
+        request, "auth/two_factor_setup.html", error, secret=secret, uri=uri, qr_code_svg=svg
     )
 
 

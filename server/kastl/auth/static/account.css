@@ -197,3 +197,13 @@ form[aria-busy] button.button:not([type]) {
   list-style: none;
   text-align: center;
 }
+
+@media (max-width: 22.5rem) {
+  .row:has(.button, .badge) .tile {
+    display: none;
+  }
+
+  .button {
+    padding-inline: 12px;
+  }
+}

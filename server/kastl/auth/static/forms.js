@@ -19,7 +19,7 @@ const RESUBMIT_DELAY_MS = 3000;
 
 document.addEventListener('submit', (event) => {
   const form = event.target;
-  if (form.hasAttribute('aria-busy')) {
+  if (event.defaultPrevented || form.hasAttribute('aria-busy')) {
     event.preventDefault();
     return;
   }

@@ -5,7 +5,7 @@
 {% block content %}
 {{ ui.heading(t("auth.two_factor_setup.title"), t("auth.two_factor_setup.text")) }}
 <div class="card stack compact centered">
-  <div class="qr-code" role="img" aria-label="{{ t('auth.two_factor_setup.qr_code') }}">{{ qr_code }}</div>
+  <div class="qr-code" role="img" aria-label="{{ t('auth.two_factor_setup.qr_code') }}">{{ qr_code_svg | safe }}</div>
   <p class="caption">{{ t("auth.two_factor_setup.manual_entry") }}</p>
   <code class="secret">{{ secret | batch(4) | map("join") | join(" ") }}</code>
   <div class="link-list">

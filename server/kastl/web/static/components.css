@@ -157,6 +157,7 @@
   gap: 8px;
   padding: 24px 0 8px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .empty-state.card {
