@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import aclosing
 from datetime import timedelta
 
 from sqlmodel import select
@@ -44,6 +45,29 @@ async def test_session_survives_days_after_lost_refresh_response(context, anonym
     retried = (await send_refresh(anonymous_client, tokens)).json()
 
     assert (await send_refresh(anonymous_client, retried)).status_code == 200
+
+
+async def test_upload_continues_after_lost_refresh_response(client, tokens):
+    client.headers["Authorization"] = f"Bearer {tokens['accessToken']}"
+    upload = (await client.create_upload("Notes.bin", 4)).json()
+    await client.upload_part(upload["id"], 0, b"data")
+    await send_refresh(client, tokens)
+
+    retried = (await send_refresh(client, tokens)).json()
+
+    client.headers["Authorization"] = f"Bearer {retried['accessToken']}"
+    assert (await client.post_json(f"/uploads/{upload['id']}/complete"))["sizeBytes"] == 4
+
+
+async def test_event_stream_survives_refresh(context, client, user, tokens):
+    session_id = decode_session_token(context.settings, "access", tokens["accessToken"])
+    async with aclosing(stream_events(context, user.id, session_id)) as events:
+        await anext(events)
+
+        await send_refresh(client, tokens)
+        await client.create_folder("Receipts")
+
+        assert "folder_changed" in await asyncio.wait_for(anext(events), 10)
 
 
 async def test_reuse_of_rotated_token_revokes_session(anonymous_client, tokens):
