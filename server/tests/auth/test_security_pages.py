@@ -72,6 +72,14 @@ async def test_passkey_name_is_escaped(browser, authenticator):
     assert "&lt;b&gt;{name}&lt;/b&gt;" in response.text
 
 
+@pytest.mark.parametrize("path", ["/account/passkeys/add", "/account/sign-in"])
+@pytest.mark.parametrize("credential", ["text", "[]", "{}"])
+async def test_malformed_credential_is_rejected(browser, path, credential):
+    response = await submit_form(browser, path, name="Phone", credential=credential)
+
+    assert response.status_code == 401
+
+
 async def test_removed_passkey_is_rejected(context, session, user, browser, anonymous_client):
     authenticator = await add_passkey(context, user)
     [passkey] = await list_passkeys(session, user.id)

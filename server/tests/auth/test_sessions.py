@@ -2,6 +2,7 @@ import asyncio
 from contextlib import aclosing
 from datetime import timedelta
 
+import pytest
 from sqlmodel import select
 
 from kastl.auth.models import DeviceSession
@@ -85,6 +86,13 @@ async def test_use_of_replaced_successor_revokes_session(context, anonymous_clie
 
     assert_error(await send_refresh(anonymous_client, replaced), 401, "invalid_token")
     assert_error(await get_profile(anonymous_client, current), 401, "invalid_token")
+
+
+@pytest.mark.parametrize("token", ["", "a.b.c", "ä.📎.ö", "W10.W10.W10"])
+async def test_malformed_refresh_token_is_rejected(anonymous_client, token):
+    response = await send_refresh(anonymous_client, {"refreshToken": token})
+
+    assert_error(response, 401, "invalid_token")
 
 
 async def test_expired_session_cannot_refresh(context, anonymous_client, tokens):
