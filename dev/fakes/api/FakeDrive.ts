@@ -1,37 +1,35 @@
 import type { Schemas } from '@/lib/api/types';
+import { type DriveFile, type DriveFolder, type DriveItem, getParentId } from '@/lib/drive/items';
 
+import { buildPage, buildSortedPage, resolveName } from './driveRules';
 import type { FakeEventStream } from './FakeEventStream';
 import { createErrorResponse, type FakeRouter } from './FakeRouter';
 
-type DriveFile = Schemas['FileResponse'];
-type DriveFolder = Schemas['FolderResponse'];
-
+/** An in-memory tree with a trash. As on the server, a trashed item has no parent. */
 export class FakeDrive {
   readonly files = new Map<string, DriveFile>();
   readonly folders = new Map<string, DriveFolder>();
+  private readonly restoreParentIds = new Map<string, string | null>();
 
   constructor(
     router: FakeRouter,
     private readonly events: FakeEventStream,
     readonly rootFolderId: string,
   ) {
-    this.addFolder({ id: rootFolderId, name: 'Drive', parentId: null });
-    router.setHandler(
-      'get',
-      '/files/{file_id}',
-      ({ path }) => this.files.get(path.file_id) ?? createErrorResponse(404, 'not_found'),
-    );
-    router.setHandler('get', '/folders/{folder_id}/items', ({ path }) => ({
-      items: this.listChildren(path.folder_id),
-      nextCursor: null,
-    }));
+    this.addFolder({ id: rootFolderId, name: '', parentId: null });
+    this.registerReadRoutes(router);
+    this.registerWriteRoutes(router);
+    this.registerTrashRoutes(router);
   }
 
-  listChildren(folderId: string): (DriveFile | DriveFolder)[] {
-    return [
-      ...[...this.folders.values()].filter((folder) => folder.parentId === folderId),
-      ...[...this.files.values()].filter((file) => file.folderId === folderId),
-    ];
+  listChildren(folderId: string): DriveItem[] {
+    return this.listItems().filter((item) => getParentId(item) === folderId);
+  }
+
+  listTrash(): DriveItem[] {
+    return this.listItems()
+      .filter((item) => item.trashedAt !== null)
+      .sort((left, right) => String(right.trashedAt).localeCompare(String(left.trashedAt)));
   }
 
   addFolder(fields: Partial<DriveFolder> & { name: string }): DriveFolder {
@@ -44,7 +42,7 @@ export class FakeDrive {
       ...fields,
     };
     this.folders.set(folder.id, folder);
-    this.events.sendEvent({ type: 'folder_changed', id: folder.parentId });
+    this.updateItemCount(folder.parentId, 1);
     return folder;
   }
 
@@ -65,8 +63,164 @@ export class FakeDrive {
       ...fields,
     };
     this.files.set(file.id, file);
-    this.events.sendEvent({ type: 'folder_changed', id: file.folderId });
+    this.updateItemCount(file.folderId, 1);
     return file;
+  }
+
+  /** Changes `item` in place and sends the live events. */
+  changeItem<Item extends DriveItem>(item: Item, fields: Partial<Item>): void {
+    Object.assign(item, fields);
+    this.events.sendEvent({ type: `${item.kind}_changed`, id: item.id });
+    const parentId = getParentId(item);
+    if (parentId) this.events.sendEvent({ type: 'folder_changed', id: parentId });
+  }
+
+  trashItem(item: DriveItem, trashedAt = new Date().toISOString()): void {
+    this.restoreParentIds.set(item.id, getParentId(item));
+    this.setParent(item, null);
+    this.changeItem(item, { trashedAt });
+    this.events.sendEvent({ type: 'trash_changed', id: item.id });
+  }
+
+  private registerReadRoutes(router: FakeRouter): void {
+    router.setHandler('get', '/files/{file_id}', ({ path }) =>
+      this.handleLiveItem(this.files.get(path.file_id), (file) => file),
+    );
+    router.setHandler(
+      'get',
+      '/files/{file_id}/thumbnail',
+      () => Uint8Array.of(0xff, 0xd8, 0xff).buffer,
+    );
+    router.setHandler('get', '/folders/{folder_id}', ({ path }) =>
+      this.handleLiveItem(this.folders.get(path.folder_id), (folder) => ({
+        ...folder,
+        ancestors: this.listAncestors(folder).map(({ id, name }) => ({ id, name })),
+      })),
+    );
+    router.setHandler('get', '/folders/{folder_id}/items', ({ path, query }) =>
+      this.handleLiveItem(this.folders.get(path.folder_id), ({ id }) =>
+        buildSortedPage(this.listChildren(id), query),
+      ),
+    );
+    router.setHandler('get', '/starred', ({ query }) =>
+      buildSortedPage(
+        this.listItems().filter((item) => item.starred && this.isLive(item)),
+        query,
+      ),
+    );
+  }
+
+  private registerWriteRoutes(router: FakeRouter): void {
+    router.setHandler('post', '/folders', ({ body }) =>
+      this.handleLiveItem(this.folders.get(body.parentId), ({ id: parentId }) => {
+        const name = resolveName(
+          { ...body, kind: 'folder' },
+          this.listChildren(parentId),
+          body.conflictStrategy,
+        );
+        return name instanceof Response ? name : this.addFolder({ name, parentId });
+      }),
+    );
+    router.setHandler('patch', '/folders/{folder_id}', ({ path, body }) =>
+      this.handleLiveItem(this.folders.get(path.folder_id), (folder) =>
+        this.updateItem(folder, body),
+      ),
+    );
+    router.setHandler('patch', '/files/{file_id}', ({ path, body }) =>
+      this.handleLiveItem(this.files.get(path.file_id), (file) =>
+        this.updateItem(file, { ...body, parentId: body.folderId }),
+      ),
+    );
+    router.setHandler('delete', '/folders/{folder_id}', ({ path }) =>
+      this.handleLiveItem(this.folders.get(path.folder_id), (folder) => this.trashItem(folder)),
+    );
+    router.setHandler('delete', '/files/{file_id}', ({ path }) =>
+      this.handleLiveItem(this.files.get(path.file_id), (file) => this.trashItem(file)),
+    );
+  }
+
+  private registerTrashRoutes(router: FakeRouter): void {
+    router.setHandler('get', '/trash', ({ query }) => buildPage(this.listTrash(), query));
+    router.setHandler('delete', '/trash', () =>
+      this.listTrash().forEach((item) => this.purgeItem(item)),
+    );
+    router.setHandler('delete', '/trash/{item_id}', ({ path }) => {
+      const item = this.listTrash().find(({ id }) => id === path.item_id);
+      return item ? this.purgeItem(item) : createErrorResponse(404, 'not_found');
+    });
+    router.setHandler('post', '/trash/{item_id}/restore', ({ path }) => {
+      const item = this.listTrash().find(({ id }) => id === path.item_id);
+      return item ? this.restoreItem(item) : createErrorResponse(404, 'not_found');
+    });
+  }
+
+  private listItems(): DriveItem[] {
+    return [...this.folders.values(), ...this.files.values()];
+  }
+
+  private listAncestors(item: DriveItem): DriveFolder[] {
+    const parent = this.folders.get(getParentId(item) ?? '');
+    return parent ? [...this.listAncestors(parent), parent] : [];
+  }
+
+  private isLive(item: DriveItem): boolean {
+    return [...this.listAncestors(item), item].every(({ trashedAt }) => trashedAt === null);
+  }
+
+  private handleLiveItem<Item extends DriveItem, Result>(
+    item: Item | undefined,
+    handleItem: (item: Item) => Result,
+  ): Result | Response {
+    return item && this.isLive(item) ? handleItem(item) : createErrorResponse(404, 'not_found');
+  }
+
+  private updateItemCount(folderId: string | null, delta: number): void {
+    const folder = this.folders.get(folderId ?? '');
+    if (folder) this.changeItem(folder, { itemCount: folder.itemCount + delta });
+  }
+
+  private setParent(item: DriveItem, parentId: string | null): void {
+    this.updateItemCount(getParentId(item), -1);
+    Object.assign(item, item.kind === 'folder' ? { parentId } : { folderId: parentId });
+    this.updateItemCount(parentId, 1);
+  }
+
+  private updateItem<Item extends DriveItem>(
+    item: Item,
+    request: Schemas['UpdateFolderRequest'],
+  ): Item | Response {
+    return this.handleLiveItem(
+      this.folders.get(request.parentId ?? getParentId(item) ?? ''),
+      (parent) => {
+        if ([...this.listAncestors(parent), parent].some(({ id }) => id === item.id)) {
+          return createErrorResponse(409, 'invalid_move');
+        }
+        const siblings = this.listChildren(parent.id).filter(({ id }) => id !== item.id);
+        const name = resolveName(
+          { ...item, name: request.name ?? item.name },
+          siblings,
+          request.conflictStrategy,
+        );
+        if (name instanceof Response) return name;
+        this.setParent(item, parent.id);
+        this.changeItem<DriveItem>(item, { name, starred: request.starred ?? item.starred });
+        return item;
+      },
+    );
+  }
+
+  private restoreItem(item: DriveItem): DriveItem | Response {
+    const parent = this.folders.get(this.restoreParentIds.get(item.id) ?? '');
+    const parentId = parent && this.isLive(parent) ? parent.id : this.rootFolderId;
+    item.trashedAt = null;
+    this.events.sendEvent({ type: 'trash_changed', id: item.id });
+    return this.updateItem(item, { parentId, conflictStrategy: 'rename' });
+  }
+
+  private purgeItem({ id, kind }: DriveItem): void {
+    this.listChildren(id).forEach((child) => this.purgeItem(child));
+    (kind === 'folder' ? this.folders : this.files).delete(id);
+    this.events.sendEvent({ type: 'trash_changed', id });
   }
 }
 

@@ -1,7 +1,8 @@
 import type { DriveItem } from './items';
+import type { ListSource } from './listings';
 
 export type ChangeType = 'star' | 'unstar' | 'move' | 'trash' | 'restore' | 'purge';
-export type ListType = 'folder' | 'starred' | 'trash';
+type ListType = ListSource['type'];
 
 /** A change that the lists show before the server's data includes it. */
 export interface PendingChange {

@@ -1,8 +1,23 @@
 import type { ApiClient } from '@/lib/api/client';
 import { isTransientError } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
+import { i18n } from '@/lib/i18n';
 
-import type { DriveItem } from './items';
+import type { DriveItem, FolderDetails } from './items';
+
+/** Gives the root folder, which has no name on the server, the name of its tab. */
+export async function fetchFolderDetails(
+  api: ApiClient,
+  folderId: string,
+  signal?: AbortSignal,
+): Promise<FolderDetails> {
+  const folder = await api.get('/folders/{folder_id}', { path: { folder_id: folderId }, signal });
+  const name = i18n.t('common.drive');
+  const [root, ...otherAncestors] = folder.ancestors;
+  return root
+    ? { ...folder, ancestors: [{ ...root, name }, ...otherAncestors] }
+    : { ...folder, name };
+}
 
 export function updateItem(
   api: ApiClient,

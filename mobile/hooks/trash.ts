@@ -1,0 +1,81 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { type DriveItem, getParentId } from '@/lib/drive/items';
+import { fetchFolderDetails, restoreItem } from '@/lib/drive/requests';
+
+import { showDialog } from './dialogs';
+import { DRIVE_KEY, useOptimisticChange } from './driveChanges';
+import { useOpenFolder } from './driveNavigation';
+import { useAccount } from './session';
+import { showErrorToast, showToast } from './toasts';
+
+/** Each action shows its own dialogs and toasts, and never rejects. */
+export interface TrashActions {
+  restoreEntry: (item: DriveItem) => Promise<void>;
+  purgeEntry: (item: DriveItem) => Promise<void>;
+  emptyTrash: () => Promise<void>;
+  isEmptying: boolean;
+}
+
+export function useTrashActions(): TrashActions {
+  const { t } = useTranslation();
+  const { api, rootFolderId } = useAccount();
+  const queryClient = useQueryClient();
+  const sendChange = useOptimisticChange();
+  const openFolder = useOpenFolder();
+  const emptyMutation = useMutation({
+    mutationFn: () => api.delete('/trash'),
+    onSuccess: async () => {
+      await queryClient.invalidateQueries({ queryKey: DRIVE_KEY });
+      showToast({ message: t('drive.trash.purgedAll') });
+    },
+    onError: showErrorToast,
+  });
+
+  async function restoreEntry(item: DriveItem): Promise<void> {
+    const {
+      responses: [restoredItem],
+      failures,
+    } = await sendChange('restore', [item], () => restoreItem(api, item));
+    if (!restoredItem) return showErrorToast(failures[0]?.error);
+    const { name } = restoredItem;
+    try {
+      const folder = await fetchFolderDetails(api, getParentId(restoredItem) ?? rootFolderId);
+      showToast({
+        message: t('drive.trash.restored', { name, folder: folder.name }),
+        action: { label: t('drive.trash.show'), onPress: () => openFolder(folder) },
+      });
+    } catch {
+      showToast({ message: t('drive.trash.restoredWithoutFolder', { name }) });
+    }
+  }
+
+  async function purgeEntry(item: DriveItem): Promise<void> {
+    const { name } = item;
+    const isConfirmed = await showDialog({
+      title: t('drive.trash.purgeTitle', { name }),
+      message: t(`drive.trash.purgeMessage.${item.kind}`),
+      confirmLabel: t('drive.trash.purge'),
+    });
+    if (!isConfirmed) return;
+    const {
+      failures: [failure],
+    } = await sendChange('purge', [item], () =>
+      api.delete('/trash/{item_id}', { path: { item_id: item.id } }),
+    );
+    if (failure) showErrorToast(failure.error);
+    else showToast({ message: t('drive.trash.purged', { name }) });
+  }
+
+  async function emptyTrash(): Promise<void> {
+    const isConfirmed = await showDialog({
+      title: t('drive.trash.purgeAllTitle'),
+      message: t('drive.trash.purgeAllMessage'),
+      confirmLabel: t('drive.trash.purge'),
+    });
+    if (isConfirmed) emptyMutation.mutate();
+  }
+
+  return { restoreEntry, purgeEntry, emptyTrash, isEmptying: emptyMutation.isPending };
+}
