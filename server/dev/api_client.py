@@ -26,7 +26,7 @@ def parse_json_response(response: httpx2.Response) -> JsonObject:
     return body
 
 
-def build_content_digest(data: bytes) -> str:
+def build_content_digest(data: bytes | memoryview) -> str:
     return f"sha-256=:{base64.b64encode(hashlib.sha256(data).digest()).decode()}:"
 
 
@@ -48,6 +48,12 @@ class ApiClient(httpx2.AsyncClient):
         tokens = await self.post_json("/auth/login", email=email, password=password)
         self.headers["Authorization"] = f"Bearer {tokens['accessToken']}"
         self.root_folder_id = (await self.get_json("/me"))["rootFolderId"]
+
+    async def log_in_to_new_account(self) -> JsonObject:
+        """Create an account through the development API and return its credentials."""
+        account = await self.post_json("/dev/accounts")
+        await self.log_in(account["email"], account["password"])
+        return account
 
     async def create_folder(self, name: str, parent_id: str | None = None) -> JsonObject:
         return await self.post_json(
