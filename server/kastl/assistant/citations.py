@@ -8,9 +8,10 @@ from kastl.assistant.sources import Source
 from kastl.assistant.support import Quotation
 from kastl.search.sentences import split_sentences
 
-# Models write `[1]`, `[1][2]`, `[1, 2]`, `[1-3]`, `[^1]`, `[Source 1]` or `【1】`.
+# Models write `[1]`, `[1][2]`, `[1, 2]`, `[1-3]`, `[^1]`, `[Source 1]`, `[1](URL)` or `【1】`.
 NUMBER_REGEX = r"(?:source |quelle |\^)?[1-9]\d{0,2}"
-MARKER_REGEX = rf"[\[【]{NUMBER_REGEX}(?: ?[,;–-] ?{NUMBER_REGEX})*[\]】]"
+TARGET_REGEX = r"\(http[^\s)]*\)"
+MARKER_REGEX = rf"[\[【]{NUMBER_REGEX}(?: ?[,;–-] ?{NUMBER_REGEX})*[\]】](?:{TARGET_REGEX})?"
 MARKER_GROUP_PATTERN = re.compile(rf"{CODE_REGEX}|(?: ?{MARKER_REGEX})+", re.IGNORECASE)
 NUMBER_RANGE_PATTERN = re.compile(r"(\d+)(?: ?[–-] ?(\d+))?")
 SENTENCE_END_PATTERN = re.compile(r"[.!?][\s*_\"'”“»«)]*\Z")
@@ -21,7 +22,7 @@ QuotationFinder = Callable[[Source, str], Quotation]
 def parse_source_numbers(marker_group: str) -> list[int]:
     return [
         number
-        for first, last in NUMBER_RANGE_PATTERN.findall(marker_group)
+        for first, last in NUMBER_RANGE_PATTERN.findall(re.sub(TARGET_REGEX, "", marker_group))
         for number in range(int(first), int(last or first) + 1)
     ]
 
@@ -46,6 +47,9 @@ def resolve_citations(
     text: str, sources: Sequence[Source], find_quotation: QuotationFinder
 ) -> tuple[str, list[Quotation]]:
     """Renumber the markers from 1 in order of appearance, and drop those without a source."""
+    # Without sources the model was not asked for markers, and `[1, 2]` is ordinary text.
+    if not sources:
+        return text, []
     groups = [match for match in MARKER_GROUP_PATTERN.finditer(text) if not match["code"]]
     start_offsets = [0, *(group.end() for group in groups)]
     end_offsets = [*(group.start() for group in groups), len(text)]
@@ -66,5 +70,7 @@ def resolve_citations(
         for quotation in quotations:
             numbers_by_quotation.setdefault(quotation, len(numbers_by_quotation) + 1)
         markers = "".join(f"[{numbers_by_quotation[quotation]}]" for quotation in quotations)
-        parts += [f" {markers}" if markers else "", text_after]
+        # A parenthesis directly after a marker would turn it into a link.
+        separator = " " if text_after.startswith("(") else ""
+        parts += [f" {markers}".rstrip(), separator, text_after]
     return "".join(parts), list(numbers_by_quotation)

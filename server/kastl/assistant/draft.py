@@ -35,13 +35,15 @@ class AnswerDraft:
 
     def render_answer(self) -> RenderedAnswer:
         """Return what the user may see now. In a hub, that is nothing before a file citation."""
-        text = self.model_text if self.is_finished else remove_incomplete_suffix(self.model_text)
+        # Read once, because the pipeline continues while this runs in a thread.
+        is_finished = self.is_finished
+        text = self.model_text if is_finished else remove_incomplete_suffix(self.model_text)
         text, quotations = resolve_citations(text, self.sources, self._find_cached_quotation)
         text = disable_links(text, self._is_trusted_url).strip()
         details = self.details.model_copy()
         if self.question.hub_id and not any(quotation.source.file for quotation in quotations):
             text, quotations = "", []
-            if self.is_finished:
+            if is_finished:
                 text = Translator(self.language).translate("assistant.no_source")
                 details.no_source, details.truncated = True, False
         is_writing = text and self.phase is AnswerPhase.THINKING

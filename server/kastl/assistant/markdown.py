@@ -15,6 +15,7 @@ LINK_PATTERN = re.compile(
 URL_PATTERN = re.compile(
     rf"{CODE_REGEX}|(?:https?://|www\.)[^\s<>`\[\]]*[^\s<>`\[\].,;:!?)*\"'“”]", re.IGNORECASE
 )
+LINK_SYNTAX_PATTERN = re.compile(r"\](?=[(:])|<(?=[^\s<>]+[:@])")
 # The last word, from the start of the marker or link label that it belongs to.
 INCOMPLETE_SUFFIX_PATTERN = re.compile(r"(?:!?[\[【][^\]】\n]*+)?[!-~]*+\Z")
 MAX_INCOMPLETE_SUFFIX_LENGTH = 200
@@ -30,6 +31,15 @@ def remove_incomplete_suffix(text: str) -> str:
     return text[: match.start()] if match else text
 
 
+def has_unsafe_link(text: str, is_trusted_url: Callable[[str], bool]) -> bool:
+    return any(
+        child.type == "image"
+        or (child.type == "link_open" and not is_trusted_url(str(child.attrs["href"])))
+        for token in MARKDOWN_PARSER.parse(text)
+        for child in token.children or ()
+    )
+
+
 def disable_links(text: str, is_trusted_url: Callable[[str], bool]) -> str:
     """Reduce images and untrusted links to their label, and untrusted bare URLs to code."""
 
@@ -40,7 +50,11 @@ def disable_links(text: str, is_trusted_url: Callable[[str], bool]) -> str:
     def replace_url(match: re.Match[str]) -> str:
         return match[0] if match["code"] or is_trusted_url(match[0]) else f"`{match[0]}`"
 
-    return URL_PATTERN.sub(replace_url, LINK_PATTERN.sub(replace_link, text))
+    text = URL_PATTERN.sub(replace_url, LINK_PATTERN.sub(replace_link, text))
+    # The patterns cover the usual spellings. The parser finds the rest, such as references.
+    if LINK_SYNTAX_PATTERN.search(text) and has_unsafe_link(text, is_trusted_url):
+        return LINK_SYNTAX_PATTERN.sub(r"\g<0> ", text)
+    return text
 
 
 def convert_to_plain_text(markdown: str) -> str:

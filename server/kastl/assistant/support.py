@@ -10,6 +10,8 @@ from kastl.search.words import compute_stems, extract_words
 
 # The share of a claim's words from which a sentence counts as its origin.
 MIN_SUPPORT = 0.5
+# Long enough for a whole contract sentence.
+MAX_SNIPPET_LENGTH = 600
 
 
 @dataclass(frozen=True)
@@ -31,19 +33,20 @@ def is_adjacent_page(source: Source, other: Source) -> bool:
     return source.file_id == other.file_id and abs(source.page - other.page) == 1
 
 
+def quote_source(source: Source, target_text: str) -> Quotation:
+    return Quotation(source, select_snippet(source.text, target_text, MAX_SNIPPET_LENGTH))
+
+
 def find_quotation(
     cited_source: Source, claim: str, sources: Sequence[Source], queries: Sequence[str]
 ) -> Quotation:
     """Search adjacent pages too: a model often cites the page on which a table or clause starts."""
     adjacent_pages = [source for source in sources if is_adjacent_page(cited_source, source)]
     quotation = max(
-        (
-            Quotation(source, select_snippet(source.text, claim))
-            for source in (cited_source, *adjacent_pages)
-        ),
+        (quote_source(source, claim) for source in (cited_source, *adjacent_pages)),
         key=lambda candidate: compute_support(candidate.snippet, claim),
     )
     if compute_support(quotation.snippet, claim) >= MIN_SUPPORT:
         return quotation
     # The claim is a paraphrase or a translation. The queries supply words of both languages.
-    return Quotation(cited_source, select_snippet(cited_source.text, " ".join([claim, *queries])))
+    return quote_source(cited_source, " ".join([claim, *queries]))

@@ -103,7 +103,8 @@ class AnswerWriter:
 
     async def _save_draft(self) -> bool:
         """Return whether the attempt is still streaming."""
-        state, rendered = self._state, self._draft.render_answer()
+        state = self._state
+        rendered = await asyncio.to_thread(self._draft.render_answer)
         is_streaming = state is MessageState.STREAMING
         is_heartbeat_due = time.monotonic() - self._save_time >= HEARTBEAT_INTERVAL_SECONDS
         if is_streaming and rendered == self._saved_answer and not is_heartbeat_due:

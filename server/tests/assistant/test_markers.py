@@ -1,7 +1,7 @@
 import pytest
 
 from kastl.assistant.citations import resolve_citations
-from kastl.assistant.markdown import disable_links, remove_incomplete_suffix
+from kastl.assistant.markdown import MARKDOWN_PARSER, disable_links, remove_incomplete_suffix
 from kastl.assistant.sources import Source
 from kastl.assistant.support import Quotation
 
@@ -23,7 +23,16 @@ def test_markers_are_numbered_in_order_of_appearance():
 
 @pytest.mark.parametrize(
     "markers",
-    ["[2][3]", " [2] [3]", " [2, 3]", " [2-3]", " [^2][^3]", " [Source 2; Quelle 3]", "【2】【3】"],
+    [
+        "[2][3]",
+        " [2] [3]",
+        " [2, 3]",
+        " [2-3]",
+        " [^2][^3]",
+        " [Source 2; Quelle 3]",
+        "【2】【3】",
+        "[2](https://example.com/1)[3]",
+    ],
 )
 def test_marker_spellings_are_normalized(markers):
     assert resolve_text(f"Claim{markers}.") == "Claim [1][2]."
@@ -32,6 +41,14 @@ def test_marker_spellings_are_normalized(markers):
 @pytest.mark.parametrize("text", ["Use `rows[2]`.", "```\nrows[9]\n```", "In [2024] or [0]."])
 def test_brackets_that_are_no_markers_are_unchanged(text):
     assert resolve_text(text) == text
+
+
+def test_numbers_in_brackets_are_kept_without_sources():
+    assert resolve_citations("Sorted: [1, 2]", [], Quotation) == ("Sorted: [1, 2]", [])
+
+
+def test_parenthesis_after_a_marker_forms_no_link():
+    assert resolve_text("900 euros [1](net)") == "900 euros [1] (net)"
 
 
 @pytest.mark.parametrize(
@@ -73,3 +90,19 @@ def test_trusted_link_is_kept():
 
 def test_image_is_removed_even_with_a_trusted_url():
     assert disable_links("![Chart](https://example.com/a.png)", lambda _: True) == "Chart"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "![Chart][a]\n\n[a]: //example.com/a.png",
+        "![A [nested] label](//example.com/a.png)",
+        "\\` [Details](//example.com/a) `",
+        "<mailto:office@example.com>",
+    ],
+)
+def test_unusual_link_spelling_is_disabled(text):
+    html = MARKDOWN_PARSER.render(disable_links(text, lambda _: False))
+
+    assert "<a " not in html
+    assert "<img " not in html

@@ -1,3 +1,4 @@
+import json
 from uuid import uuid4
 
 import pytest
@@ -24,6 +25,16 @@ def post_message(client, chat_id):
 
 async def test_blank_question_is_rejected(post_message):
     assert_error(await post_message(text=" \n"), 422, "invalid_request")
+
+
+async def test_question_with_an_unpaired_surrogate_is_rejected(client, chat_id):
+    response = await client.post(
+        f"/chats/{chat_id}/messages",
+        content=json.dumps({"id": str(uuid4()), "text": "\ud800"}),
+        headers={"Content-Type": "application/json"},
+    )
+
+    assert_error(response, 422, "invalid_request")
 
 
 async def test_long_question_is_rejected(post_message):

@@ -1,0 +1,31 @@
+import pytest
+
+from dev.chat_client import ask_question
+
+LEASE = (
+    "The lease runs for an indefinite period. Either party may terminate the lease with six "
+    "months of notice. The rooms are returned swept. The deposit is repaid within 30 days."
+)
+
+
+@pytest.mark.parametrize(
+    ("question", "expected"),
+    [("What is the time?", "development fake"), ("Wie spät ist es?", "Entwicklungs-Attrappe")],
+)
+async def test_fake_identifies_itself_without_sources(client, chat_id, question, expected):
+    assert expected in (await ask_question(client, chat_id, question))["text"]
+
+
+async def test_each_clause_of_a_question_gets_a_quote(ask_about_pages):
+    answer = await ask_about_pages("When can we end the lease, and what about the deposit?", LEASE)
+
+    assert answer["text"] == (
+        "Either party may terminate the lease with **six months** of notice [1].\n\n"
+        "The deposit is repaid within **30 days** [2]."
+    )
+
+
+async def test_fake_cites_nothing_when_no_sentence_matches(ask_about_pages):
+    answer = await ask_about_pages("What is the capital of Peru?", LEASE)
+
+    assert (answer["state"], answer["citations"]) == ("complete", [])
