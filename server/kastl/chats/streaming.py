@@ -9,9 +9,12 @@ from sqlmodel import col
 from sse_starlette import ServerSentEvent
 
 from kastl.accounts.models import User
+from kastl.accounts.service import unwrap_user_key
+from kastl.chats.encryption import decrypt_content
 from kastl.chats.lifecycle import fail_expired_answers
 from kastl.chats.messages import load_message
 from kastl.chats.models import Message, MessageState
+from kastl.chats.queries import get_message
 from kastl.chats.schemas import (
     AnyAnswerEvent,
     CitationEvent,
@@ -26,14 +29,23 @@ from kastl.errors import NotFoundError
 IDLE_TIMEOUT_SECONDS = 2
 
 
+async def load_progress(context: AppContext, user: User, message_id: UUID) -> MessageResponse:
+    """Leave out the citations until the final state, which saves two queries per token event."""
+    async with context.create_session() as session:
+        message = await get_message(session, user.id, message_id)
+        if message.state is not MessageState.STREAMING:
+            return await load_message(context, session, user, message_id)
+    content = decrypt_content(unwrap_user_key(context, user), message)
+    return MessageResponse(**message.model_dump(), **content.model_dump(), citations=[])
+
+
 async def watch_message(
     context: AppContext, user: User, message_id: UUID
 ) -> AsyncIterator[MessageResponse]:
     """Yield the message after each change, until it has a final state or is deleted."""
     with context.notification_listener.subscribe(message_id) as queue, suppress(NotFoundError):
         while True:
-            async with context.create_session() as session:
-                message = await load_message(context, session, user, message_id)
+            message = await load_progress(context, user, message_id)
             yield message
             if message.state is not MessageState.STREAMING:
                 return
