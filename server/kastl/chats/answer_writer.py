@@ -4,6 +4,7 @@ import asyncio
 import logging
 import time
 from contextlib import suppress
+from dataclasses import dataclass
 
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -31,6 +32,14 @@ SAVE_INTERVAL_SECONDS = 0.1
 HEARTBEAT_INTERVAL_SECONDS = 1
 
 
+@dataclass(frozen=True)
+class PreviousAnswer:
+    """What a regeneration replaces. It is restored if the new attempt fails without any text."""
+
+    encrypted_content: bytes
+    citations: list[Citation]
+
+
 def build_citation(user_key: bytes, answer: Message, number: int, quotation: Quotation) -> Citation:
     source = quotation.source
     citation = Citation(
@@ -51,13 +60,19 @@ class AnswerWriter:
     """Owns one attempt of an answer, until the row is stopped, expired, regenerated or deleted."""
 
     def __init__(
-        self, context: AppContext, user: User, answer: Message, draft: AnswerDraft
+        self,
+        context: AppContext,
+        user: User,
+        answer: Message,
+        draft: AnswerDraft,
+        previous_answer: PreviousAnswer | None,
     ) -> None:
         self._context = context
         self._user = user
         self._user_key = unwrap_user_key(context, user)
         self._answer = answer
         self._draft = draft
+        self._previous_answer = previous_answer
         self._is_own_attempt = (col(Message.id) == answer.id) & (
             col(Message.attempt_number) == answer.attempt_number
         )
@@ -112,6 +127,8 @@ class AnswerWriter:
         async with self._context.create_session() as session:
             if not await self._update_rows(session, rendered):
                 return False
+            if state is MessageState.ERROR and not rendered.text and self._previous_answer:
+                await self._restore_answer(session, self._previous_answer)
             if not is_streaming:
                 await end_answers(
                     session, self._is_own_attempt, state=state, error_code=self._error_code
@@ -141,3 +158,8 @@ class AnswerWriter:
             )
         await publish_notification(session, self._answer.id)
         return True
+
+    async def _restore_answer(self, session: DatabaseSession, previous: PreviousAnswer) -> None:
+        statement = update(Message).where(self._is_own_attempt)
+        await session.exec(statement.values(encrypted_content=previous.encrypted_content))
+        session.add_all(Citation(**citation.model_dump()) for citation in previous.citations)

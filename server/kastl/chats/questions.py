@@ -11,7 +11,7 @@ from kastl.assistant.markdown import truncate_text
 from kastl.assistant.question import Question
 from kastl.assistant.schemas import AnswerPhase
 from kastl.chats import queries, validation
-from kastl.chats.answer_writer import AnswerWriter
+from kastl.chats.answer_writer import AnswerWriter, PreviousAnswer
 from kastl.chats.encryption import decrypt_title, encrypt_content, encrypt_title
 from kastl.chats.history import load_question
 from kastl.chats.messages import build_message_responses
@@ -51,6 +51,7 @@ async def start_answer(
     chat: Chat,
     answer: Message,
     language: str,
+    previous_answer: PreviousAnswer | None = None,
 ) -> None:
     """Reset `answer`, and generate it in this process once `session` commits."""
     user_key = unwrap_user_key(context, user)
@@ -63,7 +64,8 @@ async def start_answer(
     answer.heartbeat_at = chat.last_message_at = get_current_time()
     session.add(answer)
     await publish_event(session, user.id, EventType.CHAT_CHANGED, chat.id)
-    writer = AnswerWriter(context, user, answer, AnswerDraft(question, answer.phase))
+    draft = AnswerDraft(question, answer.phase)
+    writer = AnswerWriter(context, user, answer, draft, previous_answer)
 
     async def start_writer() -> None:
         context.start_background_task(writer.write_answer())
@@ -143,5 +145,7 @@ async def regenerate_answer(
     await validation.validate_hub(session, chat)
     await validation.validate_concurrency(session, chat)
     await session.refresh(answer)
-    await session.exec(delete(Citation).where(col(Citation.message_id) == answer.id))
-    await start_answer(context, session, user, chat, answer, language)
+    statement = delete(Citation).where(col(Citation.message_id) == answer.id).returning(Citation)
+    citations = list((await session.exec(statement)).scalars())
+    previous_answer = PreviousAnswer(answer.encrypted_content, citations)
+    await start_answer(context, session, user, chat, answer, language, previous_answer)

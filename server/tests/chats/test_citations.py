@@ -98,6 +98,15 @@ async def test_regenerate_replaces_the_citations(client, model, cited_answer):
     assert list_snippets(await wait_for_answer(client, cited_answer["id"])) == [NOTICE]
 
 
+async def test_failed_regeneration_keeps_the_previous_answer(client, model, cited_answer):
+    model.add_error(503)
+
+    await client.post_json(f"/messages/{cited_answer['id']}/regenerate")
+
+    answer = await wait_for_answer(client, cited_answer["id"])
+    assert answer == cited_answer | {"state": "error", "errorCode": "model_unavailable"}
+
+
 async def test_citation_preview_marks_only_the_cited_page(client, cited_answer):
     [citation] = cited_answer["citations"]
     original = (await client.get(f"/files/{citation['fileId']}/content")).content
