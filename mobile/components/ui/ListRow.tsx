@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 
 const TILE_GAP = 12;
 // Shorter than the delay of the native menus, so that opening one never counts as a press.
-const LONG_PRESS_DELAY_MILLISECONDS = 350;
+export const LONG_PRESS_DELAY_MILLISECONDS = 350;
 
 interface ListRowProps {
   /** A tile or thumbnail of `TILE_SIZE`. */
@@ -25,6 +25,8 @@ interface ListRowProps {
   children?: ReactNode;
   /** Badges and icons inside the pressable area. */
   indicators?: ReactNode;
+  /** Says to screen readers what `indicators` and `children` show. */
+  stateLabel?: string;
   /** Buttons beside the pressable area. */
   controls?: ReactNode;
   /** Makes the row a checkbox. */
@@ -40,6 +42,7 @@ export function ListRow({
   subtitle,
   children,
   indicators,
+  stateLabel,
   controls,
   isChecked,
   longPressActions,
@@ -67,6 +70,7 @@ export function ListRow({
     <Touchable
       label={title}
       accessibilityHint={subtitle}
+      accessibilityValue={{ text: stateLabel }}
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
       onPress={() => onPress()}
