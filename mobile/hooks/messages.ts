@@ -1,8 +1,27 @@
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  skipToken,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
 
+import type { Schemas } from '@/lib/api/types';
+import { buildOfflineOptions, cursorPageOptions, flattenPages } from '@/lib/cache/queryClient';
+import { type AnswerEvent, applyAnswerEvent, readAnswerStream } from '@/lib/chat/answerStream';
+import { buildMessagesKey, cacheMessages } from '@/lib/chat/cache';
 import type { Message } from '@/lib/chat/types';
 
+import { useIsForeground, useIsOnline } from './connectivity';
 import { useApi } from './session';
+import { showErrorToast } from './toasts';
+
+const PAGE_SIZE = 40;
 
 /** Without `messageId` the query stays idle. */
 export function useMessage(messageId: string | undefined): UseQueryResult<Message> {
@@ -17,4 +36,70 @@ export function useMessage(messageId: string | undefined): UseQueryResult<Messag
     gcTime: 0,
     meta: { invalidatedBy: [{ type: 'trash_changed' }] },
   });
+}
+
+function listOldestFirst(data: InfiniteData<Schemas['MessagePage']>): Message[] {
+  return flattenPages(data).reverse();
+}
+
+/** The next page holds older messages. Without `chatId` the query stays idle. */
+export function useMessages(chatId: string | undefined): UseInfiniteQueryResult<Message[]> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: buildMessagesKey(chatId),
+    queryFn: chatId
+      ? ({ pageParam: cursor, signal }) =>
+          api.get('/chats/{chat_id}/messages', {
+            path: { chat_id: chatId },
+            query: { cursor, limit: PAGE_SIZE },
+            signal,
+          })
+      : skipToken,
+    ...cursorPageOptions,
+    // Citations and attachments say whether their file is in the trash.
+    ...buildOfflineOptions({ type: 'chat_changed', id: chatId }, { type: 'trash_changed' }),
+    select: listOldestFirst,
+  });
+}
+
+/** The mutation takes the id of the answer. `regenerate` also retries a failed answer. */
+export function useAnswerMutation(
+  action: 'stop' | 'regenerate',
+): UseMutationResult<Message, Error, string> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (messageId) =>
+      api.post(`/messages/{message_id}/${action}`, { path: { message_id: messageId } }),
+    onSuccess: (answer) => cacheMessages(queryClient, answer.chatId, [answer]),
+    onError: showErrorToast,
+  });
+}
+
+/**
+ * Returns `cachedAnswer` with its stream applied. Only the final state is written to the cache,
+ * so a token renders nothing but the calling component.
+ */
+export function useStreamedAnswer(cachedAnswer: Message): Message {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const [streamedAnswer, setStreamedAnswer] = useState<Message | null>(null);
+  const isStreaming = cachedAnswer.state === 'streaming';
+  if (streamedAnswer && !isStreaming) setStreamedAnswer(null);
+
+  const handleEvent = useEffectEvent((event: AnswerEvent) => {
+    setStreamedAnswer((answer) => applyAnswerEvent(answer ?? cachedAnswer, event));
+    if (event.type === 'state') cacheMessages(queryClient, cachedAnswer.chatId, [event.message]);
+  });
+
+  useEffect(() => {
+    if (!isStreaming || !isOnline || !isForeground) return;
+    const controller = new AbortController();
+    void readAnswerStream(api, cachedAnswer.id, controller.signal, (event) => handleEvent(event));
+    return () => controller.abort();
+  }, [api, cachedAnswer.id, isStreaming, isOnline, isForeground]);
+
+  return streamedAnswer ?? cachedAnswer;
 }

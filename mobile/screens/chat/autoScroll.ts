@@ -1,0 +1,62 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useCallback, useRef, useState } from 'react';
+import type { NativeScrollEvent, ScrollViewProps } from 'react-native';
+
+const RESUME_DISTANCE = 32;
+const FAR_DISTANCE = 160;
+
+interface AutoScroll {
+  scrollProps: Pick<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'>;
+  isFarFromEnd: boolean;
+  pauseAutoScroll: () => void;
+  resumeAutoScroll: () => void;
+}
+
+/** Keeps the end of the list visible while its content or size changes, until the user scrolls up. */
+export function useAutoScroll<Item>(listRef: RefObject<FlashListRef<Item> | null>): AutoScroll {
+  const isActive = useRef(true);
+  const viewport = useRef({ offset: 0, height: 0 });
+  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+
+  const scrollToEnd = useCallback(
+    () => listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
+    [listRef],
+  );
+  const pauseAutoScroll = useCallback(() => {
+    isActive.current = false;
+  }, []);
+  const resumeAutoScroll = useCallback(() => {
+    isActive.current = true;
+    scrollToEnd();
+  }, [scrollToEnd]);
+
+  function updateDistance(contentHeight: number): void {
+    const { offset, height } = viewport.current;
+    setIsFarFromEnd(!isActive.current && contentHeight - height - offset > FAR_DISTANCE);
+  }
+
+  function handleScroll({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    const distance = Math.floor(contentSize.height - layoutMeasurement.height - contentOffset.y);
+    if (contentOffset.y < viewport.current.offset && distance > 0) isActive.current = false;
+    else if (distance < RESUME_DISTANCE) isActive.current = true;
+    viewport.current = { offset: contentOffset.y, height: layoutMeasurement.height };
+    updateDistance(contentSize.height);
+  }
+
+  const scrollProps: AutoScroll['scrollProps'] = {
+    onScroll: (event) => handleScroll(event.nativeEvent),
+    onLayout: (event) => {
+      viewport.current.height = event.nativeEvent.layout.height;
+      if (isActive.current) scrollToEnd();
+    },
+    onContentSizeChange: (_width, height) => {
+      if (isActive.current) scrollToEnd();
+      updateDistance(height);
+    },
+  };
+  return { scrollProps, isFarFromEnd, pauseAutoScroll, resumeAutoScroll };
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, Text as Span, View } from 'react-native';
+
+import { CITATION_NUMBER_SIZE, CitationNumber } from '@/components/CitationNumber';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_SIZE } from '@/constants/theme';
+import { showDialog } from '@/hooks/dialogs';
+import { createStyles } from '@/hooks/theme';
+import { parseWebHost, splitMarkers } from '@/lib/chat/markdown';
+import type { Citation } from '@/lib/chat/types';
+
+import { useOpenCitation } from '../sources';
+
+export const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
+
+/** Null while the answer streams: its citations arrive after the text. */
+export const CitationsContext = createContext<Citation[] | null>(null);
+
+function CitationMarker({ number }: { number: number }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const openCitation = useOpenCitation();
+  const citations = use(CitationsContext);
+  const citation = citations?.find((candidate) => candidate.number === number);
+  if (citations && !citation) return `[${number}]`;
+  return (
+    <View style={styles.markerAnchor}>
+      <Touchable
+        label={t('chat.source', { number })}
+        disabled={!citation}
+        hitSlop={(MIN_TOUCH_SIZE - CITATION_NUMBER_SIZE) / 2}
+        onPress={() => citation && openCitation(citation)}
+        style={styles.marker}
+      >
+        <CitationNumber number={number} />
+      </Touchable>
+    </View>
+  );
+}
+
+export function TextWithMarkers({ children }: { children: string }): ReactNode {
+  return splitMarkers(children).map((part, index) =>
+    typeof part === 'string' ? part : <CitationMarker key={index} number={part} />,
+  );
+}
+
+/** A URL that is not one of the answer's sources opens only after the user has seen it in full. */
+export function Link({ url, children }: { url: string; children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const citation = use(CitationsContext)?.find((candidate) => candidate.url === url);
+  const host = parseWebHost(url);
+  if (!host) return children;
+
+  const openLink = async (): Promise<void> => {
+    const dialog = {
+      title: t('chat.openLinkTitle', { host }),
+      message: url,
+      confirmLabel: t('chat.openLink'),
+    };
+    if (citation || (await showDialog(dialog)))
+      navigation.navigate('WebPage', { url, title: citation?.title ?? host });
+  };
+  return (
+    <Span role="link" onPress={() => void openLink()} style={styles.link}>
+      {children}
+    </Span>
+  );
+}
+
+/** Stands for an image, which is never loaded. */
+export function ImageLabel({ children }: { children: string | undefined }): ReactElement {
+  const { t } = useTranslation();
+  return <Text color="mutedForeground">{`[${children || t('chat.image')}]`}</Text>;
+}
+
+export function CodeSpan({ children }: { children: string }): ReactElement {
+  return <Span style={useStyles().code}>{children}</Span>;
+}
+
+const useStyles = createStyles((palette) => ({
+  // An inline view stands on the baseline. The marker overflows this one, which is only as high as
+  // a capital letter, so that it is centred on the text and does not enlarge the line.
+  markerAnchor: { width: CITATION_NUMBER_SIZE + 2, height: 12 },
+  marker: {
+    position: 'absolute',
+    top: (12 - CITATION_NUMBER_SIZE) / 2,
+    borderRadius: CITATION_NUMBER_SIZE / 2,
+  },
+  link: { color: palette.accent, textDecorationLine: 'underline' },
+  code: { fontFamily: MONOSPACE_FONT, fontSize: 14, backgroundColor: palette.controlFill },
+}));
