@@ -10,7 +10,7 @@ import { createFakeServices, type FakeServices } from '@dev/fakes/services';
 interface RenderOptions {
   server?: FakeApiServer;
   services?: FakeServices;
-  /** A screen to open above the tabs. */
+  /** A screen to open above the tabs, or `Tabs` with the tab to select. */
   route?: { name: keyof RootStackParams; params?: object };
   isSignedIn?: boolean;
 }
@@ -27,7 +27,9 @@ export async function renderApp({
     const session = { ...server.auth.issueTokens(), userId, rootFolderId };
     await services.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
   }
-  const initialState = route && { routes: [{ name: 'Tabs' }, route] };
+  const initialState = route && {
+    routes: route.name === 'Tabs' ? [route] : [{ name: 'Tabs' }, route],
+  };
   await renderAsync(<App services={services} initialState={initialState} />);
   // The tab navigator updates its state once more, 32 ms after it mounts.
   await act(() => waitForDelay(50));

@@ -4,6 +4,7 @@ export const hubs: typeof english = {
   tagline: 'Fragen Sie einen ganzen Ordner. Jede Antwort nennt ihre Seite.',
   newHub: 'Neuer Hub',
   makeHub: 'Hub erstellen',
+  alreadyHub: 'Dieser Ordner ist schon ein Hub.',
   emptyTitle: 'Noch keine Hubs',
   emptyMessage:
     'Machen Sie aus einem Ordner einen Hub und fragen Sie nach allem darin, auch nach Scans.',

@@ -1,11 +1,13 @@
 import type { preview as english } from '../en/preview';
 
 export const preview: typeof english = {
-  ask: 'Fragen',
+  ask: 'Assistent fragen',
+  askShort: 'Fragen',
   share: 'Link teilen',
   star: 'Markieren',
   unstar: 'Markierung entfernen',
   download: 'Herunterladen',
+  openElsewhere: 'In anderer App öffnen',
   downloading: 'Wird heruntergeladen',
   move: 'Verschieben',
   showInFolder: 'Im Ordner zeigen',

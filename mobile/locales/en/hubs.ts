@@ -2,6 +2,7 @@ export const hubs = {
   tagline: 'Chat with a whole folder. Every answer cites its page.',
   newHub: 'New hub',
   makeHub: 'Make hub',
+  alreadyHub: 'This folder is already a hub.',
   emptyTitle: 'No hubs yet',
   emptyMessage: 'Turn a folder into a hub and ask about everything in it, scans included.',
   chooseFolder: 'Choose a folder',

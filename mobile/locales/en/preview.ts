@@ -1,9 +1,11 @@
 export const preview = {
   ask: 'Ask assistant',
+  askShort: 'Ask',
   share: 'Share link',
   star: 'Star',
   unstar: 'Remove star',
   download: 'Download',
+  openElsewhere: 'Open in another app',
   downloading: 'Downloading',
   move: 'Move',
   showInFolder: 'Show in folder',

@@ -1,7 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SkeletonRows } from '@/components/ui/Skeleton';
+import { getFileTypeTile } from '@/components/FileTypeTile';
+import { QueryFallback } from '@/components/QueryFallback';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { CompactHeader } from '@/components/ui/Header';
+import { MenuButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { Screen } from '@/components/ui/Screen';
+import { useServices } from '@/hooks/services';
+import { type ShareLink, useShareLinks } from '@/hooks/shareLinks';
+import { loadNextPage } from '@/lib/cache/queryClient';
+import { formatDate, joinDetails } from '@/lib/formatting';
+import type { RootScreenProps } from '@/lib/routes';
+import type { MenuAction } from '@/lib/services/system/types';
 
-export function ShareLinksScreen(): ReactElement {
-  return <SkeletonRows />;
+import { describeExpiry, useCopyLink, useRevokeConfirmation } from './linkActions';
+import { ShareTargetTile } from './ShareTargetTile';
+
+function ShareLinkRow({ link }: { link: ShareLink }): ReactElement {
+  const { t } = useTranslation();
+  const { shareUrl } = useServices();
+  const copyLink = useCopyLink();
+  const { confirmRevocation, isRevoking } = useRevokeConfirmation(link);
+  const actions: MenuAction[] = [
+    {
+      title: t('sharing.copy'),
+      icon: { name: 'link-outline', symbol: 'link' },
+      onSelect: () => copyLink(link.url),
+    },
+    {
+      title: t('sharing.share'),
+      icon: { name: 'share-outline', symbol: 'square.and.arrow.up' },
+      onSelect: () => shareUrl(link.url),
+    },
+    {
+      title: t('sharing.revoke'),
+      icon: { name: 'close-circle-outline', symbol: 'xmark.circle' },
+      isDestructive: true,
+      onSelect: confirmRevocation,
+    },
+  ];
+  return (
+    <ListRow
+      leading={<ShareTargetTile targetType={link.targetType} mimeType={link.targetMimeType} />}
+      title={link.targetName}
+      subtitle={joinDetails(
+        describeExpiry(link),
+        t('sharing.createdOn', { date: formatDate(link.createdAt) }),
+      )}
+      controls={
+        <MenuButton
+          label={t('common.more')}
+          color="mutedForeground"
+          actions={actions}
+          isLoading={isRevoking}
+        />
+      }
+      longPressActions={actions}
+      onPress={() => copyLink(link.url)}
+    />
+  );
+}
+
+export function ShareLinksScreen({ navigation }: RootScreenProps<'ShareLinks'>): ReactElement {
+  const { t } = useTranslation();
+  const paddingBottom = useSafeAreaInsets().bottom;
+  const links = useShareLinks();
+  return (
+    <Screen>
+      <CompactHeader title={t('sharing.listTitle')} />
+      {!links.data && <QueryFallback query={links} />}
+      {links.data?.length === 0 && (
+        <EmptyState
+          tile={{ icon: 'link' }}
+          sideTiles={[getFileTypeTile('folder'), getFileTypeTile('document')]}
+          title={t('sharing.emptyTitle')}
+          message={t('sharing.emptyMessage')}
+          action={{
+            label: t('sharing.openDrive'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Drive' }),
+          }}
+        />
+      )}
+      {Boolean(links.data?.length) && (
+        <FlashList
+          data={links.data}
+          keyExtractor={(link) => link.id}
+          renderItem={({ item }) => <ShareLinkRow key={item.id} link={item} />}
+          refreshControl={<PullToRefresh reloadData={links.refetch} />}
+          onEndReached={() => loadNextPage(links)}
+          contentContainerStyle={{ paddingBottom }}
+        />
+      )}
+    </Screen>
+  );
 }

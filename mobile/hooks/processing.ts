@@ -1,0 +1,31 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { DriveFile } from './drive';
+import { useApi } from './session';
+import { showErrorToast } from './toasts';
+
+const TRANSIENT_SKIP_REASONS: DriveFile['skipReason'][] = [
+  'timeout',
+  'conversion_failed',
+  'ocr_failed',
+  'processing_failed',
+];
+
+interface ReprocessAction {
+  label: string;
+  isLoading: boolean;
+  onPress: () => void;
+}
+
+/** Returns the Retry action of a file whose processing can succeed at another attempt. */
+export function useReprocessAction(file: DriveFile): ReprocessAction | undefined {
+  const { t } = useTranslation();
+  const api = useApi();
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => api.post('/files/{file_id}/reprocess', { path: { file_id: file.id } }),
+    onError: showErrorToast,
+  });
+  if (!TRANSIENT_SKIP_REASONS.includes(file.skipReason)) return undefined;
+  return { label: t('common.retry'), isLoading: isPending, onPress: mutate };
+}

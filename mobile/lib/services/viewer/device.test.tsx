@@ -1,0 +1,86 @@
+import { render, screen } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { createDeviceViewerServices } from './device';
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+const services = createDeviceViewerServices();
+const downloadFileAsync = jest.spyOn(File, 'downloadFileAsync');
+
+function downloadFile(fileName = 'Lease.pdf') {
+  return services.downloadFile({
+    url: 'https://kastl.test/file',
+    headers: {},
+    fileName,
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+  });
+}
+
+beforeEach(() => {
+  services.deleteAllDownloads();
+  downloadFileAsync.mockImplementation(async (_url, file) => {
+    file.create();
+    return file;
+  });
+});
+
+test('a download keeps its Drive name', async () => {
+  expect(decodeURIComponent(await downloadFile('Müller [1].pdf'))).toMatch(/\/Müller \[1\]\.pdf$/);
+});
+
+test('a name is truncated to the 255 bytes of the file system', async () => {
+  const uri = await downloadFile(`${'ü'.repeat(251)}.pdf`);
+
+  expect(decodeURIComponent(uri).split('/').at(-1)).toBe(`${'ü'.repeat(125)}.pdf`);
+});
+
+test.each([
+  ['Unable to download a file: response has status 401', 'invalid_token'],
+  ['Unable to download a file: response has status: 404', 'not_found'],
+  ['The network connection was lost.', 'network_error'],
+])('the native error %p becomes %s', async (message, code) => {
+  downloadFileAsync.mockRejectedValue(new Error(message));
+
+  await expect(downloadFile()).rejects.toMatchObject({ code });
+});
+
+test('deleting all downloads leaves no directory', async () => {
+  await downloadFile();
+
+  services.deleteAllDownloads();
+
+  expect(new Directory(Paths.cache, 'downloads').exists).toBe(false);
+});
+
+test('the PDF viewer opens the local file at the requested page', () => {
+  render(
+    <services.PdfViewer
+      uri="file:///preview.pdf"
+      initialPage={7}
+      onPageChange={jest.fn()}
+      onError={jest.fn()}
+    />,
+  );
+
+  expect(screen.root.props).toMatchObject({ source: { uri: 'file:///preview.pdf' }, page: 7 });
+});
+
+test('the web viewer loads web URLs only', () => {
+  render(
+    <services.WebViewer
+      url="https://example.com"
+      onUrlChange={jest.fn()}
+      onProgress={jest.fn()}
+      onError={jest.fn()}
+    />,
+  );
+  const urls = ['https://example.com/a', 'intent://scan', 'kastl://auth', 'file:///data'];
+
+  expect(urls.filter((url) => screen.root.props.onShouldStartLoadWithRequest({ url }))).toEqual([
+    'https://example.com/a',
+  ]);
+});
