@@ -87,10 +87,11 @@ def build_budget() -> bytes:
     sheet.title = "Budget 2027"
     sheet.sheet_format.defaultRowHeight = 26
     sheet.sheet_format.customHeight = True
-    for row in sheet.iter_rows(min_col=2):
+    for row in sheet.iter_rows():
         for cell in row:
             cell.number_format = '"€" #,##0'
-            cell.alignment = Alignment(horizontal="right")
+            side = "left" if cell.column == 1 else "right"
+            cell.alignment = Alignment(horizontal=side, vertical="center", indent=1)
     for cell in sheet[1]:
         cell.font = Font(name="Calibri", bold=True, color="FFFFFF")
         cell.fill = PatternFill("solid", fgColor="1E7A4C")

@@ -19,7 +19,7 @@ MAX_UPSCALE_FACTOR = 3
 SAMPLE_REDUCTION = 4
 BACKGROUND_KERNEL_PIXELS = 41
 # Clips faint textures, such as wood grain, to white.
-BRIGHTNESS_GAIN = 1.12
+BRIGHTNESS_GAIN = 1.05
 SKEW_CANDIDATES_DEGREES = sorted((step / 2 for step in range(-24, 25)), key=abs)
 MAX_STROKE_BRIGHTNESS = 200
 

@@ -97,12 +97,13 @@ def handle_request(connection: Connection) -> None:
         response = function(*args, **kwargs)
     except ProcessingError as error:
         response = error.with_traceback(None)
-    except MemoryError:
-        response = ProcessingError(SkipReason.TOO_LARGE, "parser exceeded its memory limit")
     except Exception as error:
-        response = ProcessingError(
-            SkipReason.CORRUPTED, f"{function.__name__} raised {type(error).__name__}"
-        )
+        # A library's cleanup can fail after a MemoryError and thereby replace it.
+        if isinstance(error, MemoryError) or isinstance(error.__context__, MemoryError):
+            response = ProcessingError(SkipReason.TOO_LARGE, "parser exceeded its memory limit")
+        else:
+            message = f"{function.__name__} raised {type(error).__name__}"
+            response = ProcessingError(SkipReason.CORRUPTED, message)
     signal.alarm(0)
     connection.send(response)
 

@@ -10,18 +10,21 @@ from collections.abc import Iterator
 from copy import deepcopy
 from io import BytesIO
 from typing import NamedTuple
-from xml.etree.ElementTree import Element, SubElement, tostring
+from xml.etree.ElementTree import Element, SubElement, fromstring, tostring
 from zipfile import ZipFile
 
-from defusedxml.ElementTree import fromstring
 from openpyxl.utils.cell import coordinate_to_tuple
 
+from kastl.documents.errors import ProcessingError
+from kastl.documents.limits import MAX_CELL_COUNT
 from kastl.documents.office_packages import replace_entries
+from kastl.drive.models import SkipReason
 
 WORKBOOK_ENTRY_NAME = "xl/workbook.xml"
 STYLES_ENTRY_NAME = "xl/styles.xml"
 SHARED_STRINGS_ENTRY_NAME = "xl/sharedStrings.xml"
 SHEET_ENTRY_PATTERN = re.compile(r"xl/worksheets/[^/]+\.xml")
+CELL_END_TAG_PATTERN = re.compile(rb"</(?:\w+:)?c>")
 REPLACED_ELEMENT_NAMES = ("cols", "printOptions", "pageSetup", "rowBreaks", "colBreaks")
 
 # Widths are counts of digits, as in the file format.
@@ -57,11 +60,18 @@ def ensure_child(parent: Element, name: str) -> Element:
 
 def read_entry(package: ZipFile, name: str) -> Element:
     """Return an empty element for a missing optional entry."""
+    # defusedxml is several times slower, and the process's limits bound entity expansion.
     return fromstring(package.read(name)) if name in package.namelist() else Element("missing")
 
 
 def read_sheets(package: ZipFile) -> Iterator[tuple[str, Element]]:
-    for name in filter(SHEET_ENTRY_PATTERN.fullmatch, package.namelist()):
+    names = list(filter(SHEET_ENTRY_PATTERN.fullmatch, package.namelist()))
+    cell_count = sum(len(CELL_END_TAG_PATTERN.findall(package.read(name))) for name in names)
+    if cell_count > MAX_CELL_COUNT:
+        raise ProcessingError(
+            SkipReason.TOO_LARGE, f"cell_count={cell_count} exceeds {MAX_CELL_COUNT}"
+        )
+    for name in names:
         yield name, read_entry(package, name)
 
 

@@ -95,3 +95,9 @@ async def test_package_past_unpacked_size_limit_is_skipped(process_file):
             entry.write(bytes(limits.MIB))
 
     assert (await process_file("a.docx", output.getvalue()))["skipReason"] == "too_large"
+
+
+async def test_spreadsheet_past_cell_limit_is_skipped(process_file):
+    content = (b"1;" * 100 + b"\n") * (limits.MAX_CELL_COUNT // 100 + 1)
+
+    assert (await process_file("a.csv", content))["skipReason"] == "too_large"
