@@ -22,6 +22,7 @@ DELIMITERS = "\t;|,"
 DELIMITER_HINT_PATTERN = re.compile(r'"?sep=([^"\r\n])"?[,;]*\r?\n')
 DECIMAL_COMMA_NUMBER_PATTERN = re.compile(r"[-+€ ]*[\d.]+,\d+[-€% ]*")
 SAMPLE_ROW_COUNT = 200
+MAX_CONTROL_CHARACTER_RATIO = 0.08
 NON_XML_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
 csv.field_size_limit(MAX_TEXT_SIZE_BYTES)
@@ -34,9 +35,10 @@ def decode_text(content: bytes) -> str:
         text = content.decode("utf-16" if is_utf16 else "utf-8-sig")
     except UnicodeDecodeError:
         text = content.decode("windows-1252", errors="replace")
-    if "\0" in text.rstrip("\0"):
-        raise ProcessingError(SkipReason.CORRUPTED, "text file contains NUL characters")
-    return NON_XML_CHARACTER_PATTERN.sub(" ", text)
+    text, control_count = NON_XML_CHARACTER_PATTERN.subn(" ", text)
+    if control_count > MAX_CONTROL_CHARACTER_RATIO * len(text):
+        raise ProcessingError(SkipReason.CORRUPTED, f"binary data: control_count={control_count}")
+    return text
 
 
 def convert_text_to_utf8(content: bytes) -> bytes:

@@ -88,3 +88,7 @@ def test_csv_title_does_not_decide_delimiter():
 
 def test_single_csv_column_keeps_decimal_commas():
     assert read_csv_rows(b"Betrag\n12,50\n1.200,00\n") == [["Betrag"], ["12,50"], ["1.200,00"]]
+
+
+def test_stray_control_character_becomes_space():
+    assert read_csv_rows(b"Miete\0Februar;1200") == [["Miete Februar", "1200"]]
