@@ -22,12 +22,11 @@ IS_UNSETTLED = or_(
 
 async def update_counts(session: DatabaseSession, hub: Hub, folder: DriveItem) -> None:
     """Requires `lock_user`, so that the counts belong to the folder's `content_version`."""
-    is_skipped = col(DriveItem.index_state) == IndexState.SKIPPED
     statement = select(
         func.count(),
         func.count().filter(col(DriveItem.index_state) == IndexState.DONE),
-        func.count().filter(is_skipped),
-        func.sum(DriveItem.page_count).filter(~is_skipped),
+        func.count().filter(col(DriveItem.index_state) == IndexState.SKIPPED),
+        func.sum(DriveItem.page_count),
     ).where(match_descendants(hub.id), DriveItem.kind == ItemKind.FILE)
     counts = (await session.exec(statement)).one()
     hub.total_file_count, hub.indexed_file_count, hub.skipped_file_count, page_count = counts

@@ -24,3 +24,19 @@ def expand_rows(
 ) -> tuple[IntegerArray, IntegerArray]:
     """Return the flat indexes of the rows `row_indexes`, and the length of each row."""
     return expand_ranges(offsets[row_indexes], offsets[row_indexes + 1])
+
+
+def find_run_starts(values: IntegerArray) -> IntegerArray:
+    """Return the index at which each run of equal values starts."""
+    is_start = np.ones(len(values), bool)
+    is_start[1:] = values[1:] != values[:-1]
+    return is_start.nonzero()[0]
+
+
+def count_pairs(
+    first_values: IntegerArray, second_values: IntegerArray
+) -> tuple[IntegerArray, IntegerArray, IntegerArray]:
+    """Return the distinct pairs of non-negative 32-bit values in order, and their counts."""
+    keys = first_values.astype(np.uint64) << 32 | second_values.astype(np.uint32)
+    pairs, counts = np.unique(keys, return_counts=True)
+    return (pairs >> 32).astype(first_values.dtype), pairs.astype(second_values.dtype), counts

@@ -3,22 +3,19 @@
 import asyncio
 import logging
 from collections.abc import Sequence
-from dataclasses import dataclass
-from itertools import accumulate
 from uuid import UUID, uuid4
 
-from sqlmodel import and_, col, delete, exists, func, insert, or_, select, update
+from sqlmodel import col, delete, func, insert, select, update
 
 from kastl.accounts.models import User
 from kastl.accounts.service import lock_user, unwrap_user_key
 from kastl.context import AppContext
 from kastl.database import DatabaseSession
 from kastl.documents.derived_blobs import read_page_texts
-from kastl.documents.models import Document, ProcessingStage
 from kastl.drive.changes import publish_item_change
 from kastl.drive.models import DriveItem, IndexState, SkipReason
 from kastl.drive.queries import match_any_id
-from kastl.search.merge_policy import select_shards_to_merge
+from kastl.search.jobs import IS_READY_TO_INDEX, IndexJob, find_next_job
 from kastl.search.models import IndexEntry, IndexShard
 from kastl.search.shard import FORMAT_VERSION, build_shard, serialize_shard
 from kastl.search.shard_store import get_shard_blob_id
@@ -27,67 +24,6 @@ from kastl.storage.models import BlobDeletion
 from kastl.storage.service import schedule_blob_deletion
 
 logger = logging.getLogger(__name__)
-
-BATCH_FILE_COUNT = 250
-BATCH_PAGE_COUNT = 2_500
-IS_PENDING = col(DriveItem.index_state) == IndexState.PENDING
-IS_READY_TO_INDEX = and_(
-    IS_PENDING,
-    exists().where(
-        col(Document.file_id) == DriveItem.id, col(Document.stage) == ProcessingStage.DONE
-    ),
-)
-NEEDS_REBUILD = or_(
-    col(IndexShard.format_version).is_distinct_from(FORMAT_VERSION),
-    col(IndexShard.id).in_(select(IndexEntry.shard_id).where(col(IndexEntry.file_id).is_(None))),
-)
-
-
-@dataclass(frozen=True)
-class IndexJob:
-    """Write one shard of `files`, which replaces the shards `replaced_shard_ids`."""
-
-    files: Sequence[DriveItem]
-    replaced_shard_ids: Sequence[UUID] = ()
-
-
-async def list_new_files(session: DatabaseSession, user_id: UUID) -> Sequence[DriveItem]:
-    """Return the next batch, shortest first, so that an attachment does not wait for a backlog."""
-    statement = (
-        select(DriveItem)
-        .where(DriveItem.user_id == user_id, IS_READY_TO_INDEX)
-        .order_by(col(DriveItem.page_count))
-        .limit(BATCH_FILE_COUNT)
-    )
-    files = (await session.exec(statement)).all()
-    page_totals = accumulate(file.page_count or 0 for file in files)
-    return files[: max(1, sum(total <= BATCH_PAGE_COUNT for total in page_totals))]
-
-
-async def list_shards_to_replace(session: DatabaseSession, user_id: UUID) -> list[IndexShard]:
-    statement = select(IndexShard).where(IndexShard.user_id == user_id)
-    if outdated_shard := (await session.exec(statement.where(NEEDS_REBUILD))).first():
-        return [outdated_shard]
-    has_backlog = await session.scalar(
-        select(exists().where(col(DriveItem.user_id) == user_id, IS_PENDING))
-    )
-    shards = (await session.exec(statement)).all()
-    return select_shards_to_merge(shards, has_backlog=bool(has_backlog))
-
-
-async def find_next_job(context: AppContext, user_id: UUID) -> IndexJob | None:
-    async with context.create_session() as session:
-        if new_files := await list_new_files(session, user_id):
-            return IndexJob(new_files)
-        shard_ids = [shard.id for shard in await list_shards_to_replace(session, user_id)]
-        if not shard_ids:
-            return None
-        statement = (
-            select(DriveItem)
-            .join(IndexEntry)
-            .where(match_any_id(col(IndexEntry.shard_id), shard_ids))
-        )
-        return IndexJob((await session.exec(statement)).all(), shard_ids)
 
 
 def read_available_texts(
@@ -147,16 +83,15 @@ async def insert_entries(session: DatabaseSession, shard_id: UUID, file_ids: lis
 
 
 async def update_index_states(
-    session: DatabaseSession, indexed_ids: set[UUID], unreadable_ids: set[UUID]
+    session: DatabaseSession, job: IndexJob, readable_ids: set[UUID]
 ) -> None:
-    statement = select(DriveItem).where(
-        or_(
-            and_(match_any_id(col(DriveItem.id), indexed_ids), IS_READY_TO_INDEX),
-            match_any_id(col(DriveItem.id), unreadable_ids),
-        )
-    )
-    for file in (await session.exec(statement)).all():
-        if file.id in indexed_ids:
+    job_file_ids = {file.id for file in job.files}
+    if job.replaced_shard_ids:
+        is_changed = match_any_id(col(DriveItem.id), job_file_ids - readable_ids)
+    else:
+        is_changed = match_any_id(col(DriveItem.id), job_file_ids) & IS_READY_TO_INDEX
+    for file in (await session.exec(select(DriveItem).where(is_changed))).all():
+        if file.id in readable_ids:
             file.index_state = IndexState.DONE
         else:
             file.index_state, file.skip_reason = IndexState.SKIPPED, SkipReason.PROCESSING_FAILED
@@ -179,7 +114,7 @@ async def run_job(context: AppContext, user: User, job: IndexJob) -> None:
         if texts:
             await insert_shard(context, session, locked_user, shard_id, data)
             await insert_entries(session, shard_id, list(texts))
-        await update_index_states(session, set(texts), {file.id for file in job.files} - set(texts))
+        await update_index_states(session, job, set(texts))
         context.task_queue.enqueue_task(session, "hubs.refresh_hubs", user.id)
         await session.commit()
 
@@ -197,10 +132,3 @@ async def update_index(context: AppContext, user_id: UUID) -> None:
             user = await lock_session.get(User, user_id)
             if user and (job := await find_next_job(context, user_id)):
                 await run_job(context, user, job)
-
-
-async def list_users_with_jobs(session: DatabaseSession) -> set[UUID]:
-    return {
-        *await session.exec(select(DriveItem.user_id).where(IS_READY_TO_INDEX).distinct()),
-        *await session.exec(select(IndexShard.user_id).where(NEEDS_REBUILD).distinct()),
-    }

@@ -9,7 +9,7 @@ MAX_SHARD_SIZE_BYTES = 40 * 2**20
 # A shard is rewritten only when the smaller shards add at least a quarter to it.
 MAX_SIZE_RATIO = 4
 # While more files are expected, merging waits for this many shards.
-BACKLOG_SHARD_COUNT = 16
+BACKLOG_SHARD_COUNT = 32
 
 
 def select_shards_to_merge(shards: Sequence[IndexShard], *, has_backlog: bool) -> list[IndexShard]:

@@ -1,6 +1,8 @@
 """Ranking of the pages that are in a scope now."""
 
 import asyncio
+import math
+from collections import defaultdict
 from collections.abc import Sequence
 from contextlib import suppress
 from dataclasses import dataclass
@@ -85,17 +87,23 @@ async def load_scoped_shards(
 
 
 def score_queries(
-    shards: Sequence[ScopedShard], queries: Sequence[str], limit: int, is_incomplete: bool
+    shards: Sequence[ScopedShard],
+    queries: Sequence[str],
+    limit: int,
+    *,
+    is_incomplete: bool = False,
 ) -> list[PageScore]:
-    """Return the best pages, each with its highest score over `queries`."""
-    term_lists = dict.fromkeys(
-        tuple(parse_query(query, is_incomplete=is_incomplete)) for query in queries
-    )
-    scores = [score for terms in term_lists for score in score_pages(shards, terms, limit)]
-    best_scores: dict[tuple[UUID, int], PageScore] = {}
-    for score in sorted(scores, key=lambda score: -score.score):
-        best_scores.setdefault((score.file_id, score.page), score)
-    return list(best_scores.values())[:limit]
+    """Sum each page's scores, discounted by rank, so that no query displaces the others."""
+    totals: defaultdict[tuple[UUID, int], float] = defaultdict(float)
+    relevant_keys = set()
+    for query in dict.fromkeys(parse_query(text, is_incomplete=is_incomplete) for text in queries):
+        for rank, result in enumerate(score_pages(shards, query, limit), start=1):
+            key = (result.file_id, result.page)
+            totals[key] += result.score / math.sqrt(rank)
+            if result.is_relevant:
+                relevant_keys.add(key)
+    best_keys = sorted(totals, key=lambda key: -totals[key])[:limit]
+    return [PageScore(*key, totals[key], key in relevant_keys) for key in best_keys]
 
 
 def read_ranked_pages(
@@ -112,7 +120,7 @@ def read_ranked_pages(
                 for score in scores
                 if score.file_id == file.id
             ]
-    return sorted(pages, key=lambda page: (-page.score, page.file.sort_key, page.page))
+    return sorted(pages, key=lambda page: -page.score)
 
 
 async def rank_pages(
@@ -129,7 +137,9 @@ async def rank_pages(
     With `is_incomplete`, the last word of a query also matches as a prefix.
     """
     shards = await load_scoped_shards(context, user, scope)
-    scores = await asyncio.to_thread(score_queries, shards, queries, limit, is_incomplete)
+    scores = await asyncio.to_thread(
+        score_queries, shards, queries, limit, is_incomplete=is_incomplete
+    )
     result_scope = SearchScope(file_ids={score.file_id for score in scores})
     async with context.create_session() as session:
         files = await list_scope_files(session, user.id, result_scope)

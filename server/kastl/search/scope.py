@@ -2,11 +2,10 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import and_, col, func, select
+from sqlmodel import and_, col, select
 
 from kastl.database import DatabaseSession
 from kastl.drive.models import DriveItem, IndexState
@@ -19,11 +18,6 @@ class SearchScope:
 
     folder_id: UUID | None = None
     file_ids: Collection[UUID] = ()
-
-
-class ScopeCounts(NamedTuple):
-    file_count: int
-    page_count: int
 
 
 def match_scope(user_id: UUID, scope: SearchScope) -> ColumnElement[bool]:
@@ -39,13 +33,6 @@ def match_scope(user_id: UUID, scope: SearchScope) -> ColumnElement[bool]:
 
 def match_searchable_files(user_id: UUID, scope: SearchScope) -> ColumnElement[bool]:
     return and_(match_scope(user_id, scope), DriveItem.index_state == IndexState.DONE)
-
-
-async def count_scope(session: DatabaseSession, user_id: UUID, scope: SearchScope) -> ScopeCounts:
-    statement = select(func.count(), func.coalesce(func.sum(DriveItem.page_count), 0)).where(
-        match_searchable_files(user_id, scope)
-    )
-    return ScopeCounts._make((await session.exec(statement)).one())
 
 
 async def list_scope_files(

@@ -11,7 +11,7 @@ from uuid import UUID
 import numpy as np
 from numpy.typing import NDArray
 
-from kastl.search.arrays import IntegerArray, compute_offsets
+from kastl.search.arrays import IntegerArray, compute_offsets, count_pairs
 from kastl.search.sentences import split_sentences
 from kastl.search.vocabulary import Vocabulary, build_vocabulary
 from kastl.search.words import TOKEN_PATTERN, split_token
@@ -43,13 +43,6 @@ class Shard:
     def page_count(self) -> int:
         return len(self.page_offsets) - 1
 
-    def get_file_id(self, file_index: int) -> UUID:
-        return UUID(bytes=self.file_ids[file_index].tobytes())
-
-
-def shrink_integers(values: IntegerArray) -> IntegerArray:
-    return values.astype(np.min_scalar_type(values.max(initial=0)))
-
 
 def build_shard(page_texts_by_file_id: Mapping[UUID, Sequence[str]]) -> Shard:
     ids_by_word: dict[str, int] = {}
@@ -65,23 +58,22 @@ def build_shard(page_texts_by_file_id: Mapping[UUID, Sequence[str]]) -> Shard:
             for start, end in split_sentences(text):
                 tokens = TOKEN_PATTERN.findall(text, start, end)
                 word_ids.extend(chain.from_iterable(map(encode_token, tokens)))
-                sentence_offsets.append(len(word_ids))
+                if len(word_ids) > sentence_offsets[-1]:
+                    sentence_offsets.append(len(word_ids))
             page_offsets.append(len(word_ids))
         file_offsets.append(len(page_offsets) - 1)
 
     word_page_indexes = np.arange(file_offsets[-1], dtype=np.int32).repeat(np.diff(page_offsets))
-    pairs, counts = np.unique(
-        np.array(word_ids, np.int64) << 32 | word_page_indexes, return_counts=True
-    )
+    posting_word_ids, page_indexes, counts = count_pairs(np.asarray(word_ids), word_page_indexes)
     return Shard(
         vocabulary=build_vocabulary(list(ids_by_word)),
         file_ids=np.array([file_id.bytes for file_id in page_texts_by_file_id], "V16"),
         file_offsets=np.array(file_offsets),
-        word_ids=np.array(word_ids),
+        word_ids=np.asarray(word_ids),
         page_offsets=np.array(page_offsets),
         sentence_offsets=np.array(sentence_offsets),
-        posting_offsets=compute_offsets(np.bincount(pairs >> 32)),
-        posting_page_indexes=shrink_integers(pairs.astype(np.int32)),
+        posting_offsets=compute_offsets(np.bincount(posting_word_ids)),
+        posting_page_indexes=page_indexes.astype(np.min_scalar_type(file_offsets[-1])),
         posting_counts=counts.clip(max=np.iinfo(np.uint8).max).astype(np.uint8),
     )
 

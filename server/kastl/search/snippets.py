@@ -1,15 +1,17 @@
 """Verbatim excerpts of a page, and the ranges in them that match a query."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 from typing import NamedTuple
 
 import numpy as np
 
 from kastl.search.arrays import FloatArray
+from kastl.search.compounds import add_compound_parts
+from kastl.search.matching import match_terms
 from kastl.search.sentences import split_sentences
-from kastl.search.terms import Term, parse_query
-from kastl.search.vocabulary import build_vocabulary, match_terms
+from kastl.search.terms import ParsedQuery, parse_query
+from kastl.search.vocabulary import build_vocabulary
 from kastl.search.words import TOKEN_PATTERN, split_token
 
 Span = tuple[int, int]
@@ -27,13 +29,14 @@ class TokenMatches(NamedTuple):
     strengths: FloatArray
 
 
-def match_tokens(text: str, terms: Sequence[Term]) -> TokenMatches:
+def match_tokens(text: str, query: ParsedQuery) -> TokenMatches:
     spans_by_word: dict[str, list[Span]] = {}
     for token in TOKEN_PATTERN.finditer(text):
         for word in split_token(token[0]):
             spans_by_word.setdefault(word, []).append(token.span())
     words = list(spans_by_word)
-    matches = match_terms(build_vocabulary(words), terms)
+    vocabulary = build_vocabulary(words)
+    matches = match_terms(vocabulary, add_compound_parts(query, [vocabulary]))
     occurrences = sorted(
         (span, row)
         for row, word_id in enumerate(matches.word_ids)

@@ -2,7 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from kastl.context import AppContext
-from kastl.search import indexing
+from kastl.search import indexing, jobs
 from kastl.tasks import register_task
 
 
@@ -15,6 +15,6 @@ async def update_index(context: AppContext, user_id: UUID) -> None:
 async def recover_index_updates(context: AppContext) -> None:
     """Replace lost tasks, and start the rebuild after a change of the shard format."""
     async with context.create_session() as session:
-        user_ids = await indexing.list_users_with_jobs(session)
+        user_ids = await jobs.list_users_with_jobs(session)
     for user_id in user_ids:
         await context.task_queue.send_task("search.update_index", user_id)

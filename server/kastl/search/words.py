@@ -6,6 +6,8 @@ import unicodedata
 
 import Stemmer
 
+from kastl.search.irregular_forms import BASE_FORMS
+
 # A soft hyphen, PDFium's marks for a hyphenated line end, or a hyphen before a line break.
 HYPHENATION = r"[\xad\x02\ufffe]\s*|[-‐‑][ \t]*\r?\n[ \t]*"
 ALPHANUMERIC_RUN = r"[^\W_]++(?:[\u0300-\u036f]++[^\W_]*+)*+"
@@ -60,4 +62,4 @@ def extract_words(text: str) -> list[str]:
 
 def compute_stems(word: str) -> tuple[str, str]:
     """Return the German and the English stem. Using both makes language detection unnecessary."""
-    return STEMMERS.german.stemWord(word), STEMMERS.english.stemWord(word)
+    return STEMMERS.german.stemWord(word), STEMMERS.english.stemWord(BASE_FORMS.get(word, word))
