@@ -23,7 +23,10 @@ PARTIAL_STRENGTH = 0.85
 PREFIX_STRENGTH = 0.7
 # Shorter overlaps are coincidental, unless they are the whole term.
 MIN_SHARED_LENGTH = 5
-# A partial match contains most of the term, or is itself mostly a sizable part of the term.
+# A lookup of a few words expects nearly those words.
+MAX_LOOKUP_WORD_COUNT = 3
+MIN_LOOKUP_OVERLAP = 0.85
+# For a longer question, a word matches if it contains most of a term or is mostly a part of one.
 MIN_TERM_OVERLAP = 0.6
 MIN_WORD_OVERLAP = 0.75
 MIN_PART_OVERLAP = 0.4
@@ -72,16 +75,9 @@ def match_prefix(vocabulary: Vocabulary, term: str, term_index: int) -> MatchLis
     )
 
 
-def compute_partial_strengths(term_overlaps: FloatArray, word_overlaps: FloatArray) -> FloatArray:
-    """The overlaps are the shared length, relative to the term's and to the word's length."""
-    is_part = (word_overlaps >= MIN_WORD_OVERLAP) & (term_overlaps >= MIN_PART_OVERLAP)
-    similarities = term_overlaps**TERM_OVERLAP_EXPONENT * word_overlaps**WORD_OVERLAP_EXPONENT
-    is_match = (term_overlaps >= MIN_TERM_OVERLAP) | is_part
-    return np.where(is_match, PARTIAL_STRENGTH * similarities, 0)
-
-
-def match_grams(vocabulary: Vocabulary, terms: Sequence[str]) -> MatchList:
+def match_grams(vocabulary: Vocabulary, query: ParsedQuery) -> MatchList:
     """Find compounds that contain a term, parts of a compound term, and similar spellings."""
+    terms = query.terms
     # A number that resembles another is a different number.
     spellings = encode_spellings([term if term.isalpha() else "" for term in terms])
     grams, gram_term_indexes = extract_grams(spellings)
@@ -97,16 +93,23 @@ def match_grams(vocabulary: Vocabulary, terms: Sequence[str]) -> MatchList:
     shared_lengths = gram_counts + (GRAM_LENGTH - 1)
     rows = (shared_lengths >= np.minimum(term_lengths, MIN_SHARED_LENGTH)).nonzero()[0]
     word_ids, term_indexes = np.divmod(pairs[rows], len(terms))
-    strengths = compute_partial_strengths(
-        shared_lengths[rows] / term_lengths[rows],
-        np.minimum(shared_lengths[rows] / vocabulary.word_lengths[word_ids], 1),
+    term_overlaps = shared_lengths[rows] / term_lengths[rows]
+    word_overlaps = np.minimum(shared_lengths[rows] / vocabulary.word_lengths[word_ids], 1)
+    if len(query.words) <= MAX_LOOKUP_WORD_COUNT:
+        is_match = term_overlaps >= MIN_LOOKUP_OVERLAP
+    else:
+        is_part = (word_overlaps >= MIN_WORD_OVERLAP) & (term_overlaps >= MIN_PART_OVERLAP)
+        is_match = (term_overlaps >= MIN_TERM_OVERLAP) | is_part
+    strengths = (
+        PARTIAL_STRENGTH
+        * term_overlaps[is_match] ** TERM_OVERLAP_EXPONENT
+        * word_overlaps[is_match] ** WORD_OVERLAP_EXPONENT
     )
-    is_match = strengths > 0
-    return MatchList(term_indexes[is_match], word_ids[is_match], strengths[is_match])
+    return MatchList(term_indexes[is_match], word_ids[is_match], strengths)
 
 
 def match_terms(vocabulary: Vocabulary, query: ParsedQuery) -> TermMatches:
-    match_lists = [match_stems(vocabulary, query.terms), match_grams(vocabulary, query.terms)]
+    match_lists = [match_stems(vocabulary, query.terms), match_grams(vocabulary, query)]
     if query.prefix is not None:
         match_lists.append(match_prefix(vocabulary, query.prefix, query.terms.index(query.prefix)))
     matches = MatchList(*map(np.concatenate, zip(*match_lists, strict=True)))

@@ -84,7 +84,7 @@ async def test_incomplete_word_matches_as_prefix(index_pdf, search_pages, query)
     assert await search_pages(query) == [("a.pdf", 2)]
 
 
-@pytest.mark.parametrize("query", ["", "  ", "xqzvw", "?!", "\\", "qqqqqqqqqqdepositzzzzzzzzzzzzz"])
+@pytest.mark.parametrize("query", ["", "  ", "xqzvw", "?!", "\\", "zzqxdeposit"])
 async def test_nonsense_finds_nothing(index_pdf, search_pages, query):
     await index_pdf("lease.pdf", "The deposit is 900.")
 
