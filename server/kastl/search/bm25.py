@@ -92,5 +92,6 @@ def compute_bm25_scores(
         relative_lengths = counts.page_lengths.astype(np.float32) / mean_page_length
         saturations = K1 * (1 - B + B * relative_lengths) * counts.strengths
         shares = counts.frequencies / (counts.frequencies + saturations + EPSILON)
-        shard_scores.append(weights @ (counts.strengths * shares))
+        # Unlike `@`, `einsum` does not start BLAS threads, which would compete with other requests.
+        shard_scores.append(np.einsum("t,tp->p", weights, counts.strengths * shares))
     return shard_scores

@@ -73,7 +73,7 @@ async def load_scoped_shards(
         try:
             for shard_id, file_indexes, file_names in rows:
                 blob_id = get_shard_blob_id(user.id, shard_id)
-                shard = await asyncio.to_thread(load_shard, context.blob_store, user_key, blob_id)
+                shard = await load_shard(context.blob_store, user_key, blob_id)
                 shards.append(ScopedShard(shard, np.array(file_indexes), file_names))
         except (FileNotFoundError, DecryptionError, ShardFormatError):
             await request_rebuild(context, user.id, shard_id)

@@ -1,5 +1,6 @@
 """Encrypted shard blobs, and the cache of decrypted shards."""
 
+import asyncio
 import threading
 from uuid import UUID
 
@@ -21,6 +22,7 @@ def compute_shard_size(shard: Shard) -> int:
 SHARD_CACHE: TTLCache[object, Shard] = TTLCache(
     CACHE_SIZE_BYTES, CACHE_LIFETIME_SECONDS, getsizeof=compute_shard_size
 )
+CACHE_CONDITION = threading.Condition()
 
 
 def get_shard_blob_id(user_id: UUID, shard_id: UUID) -> BlobId:
@@ -30,8 +32,20 @@ def get_shard_blob_id(user_id: UUID, shard_id: UUID) -> BlobId:
 @cached(
     SHARD_CACHE,
     key=lambda _blob_store, _user_key, blob_id: blob_id,
-    condition=threading.Condition(),
+    condition=CACHE_CONDITION,
 )
-def load_shard(blob_store: BlobStore, user_key: bytes, blob_id: BlobId) -> Shard:
+def read_shard(blob_store: BlobStore, user_key: bytes, blob_id: BlobId) -> Shard:
     """Blocks. Concurrent calls for one shard decrypt it once."""
     return deserialize_shard(blob_store.read_blob(blob_id, user_key))
+
+
+def evict_expired_shards() -> None:
+    with CACHE_CONDITION:
+        SHARD_CACHE.expire()
+
+
+async def load_shard(blob_store: BlobStore, user_key: bytes, blob_id: BlobId) -> Shard:
+    shard = await asyncio.to_thread(read_shard, blob_store, user_key, blob_id)
+    # The cache evicts only when it is written to, so an idle process would keep purged text.
+    asyncio.get_running_loop().call_later(CACHE_LIFETIME_SECONDS + 1, evict_expired_shards)
+    return shard

@@ -62,9 +62,9 @@ def extract_grams(spellings: Sequence[bytes]) -> tuple[IntegerArray, IntegerArra
 def build_vocabulary(words: Sequence[str]) -> Vocabulary:
     spellings = encode_spellings(words)
     prefixes = np.array(spellings, f"S{PREFIX_LENGTH}")
-    prefix_order = prefixes.argsort().astype(np.int32)
+    prefix_order = prefixes.argsort(stable=True).astype(np.int32)
     stem_hashes = hash_stems(words)
-    stem_order = stem_hashes.argsort().astype(np.int32)
+    stem_order = stem_hashes.argsort(stable=True).astype(np.int32)
     pair_grams, pair_word_ids, _ = count_pairs(*extract_grams(spellings))
     grams, word_counts = np.unique(pair_grams, return_counts=True)
     return Vocabulary(
