@@ -3,5 +3,5 @@ import type { AccountServices } from '@/lib/services/account/types';
 export type FakeAccountServices = AccountServices;
 
 export function createFakeAccountServices(): FakeAccountServices {
-  return {};
+  return { openAuthSession: async () => null };
 }
