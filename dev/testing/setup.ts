@@ -20,11 +20,20 @@ jest.mock(
 );
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('expo-glass-effect', () => ({ isLiquidGlassAvailable: () => false }));
-// FlashList renders no row without native layout.
-jest.mock('@shopify/flash-list', () => ({
-  ...jest.requireActual('@shopify/flash-list'),
-  FlashList: jest.requireActual('react-native').FlatList,
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => crypto.randomUUID(),
 }));
+// FlashList renders no row without native layout. FlatList's batching timer would fire outside `act`.
+jest.mock('@shopify/flash-list', () => {
+  const { createElement } = jest.requireActual('react');
+  const { FlatList } = jest.requireActual('react-native');
+  const batchProps = { initialNumToRender: 50, updateCellsBatchingPeriod: 2 ** 30 };
+  return {
+    ...jest.requireActual('@shopify/flash-list'),
+    FlashList: (props: object) => createElement(FlatList, { ...props, ...batchProps }),
+  };
+});
 
 configure({ asyncUtilTimeout: 15_000 });
 

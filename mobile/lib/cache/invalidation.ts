@@ -3,7 +3,8 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 import type { LiveEvent } from '@/lib/liveEvents';
 import { waitForDelay } from '@/lib/timing';
 
-const BATCH_DELAY_MILLISECONDS = 200;
+const MIN_BATCH_DELAY_MILLISECONDS = 200;
+const MAX_BATCH_DELAY_MILLISECONDS = 1600;
 
 function isOutdatedBy(query: Query, event: LiveEvent): boolean {
   return (query.meta?.invalidatedBy ?? []).some(
@@ -22,6 +23,7 @@ export function createInvalidationListener(queryClient: QueryClient): (event: Li
 
   async function invalidateBatches(): Promise<void> {
     isRunning = true;
+    let delay = MIN_BATCH_DELAY_MILLISECONDS;
     while (pendingEvents.length > 0) {
       const events = pendingEvents.splice(0);
       const predicate = (query: Query): boolean =>
@@ -32,7 +34,8 @@ export function createInvalidationListener(queryClient: QueryClient): (event: Li
         { cancelRefetch: false },
       );
       await queryClient.invalidateQueries({ predicate });
-      await waitForDelay(BATCH_DELAY_MILLISECONDS);
+      await waitForDelay(delay);
+      delay = Math.min(2 * delay, MAX_BATCH_DELAY_MILLISECONDS);
     }
     isRunning = false;
   }

@@ -12,7 +12,8 @@ import type { PdfViewerProps } from '@/lib/services/viewer/types';
 
 // public/pdfjs links to the package, because Metro cannot bundle its worker.
 const PDFJS_URL = '/pdfjs';
-const CANVAS_WIDTH = 1400;
+// As in viewer.css.
+const ZOOM_FACTOR = 2;
 
 async function loadPdf(uri: string): Promise<PDFDocumentLoadingTask> {
   const pdfjs: typeof import('pdfjs-dist') = await import(
@@ -38,7 +39,9 @@ function PdfPage({ page }: { page: PDFPageProxy }): ReactElement {
     const observer = new IntersectionObserver(
       (entries) => {
         if (!entries.at(-1)?.isIntersecting) return frame.replaceChildren();
-        const viewport = page.getViewport({ scale: CANVAS_WIDTH / width });
+        const viewport = page.getViewport({
+          scale: (frame.clientWidth * devicePixelRatio * ZOOM_FACTOR) / width,
+        });
         const canvas = Object.assign(document.createElement('canvas'), {
           width: viewport.width,
           height: viewport.height,
