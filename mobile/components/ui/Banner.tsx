@@ -40,7 +40,7 @@ export function Banner({
         {message}
       </Text>
       {action && (
-        <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
+        <Touchable label={action.label} onPress={() => void action.onPress()} style={styles.action}>
           <Text variant="label" weight="bold" color={content}>
             {action.label}
           </Text>

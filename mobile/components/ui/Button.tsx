@@ -43,7 +43,7 @@ export function Button({
   return (
     <Touchable
       label={label}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
       style={[

@@ -91,7 +91,7 @@ export function FormRow({
       label={label}
       accessibilityValue={{ text: value }}
       accessibilityHint={description}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
     >
       {row}
     </Touchable>

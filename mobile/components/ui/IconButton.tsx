@@ -65,7 +65,7 @@ export function IconButton({ label, onPress, ...props }: IconButtonProps): React
   return (
     <Touchable
       label={label}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       disabled={props.isDisabled || props.isLoading}
       style={styles.circle}
     >

@@ -73,7 +73,7 @@ export function ListRow({
       accessibilityValue={{ text: stateLabel }}
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       onLongPress={longPressActions && playLightHaptic}
       delayLongPress={LONG_PRESS_DELAY_MILLISECONDS}
     >
