@@ -6,7 +6,7 @@ import subprocess
 import sys
 import tempfile
 import time
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator
 from contextlib import ExitStack, contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
@@ -39,6 +39,22 @@ class Stack:
                 raise SystemExit(f"The {name} process exited with code {process.returncode}.")
 
 
+def kill_process_group(process: subprocess.Popen[bytes]) -> None:
+    with suppress(ProcessLookupError):
+        os.killpg(process.pid, signal.SIGKILL)
+    process.wait()
+
+
+def stop_processes(processes: Collection[subprocess.Popen[bytes]]) -> None:
+    deadline = time.monotonic() + STOP_TIMEOUT_SECONDS
+    for process in processes:
+        process.terminate()
+    for process in processes:
+        with suppress(subprocess.TimeoutExpired):
+            process.wait(deadline - time.monotonic())
+        kill_process_group(process)
+
+
 @contextmanager
 def run_processes(commands: dict[str, str]) -> Iterator[dict[str, subprocess.Popen[bytes]]]:
     """Run each command as `python -m COMMAND`, in its own process group."""
@@ -51,15 +67,7 @@ def run_processes(commands: dict[str, str]) -> Iterator[dict[str, subprocess.Pop
     try:
         yield processes
     finally:
-        deadline = time.monotonic() + STOP_TIMEOUT_SECONDS
-        for process in processes.values():
-            process.terminate()
-        for process in processes.values():
-            with suppress(subprocess.TimeoutExpired):
-                process.wait(deadline - time.monotonic())
-            with suppress(ProcessLookupError):
-                os.killpg(process.pid, signal.SIGKILL)
-            process.wait()
+        stop_processes(processes.values())
 
 
 @contextmanager

@@ -14,9 +14,11 @@ from kastl.auth.commands import users_cli
 from kastl.context import AppContext, create_context
 from kastl.logs import LOGGING_CONFIG
 from kastl.maintenance.key_rotation import rewrap_user_keys
+from kastl.maintenance.orphans import delete_orphans, list_orphan_ids
 from kastl.maintenance.verification import verify_storage
 from kastl.migrations import migrate_database
 from kastl.settings import load_settings
+from kastl.storage.blob_store import BlobStore
 from kastl.task_queue import QueueName
 from kastl.worker import run_scheduler, run_worker
 
@@ -91,3 +93,14 @@ def report_storage_problems() -> None:
         typer.echo(problem)
     typer.echo(f"Verified {report.file_count} files: {len(report.problems)} problems.")
     raise typer.Exit(1 if report.problems else 0)
+
+
+@cli.command("delete-orphans")
+def delete_orphan_blobs() -> None:
+    """Delete the blobs that no database row refers to, as after restoring a backup."""
+    orphan_ids = asyncio.run(run_with_context(list_orphan_ids))
+    if orphan_ids:
+        # With a wrong DATABASE_URL every resource is an orphan, so the operator sees the count.
+        typer.confirm(f"Delete {len(orphan_ids)} orphan resources permanently?", abort=True)
+    delete_orphans(BlobStore(load_settings().storage_directory), orphan_ids)
+    typer.echo(f"Deleted {len(orphan_ids)} orphan resources.")

@@ -7,7 +7,7 @@ from importlib import import_module
 from uuid import UUID
 
 from celery import Celery
-from celery.signals import setup_logging
+from celery.signals import beat_init, setup_logging, worker_ready
 
 from kastl.context import create_context
 from kastl.settings import Settings
@@ -26,6 +26,7 @@ TASK_PACKAGES = (
     "chats",
     "sharing",
     "retention",
+    "maintenance",
 )
 
 
@@ -81,3 +82,9 @@ def run_scheduler(settings: Settings) -> None:
 @setup_logging.connect
 def keep_logging_configuration(**_arguments: object) -> None:
     """Celery leaves logging as it is when this signal has a receiver."""
+
+
+@beat_init.connect
+@worker_ready.connect
+def log_readiness(**_arguments: object) -> None:
+    logger.info("process is ready")

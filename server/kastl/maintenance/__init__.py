@@ -1,1 +1,1 @@
-"""Operator tasks across all users: key rotation and storage verification."""
+"""Work across all users: key rotation, storage verification and cleanup."""

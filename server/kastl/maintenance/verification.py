@@ -3,9 +3,8 @@
 import asyncio
 from contextlib import closing
 from dataclasses import dataclass, field
-from uuid import UUID
 
-from sqlmodel import select, union
+from sqlmodel import select
 
 from kastl.accounts.models import User
 from kastl.accounts.service import unwrap_user_key
@@ -13,13 +12,12 @@ from kastl.context import AppContext
 from kastl.database import DatabaseSession
 from kastl.drive.blobs import CONTENT_BLOB_NAME, unwrap_file_key
 from kastl.drive.models import DriveItem, ItemKind
+from kastl.maintenance.orphans import list_orphan_ids
 from kastl.search.models import IndexShard
 from kastl.search.shard_store import get_shard_blob_id
 from kastl.storage.blob_store import BlobId, BlobStore
 from kastl.storage.encryption import DecryptionError
-from kastl.storage.models import BlobDeletion
 from kastl.storage.responses import CHUNK_SIZE_BYTES
-from kastl.uploads.models import Upload
 
 
 @dataclass
@@ -68,24 +66,13 @@ async def verify_user(
         )
 
 
-async def list_referenced_ids(session: DatabaseSession) -> set[UUID]:
-    statement = union(
-        select(DriveItem.id),
-        select(Upload.file_id),
-        select(IndexShard.id),
-        select(BlobDeletion.resource_id),
-    )
-    return set(await session.exec(select(statement.subquery().c.id)))
-
-
 async def verify_storage(context: AppContext) -> StorageReport:
     """A file that a running server purges during the verification is reported as a problem."""
     report = StorageReport()
-    stored_ids = await asyncio.to_thread(context.blob_store.list_resource_ids)
+    for resource_id in await list_orphan_ids(context):
+        report.problems.append(f"orphan resource_id={resource_id}")
     async with context.create_session() as session:
         await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        for resource_id in stored_ids - await list_referenced_ids(session):
-            report.problems.append(f"orphan resource_id={resource_id}")
         for user in (await session.exec(select(User))).all():
             await verify_user(context, session, user, report)
     return report

@@ -14,6 +14,7 @@ from kastl.drive.schemas import FolderResponse, ItemResponse
 from kastl.error_handlers import convert_exception
 from kastl.errors import ErrorCode
 from kastl.sharing.access import LinkAccess
+from kastl.sharing.admission import admit_public_request
 from kastl.sharing.labels import build_title, format_location, has_long_question, list_notices
 from kastl.sharing.markdown import parse_markdown, sanitize_url
 from kastl.sharing.service import PUBLIC_PATH_PREFIX
@@ -46,11 +47,14 @@ class PublicPageRoute(APIRoute):
 
         async def handle_public_request(request: Request) -> Response:
             try:
-                return await handle_request(request)
+                async with admit_public_request(request):
+                    return await handle_request(request)
             except Exception as error:
                 code = convert_exception(error).code
                 if code is ErrorCode.RANGE_NOT_SATISFIABLE:
                     raise
+                if code is ErrorCode.RATE_LIMITED:
+                    return render_public_page(request, "error.html", code.status_code)
                 if code.status_code < 500:
                     return render_public_page(request, "not_found.html", 404)
                 logger.exception("public request failed: code=%s", code)

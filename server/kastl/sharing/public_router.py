@@ -21,6 +21,7 @@ from kastl.drive.schemas import build_item_response
 from kastl.errors import ApiError, ErrorCode
 from kastl.sharing import archives
 from kastl.sharing.access import LinkAccess, authorize_token, list_shared_path
+from kastl.sharing.admission import render_semaphore
 from kastl.sharing.pages import PublicPageRoute, render_answer_page, render_link_page
 from kastl.sharing.service import PUBLIC_PATH_PREFIX
 from kastl.sharing.snapshots import load_snapshot
@@ -126,7 +127,8 @@ async def get_shared_page_image(
     context: ContextDependency,
 ) -> Response:
     """Phone browsers do not display an embedded PDF, so a preview is a list of images."""
-    image = await previews.render_page_image(context, access.owner, path[-1], page_number)
+    async with render_semaphore:
+        image = await previews.render_page_image(context, access.owner, path[-1], page_number)
     return Response(image, media_type=MimeType.JPEG)
 
 

@@ -1,0 +1,47 @@
+import asyncio
+
+import pytest
+
+from kastl.documents.parser_process import MAX_PROCESS_COUNT
+
+
+@pytest.fixture
+async def blocked_renders(monkeypatch, anonymous_client, file, file_link):
+    """Request 20 page images of one link, and yield the renders that start and do not finish."""
+    started_renders = []
+    has_started, may_finish = asyncio.Event(), asyncio.Event()
+
+    async def render_page_image(*arguments):
+        started_renders.append(arguments)
+        has_started.set()
+        await may_finish.wait()
+        return b""
+
+    monkeypatch.setattr("kastl.documents.previews.render_page_image", render_page_image)
+    page_url = f"{file_link['url']}/{file['id']}/pages/1"
+    requests = asyncio.gather(*(anonymous_client.get(page_url) for _ in range(20)))
+    await has_started.wait()
+    await asyncio.wait([requests], timeout=0.5)
+    yield started_renders
+    may_finish.set()
+    await requests
+
+
+async def test_page_images_leave_one_parser_process_free(blocked_renders):
+    assert len(blocked_renders) == MAX_PROCESS_COUNT - 1
+
+
+async def test_backlog_of_one_link_does_not_block_another(
+    anonymous_client, create_link, file, blocked_renders
+):
+    other_link = await create_link("file", file["id"])
+
+    assert (await anonymous_client.get(other_link["url"])).status_code == 200
+
+
+async def test_queued_request_is_refused_after_timeout(
+    monkeypatch, anonymous_client, file_link, blocked_renders
+):
+    monkeypatch.setattr("kastl.sharing.admission.QUEUE_TIMEOUT_SECONDS", 0.01)
+
+    assert (await anonymous_client.get(file_link["url"])).status_code == 429
