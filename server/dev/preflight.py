@@ -27,7 +27,7 @@ def list_missing_programs(settings: Settings) -> list[str]:
     if shutil.which(settings.libreoffice_command) is None:
         messages.append(
             f"LibreOffice ({settings.libreoffice_command}) is not on PATH: "
-            "Office files get no preview and are not searchable."
+            "Office, text and CSV files get no preview and are not searchable."
         )
     if shutil.which(settings.tesseract_command) is None:
         messages.append("Tesseract is not on PATH: scans and photos are not searchable.")

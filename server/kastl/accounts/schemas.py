@@ -34,6 +34,20 @@ class UpdateProfileRequest(ApiModel):
     push_enabled: bool
 
 
+def build_hosting_response(settings: Settings) -> HostingResponse:
+    return HostingResponse(
+        country_code=settings.hosting_country_code,
+        city=settings.hosting_city,
+        operator_name=settings.operator_name,
+        contact_email=settings.operator_contact_email,
+        privacy_policy_url=str(settings.privacy_policy_url),
+        imprint_url=str(settings.imprint_url),
+        model_name=settings.model_name,
+        web_search_available=settings.searxng_base_url is not None,
+        backup_retention_days=settings.backup_retention_days,
+    )
+
+
 def build_user_response(settings: Settings, user: User, passkey_count: int) -> UserResponse:
     return UserResponse(
         id=user.id,
@@ -45,15 +59,5 @@ def build_user_response(settings: Settings, user: User, passkey_count: int) -> U
         passkey_count=passkey_count,
         push_enabled=user.push_enabled,
         root_folder_id=user.root_folder_id,
-        hosting=HostingResponse(
-            country_code=settings.hosting_country_code,
-            city=settings.hosting_city,
-            operator_name=settings.operator_name,
-            contact_email=settings.operator_contact_email,
-            privacy_policy_url=str(settings.privacy_policy_url),
-            imprint_url=str(settings.imprint_url),
-            model_name=settings.model_name,
-            web_search_available=settings.searxng_base_url is not None,
-            backup_retention_days=settings.backup_retention_days,
-        ),
+        hosting=build_hosting_response(settings),
     )

@@ -1,6 +1,12 @@
 from fastapi import APIRouter
 
-from kastl.accounts.schemas import UpdateProfileRequest, UserResponse, build_user_response
+from kastl.accounts.schemas import (
+    HostingResponse,
+    UpdateProfileRequest,
+    UserResponse,
+    build_hosting_response,
+    build_user_response,
+)
 from kastl.accounts.service import lock_user
 from kastl.auth import authorization_codes, passkeys, sessions, two_factor
 from kastl.auth.clients import CurrentClient
@@ -111,6 +117,11 @@ async def log_out(
 ) -> None:
     await sessions.revoke_session(session, user.id, device_session_id)
     await session.commit()
+
+
+@router.get("/hosting")
+async def get_hosting(context: ContextDependency) -> HostingResponse:
+    return build_hosting_response(context.settings)
 
 
 @router.get("/me")

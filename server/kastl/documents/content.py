@@ -25,3 +25,5 @@ class DocumentText:
     # The pages whose text still lacks the result of OCR.
     ocr_page_indexes: list[int]
     has_ocr_failure: bool = False
+    # A PDF in which no page has a text layer.
+    is_scan: bool = False

@@ -95,6 +95,7 @@ def extract_text(pdf: pdfium.PdfDocument, *, is_table: bool = False) -> Document
             raise ProcessingError(
                 SkipReason.TOO_LARGE, f"character_count exceeds {MAX_CHARACTER_COUNT}"
             )
+    document_text.is_scan = character_count == 0
     return document_text
 
 

@@ -14,8 +14,11 @@ from kastl.documents.file_types import IMAGE_TYPES
 from kastl.documents.jobs import ClaimedJob, claim_job, enqueue_job, hold_claim
 from kastl.documents.models import Document, ProcessingStage
 from kastl.documents.stages import StageResult, run_extraction, run_ocr_batch
+from kastl.drive.blobs import open_blob_write_session
 from kastl.drive.changes import publish_item_change
 from kastl.drive.models import DriveItem, IndexState, OcrState, PreviewState, SkipReason
+from kastl.events.schemas import EventType
+from kastl.events.service import publish_event
 from kastl.settings import Settings
 
 logger = logging.getLogger(__name__)
@@ -84,7 +87,7 @@ async def enqueue_next_task(
 async def store_outcome(
     context: AppContext, job: ClaimedJob, outcome: StageResult | SkipReason
 ) -> None:
-    async with context.create_session() as session:
+    async with open_blob_write_session(context, job.file.user_id, job.file.id) as session:
         # A purge waits for this lock, so it deletes the blobs only after they are written.
         file = await session.get(DriveItem, job.file.id, with_for_update={"key_share": True})
         document = await session.get(Document, job.file.id, with_for_update=True)
@@ -97,6 +100,8 @@ async def store_outcome(
             text_blob = {TEXT_BLOB_NAME: TEXT_ADAPTER.dump_json(outcome.text)}
             await asyncio.to_thread(job.blobs.write_blobs, outcome.blobs_by_name | text_blob)
             advance_stage(document, file, outcome.text)
+            if outcome.text.is_scan and file.ocr_state is OcrState.DONE:
+                await publish_event(session, file.user_id, EventType.OCR_DONE, file.id)
         await enqueue_next_task(context, session, document, file)
         await publish_item_change(session, file)
         await session.commit()

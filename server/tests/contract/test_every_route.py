@@ -11,7 +11,7 @@ from tests.contract.operations import OPERATIONS
 PRIVATE_OPERATIONS = [
     operation
     for operation in OPERATIONS
-    if not operation.path.startswith(("/auth/", "/health", "/ready"))
+    if not operation.path.startswith(("/auth/", "/health", "/hosting", "/ready"))
 ]
 INVALID_VALUES = [
     None,
