@@ -112,8 +112,8 @@ def read_ranked_pages(
     user_key = unwrap_user_key(context, user)
     pages = []
     for file in files:
-        # The blob is missing when the file was purged after ranking.
-        with suppress(FileNotFoundError):
+        # A file that was purged after ranking, or is corrupted, must not fail the whole query.
+        with suppress(FileNotFoundError, DecryptionError):
             texts = read_page_texts(context.blob_store, user_key, file)
             pages += [
                 RankedPage(file, score.page, texts[score.page - 1], score.score, score.is_relevant)

@@ -28,7 +28,7 @@ class SearchHit(ApiModel):
     folder_id: UUID = Field(description="The parent folder")
     folder_name: str
     page: int | None = Field(default=None, description="From 1; null when only the name matches")
-    snippet: str = Field(default="", description="Verbatim; empty when only the name matches")
+    snippet: str = Field(default="", description="One line; empty when only the name matches")
     snippet_highlights: list[TextRange] = Field(default=[])
 
 

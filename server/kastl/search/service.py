@@ -14,10 +14,17 @@ from kastl.search.names import find_name_spans, search_names
 from kastl.search.retrieval import RankedPage, rank_pages
 from kastl.search.schemas import SearchHit, TextRange
 from kastl.search.scope import SearchScope
-from kastl.search.snippets import Span, find_snippet_span, match_tokens
+from kastl.search.snippets import (
+    Span,
+    TokenMatches,
+    extend_short_span,
+    find_snippet_span,
+    match_tokens,
+)
 from kastl.search.terms import parse_query
 
-SNIPPET_LENGTH = 160
+MIN_SNIPPET_LENGTH = 60
+MAX_SNIPPET_LENGTH = 160
 
 Result = tuple[DriveItem, RankedPage | None]
 
@@ -38,8 +45,8 @@ def build_highlights(text: str, spans: Iterable[Span]) -> list[TextRange]:
     return ranges
 
 
-def build_hit(query: str, item: DriveItem, parent: DriveItem, page: RankedPage | None) -> SearchHit:
-    hit = SearchHit(
+def build_hit(query: str, item: DriveItem, parent: DriveItem) -> SearchHit:
+    return SearchHit(
         file_id=item.id,
         kind=item.kind,
         name=item.name,
@@ -51,20 +58,35 @@ def build_hit(query: str, item: DriveItem, parent: DriveItem, page: RankedPage |
         folder_id=parent.id,
         folder_name=parent.name,
     )
-    if page is not None:
-        matches = match_tokens(page.text, parse_query(query, is_incomplete=True))
-        start, end = find_snippet_span(page.text, matches, SNIPPET_LENGTH)
-        hit.page = page.page
-        hit.snippet = page.text[start:end]
-        hit.snippet_highlights = build_highlights(
-            hit.snippet,
-            (
-                (match_start - start, match_end - start)
-                for match_start, match_end in matches.spans
-                if start <= match_start < end
-            ),
-        )
-    return hit
+
+
+def add_snippet(hit: SearchHit, page: RankedPage, matches: TokenMatches) -> None:
+    span = find_snippet_span(page.text, matches, MAX_SNIPPET_LENGTH)
+    start, end = extend_short_span(page.text, span, MIN_SNIPPET_LENGTH, MAX_SNIPPET_LENGTH)
+    relative_spans = [
+        (match_start - start, match_end - start)
+        for match_start, match_end in matches.spans
+        if start <= match_start < end
+    ]
+    hit.page = page.page
+    hit.snippet = page.text[start:end].replace("\n", " ")
+    hit.snippet_highlights = build_highlights(hit.snippet, relative_spans)
+
+
+def build_hits(
+    query: str, results: Sequence[Result], parents_by_id: dict[UUID, DriveItem]
+) -> list[SearchHit]:
+    """Omit a result whose folder was trashed after the search."""
+    page_texts = [page.text if page else "" for _, page in results]
+    page_matches = match_tokens(page_texts, parse_query(query, is_incomplete=True))
+    hits = []
+    for (item, page), matches in zip(results, page_matches, strict=True):
+        if item.parent_id in parents_by_id:
+            hit = build_hit(query, item, parents_by_id[item.parent_id])
+            if page is not None:
+                add_snippet(hit, page, matches)
+            hits.append(hit)
+    return hits
 
 
 def merge_results(named_items: Sequence[DriveItem], pages: Sequence[RankedPage]) -> list[Result]:
@@ -89,11 +111,5 @@ async def search_drive(
     parent_ids = {item.parent_id for item, _ in results}
     async with context.create_session() as session:
         statement = select_live_items(user.id).where(col(DriveItem.id).in_(parent_ids))
-        parents = {parent.id: parent for parent in await session.exec(statement)}
-    return await asyncio.to_thread(
-        lambda: [
-            build_hit(query, item, parents[item.parent_id], page)
-            for item, page in results
-            if item.parent_id in parents
-        ]
-    )
+        parents_by_id = {parent.id: parent for parent in await session.exec(statement)}
+    return await asyncio.to_thread(build_hits, query, results, parents_by_id)

@@ -1,7 +1,7 @@
 """Verbatim excerpts of a page, and the ranges in them that match a query."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from typing import NamedTuple
 
 import numpy as np
@@ -29,28 +29,37 @@ class TokenMatches(NamedTuple):
     strengths: FloatArray
 
 
-def match_tokens(text: str, query: ParsedQuery) -> TokenMatches:
-    spans_by_word: dict[str, list[Span]] = {}
-    for token in TOKEN_PATTERN.finditer(text):
-        for word in split_token(token[0]):
-            spans_by_word.setdefault(word, []).append(token.span())
-    words = list(spans_by_word)
+def match_tokens(texts: Sequence[str], query: ParsedQuery) -> list[TokenMatches]:
+    """Return the matches in each of `texts`. A token that they share is analyzed once."""
+    tokens_by_text = [list(TOKEN_PATTERN.finditer(text)) for text in texts]
+    tokens_by_word: dict[str, list[str]] = {}
+    for token in {token[0] for tokens in tokens_by_text for token in tokens}:
+        for word in split_token(token):
+            tokens_by_word.setdefault(word, []).append(token)
+    words = list(tokens_by_word)
     vocabulary = build_vocabulary(words)
     matches = match_terms(vocabulary, add_compound_parts(query, [vocabulary]))
-    occurrences = sorted(
-        (span, row)
-        for row, word_id in enumerate(matches.word_ids)
-        for span in spans_by_word[words[word_id]]
+    strengths_by_token: dict[str, FloatArray] = {}
+    for word_id, strengths in zip(matches.word_ids, matches.strengths, strict=True):
+        for token in tokens_by_word[words[word_id]]:
+            strengths_by_token[token] = np.maximum(strengths_by_token.get(token, 0), strengths)
+    hits_by_text = (
+        [token for token in tokens if token[0] in strengths_by_token] for tokens in tokens_by_text
     )
-    return TokenMatches(
-        [span for span, _ in occurrences], matches.strengths[[row for _, row in occurrences]]
-    )
+    return [
+        TokenMatches(
+            [hit.span() for hit in hits], np.array([strengths_by_token[hit[0]] for hit in hits])
+        )
+        for hits in hits_by_text
+    ]
 
 
-def split_long_sentence(text: str, sentence: Span, max_length: int) -> Iterator[Span]:
-    """Yield windows of whole words that overlap by half, or `sentence` if it is short enough."""
-    start, end = sentence
-    window_pattern = re.compile(rf"\S.{{0,{max_length - 1}}}(?<=\S)(?!\S)|\S{{{max_length}}}")
+def split_long_span(text: str, span: Span, max_length: int) -> Iterator[Span]:
+    """Yield windows of whole words that overlap by half, or `span` if it is short enough."""
+    start, end = span
+    window_pattern = re.compile(
+        rf"\S.{{0,{max_length - 1}}}(?<=\S)(?!\S)|\S{{{max_length}}}", re.DOTALL
+    )
     while window := window_pattern.search(text, start, end):
         yield window.span()
         if window.end() == end:
@@ -63,7 +72,7 @@ def list_excerpts(text: str, max_length: int) -> Iterator[tuple[Span, int]]:
     """Yield each candidate span with the number of sentences that it touches."""
     sentences = split_sentences(text)
     for index, (start, end) in enumerate(sentences):
-        for window in split_long_sentence(text, (start, end), max_length):
+        for window in split_long_span(text, (start, end), max_length):
             yield window, 1
         following_sentences = sentences[index + 1 : index + MAX_SENTENCE_COUNT]
         for sentence_count, (_, following_end) in enumerate(following_sentences, start=2):
@@ -89,10 +98,20 @@ def find_snippet_span(text: str, matches: TokenMatches, max_length: int) -> Span
     return max(excerpts, key=score_excerpt)[0]
 
 
+def extend_short_span(text: str, span: Span, min_length: int, max_length: int) -> Span:
+    """Continue `span`, such as a bare heading, with the following sentences up to `min_length`."""
+    start, end = span
+    if end - start >= min_length:
+        return span
+    sentence_ends = (sentence_end for _, sentence_end in split_sentences(text))
+    end = next((end for end in sentence_ends if end - start >= min_length), len(text))
+    return next(split_long_span(text, (start, end), max_length), span)
+
+
 def select_snippet(
     page_text: str, target_text: str, max_length: int = DEFAULT_SNIPPET_LENGTH
 ) -> str:
     """Return the sentences of `page_text` that best match `target_text`, as an exact substring."""
-    matches = match_tokens(page_text, parse_query(target_text))
+    [matches] = match_tokens([page_text], parse_query(target_text))
     start, end = find_snippet_span(page_text, matches, max_length)
     return page_text[start:end]

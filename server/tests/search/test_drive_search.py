@@ -20,6 +20,13 @@ async def test_content_hit_has_file_page_and_sentence(client, index_pdf):
     assert (hit["fileId"], hit["page"], hit["snippet"]) == (file["id"], 2, "The deposit is 900.")
 
 
+async def test_matching_heading_continues_with_the_next_sentence(client, index_pdf):
+    sentence = "The tenant transfers three monthly rents before moving in."
+    await index_pdf("lease.pdf", f"3. Deposit\n{sentence} Pets are allowed.")
+
+    assert (await get_first_hit(client, "deposit"))["snippet"] == f"3. Deposit {sentence}"
+
+
 async def test_hit_names_its_parent_folder(client, index_pdf):
     folder = await client.create_folder("Contracts")
     await index_pdf("lease.pdf", "The deposit is 900.", folder_id=folder["id"])

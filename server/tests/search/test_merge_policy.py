@@ -27,5 +27,7 @@ def test_backlog_defers_the_merge_of_few_shards():
     assert select_sizes([100] * (BACKLOG_SHARD_COUNT - 1), has_backlog=True) == []
 
 
-def test_many_shards_are_merged_despite_a_backlog():
-    assert len(select_sizes([100] * BACKLOG_SHARD_COUNT, has_backlog=True)) == BACKLOG_SHARD_COUNT
+def test_backlog_merges_only_the_smaller_half_of_many_shards():
+    small_sizes, large_sizes = ([size] * (BACKLOG_SHARD_COUNT // 2) for size in (100, 200))
+
+    assert select_sizes(large_sizes + small_sizes, has_backlog=True) == small_sizes
