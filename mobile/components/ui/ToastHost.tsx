@@ -83,7 +83,7 @@ const useStyles = createStyles((palette) => ({
     backgroundColor: palette.inverseSurface,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flexShrink: 1, marginVertical: 14 },
+  message: { flexShrink: 1, minWidth: 0, marginVertical: 14 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
