@@ -25,8 +25,6 @@ def create_celery_app(broker_url: str) -> Celery:
     celery_app.conf.update(
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
-        # Only a polling transport, such as the one on PostgreSQL, reads this option.
-        broker_transport_options={"polling_interval": 0.1},
         task_default_queue=QueueName.DEFAULT.value,
         task_ignore_result=True,
         worker_enable_remote_control=False,
