@@ -47,8 +47,6 @@ async def insert_shard(
     shard_id: UUID,
     data: memoryview,
 ) -> None:
-    """Write the blob, and cancel its scheduled deletion in the transaction that adds its row."""
-    await session.exec(delete(BlobDeletion).where(col(BlobDeletion.resource_id) == shard_id))
     await asyncio.to_thread(
         context.blob_store.write_blob,
         get_shard_blob_id(locked_user.id, shard_id),
@@ -108,6 +106,10 @@ async def run_job(context: AppContext, user: User, job: IndexJob) -> None:
         await session.commit()
 
         locked_user = await lock_user(session, user.id)
+        cancellation = delete(BlobDeletion).where(col(BlobDeletion.resource_id) == shard_id)
+        if (await session.exec(cancellation)).rowcount == 0:
+            # The deletion already ran, so it no longer guards the blob. The caller repeats the job.
+            return
         replaced_ids = job.replaced_shard_ids
         await session.exec(delete(IndexShard).where(match_any_id(col(IndexShard.id), replaced_ids)))
         await schedule_blob_deletion(context.task_queue, session, user.id, replaced_ids)

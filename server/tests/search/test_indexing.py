@@ -5,7 +5,7 @@ import pytest
 from sqlmodel import select
 
 from dev.samples.pdfs import build_text_pdf
-from kastl.accounts.service import unwrap_user_key
+from kastl.accounts.service import lock_user, unwrap_user_key
 from kastl.documents import pipeline
 from kastl.documents.derived_blobs import TEXT_BLOB_NAME
 from kastl.drive.models import DriveItem, IndexState
@@ -107,6 +107,20 @@ async def test_failure_after_the_blob_write_leaves_no_orphan(
     assert list_shard_paths(context)
 
     await run_tasks("drive.delete_blobs")
+
+    assert list_shard_paths(context) == []
+
+
+async def test_job_writes_no_blob_after_its_scheduled_deletion_ran(
+    context, user, unindexed_file, run_tasks, monkeypatch
+):
+    async def delete_blobs_and_lock_user(session, user_id):
+        await run_tasks("drive.delete_blobs")
+        return await lock_user(session, user_id)
+
+    monkeypatch.setattr(indexing, "lock_user", delete_blobs_and_lock_user)
+
+    await indexing.run_job(context, user, await jobs.find_next_job(context, user.id))
 
     assert list_shard_paths(context) == []
 
