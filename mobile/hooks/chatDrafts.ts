@@ -64,10 +64,12 @@ export function replaceDraftAttachment(
   attachmentId: string,
   replacement?: DraftAttachment,
 ): void {
-  const attachments = getDraft(draftKey).attachments.flatMap((attachment) =>
+  const draft = getDraft(draftKey);
+  const attachments = draft.attachments.flatMap((attachment) =>
     attachment.id === attachmentId ? (replacement ?? []) : attachment,
   );
-  updateDraft(draftKey, { attachments });
+  const isSameFile = replacement?.id === attachmentId;
+  updateDraft(draftKey, { attachments, messageId: isSameFile ? draft.messageId : undefined });
 }
 
 /** Clears the draft if it is still the message `messageId`. The modes stay as they are. */

@@ -1,7 +1,10 @@
 import {
   type InfiniteData,
+  noop,
+  type QueryKey,
   skipToken,
   useInfiniteQuery,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
@@ -11,17 +14,19 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import type { ApiClient } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
 import { buildOfflineOptions, cursorPageOptions, flattenPages } from '@/lib/cache/queryClient';
 import { type AnswerEvent, applyAnswerEvent, readAnswerStream } from '@/lib/chat/answerStream';
 import { buildMessagesKey, cacheMessages } from '@/lib/chat/cache';
-import type { Message } from '@/lib/chat/types';
+import type { Chat, Message } from '@/lib/chat/types';
 
 import { useIsForeground, useIsOnline } from './connectivity';
 import { useApi } from './session';
 import { showErrorToast } from './toasts';
 
 const PAGE_SIZE = 40;
+const PREFETCHED_CHAT_COUNT = 3;
 
 /** Without `messageId` the query stays idle. */
 export function useMessage(messageId: string | undefined): UseQueryResult<Message> {
@@ -42,10 +47,16 @@ function listOldestFirst(data: InfiniteData<Schemas['MessagePage']>): Message[] 
   return flattenPages(data).reverse();
 }
 
-/** The next page holds older messages. Without `chatId` the query stays idle. */
-export function useMessages(chatId: string | undefined): UseInfiniteQueryResult<Message[]> {
-  const api = useApi();
-  return useInfiniteQuery({
+type MessagesOptions = UseInfiniteQueryOptions<
+  Schemas['MessagePage'],
+  Error,
+  Message[],
+  QueryKey,
+  string | undefined
+>;
+
+function buildMessagesOptions(api: ApiClient, chatId: string | undefined): MessagesOptions {
+  return {
     queryKey: buildMessagesKey(chatId),
     queryFn: chatId
       ? ({ pageParam: cursor, signal }) =>
@@ -59,7 +70,26 @@ export function useMessages(chatId: string | undefined): UseInfiniteQueryResult<
     // Citations and attachments say whether their file is in the trash.
     ...buildOfflineOptions({ type: 'chat_changed', id: chatId }, { type: 'trash_changed' }),
     select: listOldestFirst,
-  });
+  };
+}
+
+/** The next page holds older messages. Without `chatId` the query stays idle. */
+export function useMessages(chatId: string | undefined): UseInfiniteQueryResult<Message[]> {
+  return useInfiniteQuery(buildMessagesOptions(useApi(), chatId));
+}
+
+/** Loads the first few of `chats` that are not cached, so that they also open offline. */
+export function useThreadPrefetch(chats: Chat[] | undefined): void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    for (const { id } of chats?.slice(0, PREFETCHED_CHAT_COUNT) ?? []) {
+      // After a failure, the thread loads when its chat is opened.
+      queryClient
+        .infiniteQuery({ ...buildMessagesOptions(api, id), staleTime: 'static' })
+        .catch(noop);
+    }
+  }, [api, queryClient, chats]);
 }
 
 /** The mutation takes the id of the answer. `regenerate` also retries a failed answer. */

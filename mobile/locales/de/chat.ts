@@ -30,8 +30,8 @@ export const chat: typeof english = {
         '{{indexedFiles, number}} von {{totalFiles, number}} gelesen. Danach können Sie senden.',
     },
     failed: {
-      title: 'Indexierung fehlgeschlagen.',
-      message: 'Dieser Hub kann gerade nicht antworten.',
+      title: 'Fehlgeschlagen.',
+      message: 'Der Hub kann nicht antworten.',
     },
     removed: { title: 'Hub entfernt.', message: 'Der Chat bleibt lesbar.' },
   },

@@ -1,6 +1,6 @@
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -105,7 +105,7 @@ function Conversation({ attachmentFileIds, ...params }: RootStackParams['Chat'])
         keyboardVerticalOffset={-bottomInset}
         style={styles.body}
       >
-        {renderContent()}
+        <View style={styles.body}>{renderContent()}</View>
         <Composer
           draftKey={draftKey}
           hubName={hub?.name}

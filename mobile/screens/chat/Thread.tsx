@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FloatingBar } from '@/components/ui/FloatingBar';
@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { GUTTER } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/connectivity';
 import type { PendingQuestion } from '@/hooks/questions';
+import { createStyles } from '@/hooks/theme';
 import { loadNextPage } from '@/lib/cache/queryClient';
 import type { Message } from '@/lib/chat/types';
 
@@ -38,6 +39,7 @@ export function Thread({
   canRegenerate,
 }: ThreadProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isOnline = useIsOnline();
   const listRef = useRef<FlashListRef<Message>>(null);
   const { scrollProps, isFarFromEnd, pauseAutoScroll, resumeAutoScroll } = useAutoScroll(listRef);
@@ -69,7 +71,7 @@ export function Thread({
       <FlashList
         {...scrollProps}
         ref={listRef}
-        testID="thread"
+
         data={messages}
         renderItem={renderMessage}
         keyExtractor={(message) => message.id}
@@ -104,6 +106,7 @@ export function Thread({
           )
         }
       />
+      <View style={styles.edgeFade} />
       {isFarFromEnd && (
         <FloatingBar style={styles.scrollButton}>
           <IconButton icon="arrow-down" label={t('chat.scrollToEnd')} onPress={resumeAutoScroll} />
@@ -113,8 +116,14 @@ export function Thread({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ background }) => ({
+  edgeFade: {
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
+    boxShadow: `inset 0 8px 6px -4px ${background}, inset 0 -14px 10px -6px ${background}`,
+  },
   container: { flex: 1 },
   status: { paddingHorizontal: GUTTER },
   scrollButton: { position: 'absolute', bottom: 8, alignSelf: 'center', padding: 0 },
-});
+}));

@@ -16,6 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { FLOATING_SHADOW, GUTTER } from '@/constants/theme';
 import { useChats } from '@/hooks/chats';
+import { useThreadPrefetch } from '@/hooks/messages';
 import { loadNextPage } from '@/lib/cache/queryClient';
 import { insertSectionTitles } from '@/lib/chat/chatList';
 import type { Chat } from '@/lib/chat/types';
@@ -41,6 +42,7 @@ function ChatList(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useChats();
+  useThreadPrefetch(query.data);
   const newChatButton: ButtonProps = {
     label: t('chat.newChat'),
     icon: 'create-outline',

@@ -50,10 +50,10 @@ function AnswerFooter({
     isLoading: regeneration.isPending,
     onPress: () => regeneration.mutate(answer.id),
   };
-  const hasResult = answer.state !== 'error' && answer.text !== '';
-  const partialCoverage = hasResult ? formatPartialCoverage(answer) : null;
+  const hasText = answer.text !== '';
+  const partialCoverage = hasText ? formatPartialCoverage(answer) : null;
   return (
-    <View style={[styles.footer, answer.text !== '' && styles.footerBelowText]}>
+    <View style={[styles.footer, hasText && styles.footerBelowText]}>
       {answer.state === 'stopped' && <Note icon="stop-circle-outline" text={t('chat.stopped')} />}
       {answer.truncated && <Banner message={t('chat.truncated')} />}
       {answer.webSearchFailed && (
@@ -64,7 +64,7 @@ function AnswerFooter({
       {answer.state === 'error' && (
         <Banner message={translateErrorCode(answer.errorCode ?? 'model_failed')} />
       )}
-      {hasResult ? (
+      {hasText && answer.state !== 'error' ? (
         <View style={styles.actions}>
           <AnswerActions answer={answer} chatTitle={chatTitle} />
           <IconButton

@@ -119,9 +119,12 @@ export function Composer({
 }
 
 const useStyles = createStyles((palette) => ({
-  composer: { gap: 4, paddingTop: 4 },
+  // With the keyboard open on a small screen, the input shrinks so that Send stays visible.
+  composer: { flexShrink: 1, gap: 4, paddingTop: 4 },
   banner: { marginHorizontal: GUTTER },
   inputBar: {
+    flexShrink: 1,
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: 10,
@@ -135,6 +138,7 @@ const useStyles = createStyles((palette) => ({
   },
   input: {
     flex: 1,
+    alignSelf: 'stretch',
     minHeight: MIN_TOUCH_SIZE,
     maxHeight: 132,
     paddingTop: 11,

@@ -11,6 +11,7 @@ import { hasErrorCode } from '@/lib/api/errors';
 import { formatFileError } from '@/lib/chat/attachments';
 import type { DraftAttachment } from '@/lib/chat/drafts';
 import { formatBytes } from '@/lib/formatting';
+import { isRetryable } from '@/lib/uploads/states';
 import { computeUploadProgress, translateUploadError } from '@/lib/uploads/status';
 
 import { AttachmentChip } from '../AttachmentChip';
@@ -98,7 +99,7 @@ function UploadChip({ draftKey, attachment }: ChipProps): ReactElement {
       errorMessage={errorMessage}
       progress={upload && !errorMessage ? computeUploadProgress(upload) : undefined}
     >
-      {upload && errorMessage && (
+      {upload && (upload.state === 'paused' || isRetryable(upload)) && (
         <IconButton
           icon="refresh"
           label={t('chat.retryUpload', { name })}
@@ -125,6 +126,7 @@ export function DraftAttachments({
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      style={styles.scrollView}
       contentContainerStyle={styles.row}
     >
       {attachments.map((attachment) => {
@@ -135,4 +137,7 @@ export function DraftAttachments({
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 4 } });
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  row: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 4 },
+});

@@ -14,6 +14,7 @@ import type { Citation } from '@/lib/chat/types';
 
 import { useOpenCitation } from '../sources';
 
+const CAP_HEIGHT = 12;
 export const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
 /** Null while the answer streams: its citations arrive after the text. */
@@ -72,7 +73,7 @@ export function Link({ url, children }: { url: string; children: ReactNode }): R
   );
 }
 
-/** Stands for an image, which is never loaded. */
+/** Replaces an image, which is never loaded. */
 export function ImageLabel({ children }: { children: string | undefined }): ReactElement {
   const { t } = useTranslation();
   return <Text color="mutedForeground">{`[${children || t('chat.image')}]`}</Text>;
@@ -83,12 +84,12 @@ export function CodeSpan({ children }: { children: string }): ReactElement {
 }
 
 const useStyles = createStyles((palette) => ({
-  // An inline view stands on the baseline. The marker overflows this one, which is only as high as
-  // a capital letter, so that it is centred on the text and does not enlarge the line.
-  markerAnchor: { width: CITATION_NUMBER_SIZE + 2, height: 12 },
+  // The bottom of an inline view is on the baseline. The marker overflows this one, so that it is
+  // centred on the text and does not increase the line height.
+  markerAnchor: { width: CITATION_NUMBER_SIZE + 1, height: CAP_HEIGHT },
   marker: {
     position: 'absolute',
-    top: (12 - CITATION_NUMBER_SIZE) / 2,
+    top: (CAP_HEIGHT - CITATION_NUMBER_SIZE) / 2,
     borderRadius: CITATION_NUMBER_SIZE / 2,
   },
   link: { color: palette.accent, textDecorationLine: 'underline' },

@@ -12,10 +12,10 @@ import { radii } from '@/constants/theme';
 import { createStyles } from '@/hooks/theme';
 import { isNumericColumn } from '@/lib/chat/markdown';
 
-const CELL_PADDING = 12;
+const CELL_PADDING = 10;
 const CHARACTER_WIDTH = 8.6;
-const MIN_LINE_LENGTH = 4;
-const MAX_LINE_LENGTH = 22;
+const MAX_LINE_LENGTH = 24;
+const WRAPPED_LINE_SHARE = 0.6;
 
 function extractText(node: ReactNode): string {
   return Children.toArray(node)
@@ -25,16 +25,25 @@ function extractText(node: ReactNode): string {
     .join('');
 }
 
-/** Flexbox cannot size a column across rows, so the width is estimated from the longest text. */
+function findMaxLength(texts: string[]): number {
+  return Math.max(1, ...texts.map((text) => text.length));
+}
+
+/**
+ * Flexbox cannot size a column across rows, so the width is estimated from the texts. Phrases wrap
+ * before the table has to scroll; words and numbers do not.
+ */
 function computeColumnStyle(cells: ReactNode[]): TextStyle {
   const texts = cells.map(extractText);
-  const longestLength = Math.max(MIN_LINE_LENGTH, ...texts.map((text) => text.length + 1));
-  const textWidth =
-    Math.min(longestLength, MAX_LINE_LENGTH) * CHARACTER_WIDTH * PixelRatio.getFontScale();
-  const width = Math.ceil(textWidth) + 2 * CELL_PADDING;
-  return isNumericColumn(texts.slice(1))
-    ? { width, textAlign: 'right', fontVariant: ['tabular-nums'] }
-    : { width };
+  const values = texts.slice(1);
+  const isNumeric = isNumericColumn(values);
+  const wordLength = findMaxLength(texts.flatMap((text) => text.split(' ')));
+  const valueLength = findMaxLength(values) * (isNumeric ? 1 : WRAPPED_LINE_SHARE);
+  const lineLength = Math.min(Math.max(wordLength, valueLength) + 1, MAX_LINE_LENGTH);
+  const width =
+    Math.ceil(lineLength * CHARACTER_WIDTH * PixelRatio.getFontScale()) + 2 * CELL_PADDING;
+  const size = { width, flexGrow: findMaxLength(texts) };
+  return isNumeric ? { ...size, textAlign: 'right', fontVariant: ['tabular-nums'] } : size;
 }
 
 /** The first of `rows` is the header. */
@@ -77,9 +86,10 @@ const useStyles = createStyles((palette) => ({
   growing: { flexGrow: 1 },
   row: {
     flexDirection: 'row',
+    paddingHorizontal: 4,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: palette.border,
   },
   header: { borderTopWidth: 0, backgroundColor: palette.controlFill },
-  cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingVertical: 9 },
+  cell: { paddingHorizontal: CELL_PADDING, paddingVertical: 9 },
 }));
