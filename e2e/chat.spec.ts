@@ -1,0 +1,196 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+
+import type { Schemas } from '@/lib/api/types';
+import { buildMessage } from '@dev/fakes/api/chatRecords';
+
+import {
+  askQuestion,
+  createChat,
+  listLatestMessages,
+  mockThread,
+  openChat,
+  sendQuestion,
+} from './support/chat';
+import { expect, getButton, selectMenuItem, test } from './support/fixtures';
+import { createPdf } from './support/pdf';
+import type { TestAccount } from './support/TestAccount';
+import { createXlsx } from './support/xlsx';
+
+const LEASE_PAGES = ['The rooms are on the second floor.', 'The deposit is repaid within 30 days.'];
+
+async function createLeaseChat(account: TestAccount) {
+  const file = await account.uploadFile('Lease.pdf', await createPdf(LEASE_PAGES));
+  const chat = await createChat(account, 'Deposit: when?');
+  await askQuestion(account, chat.id, 'When is the deposit repaid?', [file.id]);
+  return chat;
+}
+
+async function scrollThread(page: Page, distance: number) {
+  await page.mouse.move(200, 300);
+  await page.mouse.wheel(0, distance);
+}
+
+test('a spreadsheet total with Deep Think is streamed and saved', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const rows = [
+    ['Item', 'Amount'],
+    ['Rent', 1200.5],
+    ['Power', 310.25],
+    ['Cleaning', 180],
+  ];
+  await account.uploadFile('Costs.xlsx', createXlsx(rows));
+  await openApp(account);
+  await openChat(page, 'New chat');
+  await selectMenuItem(page, 'Add attachment', 'From Drive');
+  await page.getByRole('checkbox', { name: 'Costs.xlsx' }).click();
+  await getButton(page.getByRole('dialog'), /^Attach/).click();
+  await page.getByRole('switch', { name: 'Deep Think' }).click();
+
+  await sendQuestion(page, 'What is the total amount?');
+
+  await expect(getButton(page, 'Stop')).toBeVisible();
+  await expect(getButton(page, /^Costs\.xlsx · .*B2:B4/)).toBeVisible();
+  await expect(page.getByText('1,690.75').first()).toBeVisible();
+  const [answer] = await listLatestMessages(account);
+  expect(answer).toMatchObject({ state: 'complete', deepThink: true });
+});
+
+test('a DOCX export reaches the share sheet', async ({ page, account, openApp }) => {
+  const chat = await createLeaseChat(account);
+  await openApp(account);
+  await openChat(page, chat.title);
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    selectMenuItem(page, 'Export', 'Word (DOCX)'),
+  ]);
+
+  expect(download.suggestedFilename()).toBe('Deposit when.docx');
+  expect(await readFile(await download.path(), 'latin1')).toContain('word/document.xml');
+});
+
+test('offline, a cached chat is readable and Send is disabled', async ({
+  page,
+  context,
+  account,
+  openApp,
+}) => {
+  const chat = await createLeaseChat(account);
+  await openApp(account);
+  await openChat(page, chat.title);
+  await expect(getButton(page, 'Source 1')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await context.setOffline(true);
+  await getButton(page, chat.title).click();
+  await page.getByLabel('Your question').fill('And the rent?');
+
+  await expect(page.getByRole('alert')).toContainText('Offline. You can send when you’re back.');
+  await expect(getButton(page, 'Lease.pdf · Page 2')).toBeVisible();
+  await expect(getButton(page, 'Send')).toBeDisabled();
+});
+
+test('Stop ends the answer on the server', async ({ page, account, openApp }) => {
+  await openApp(account);
+  await openChat(page, 'New chat');
+  await page.getByRole('switch', { name: 'Deep Think' }).click();
+  await sendQuestion(page, 'What can you do?');
+
+  await getButton(page, 'Stop').click();
+
+  await expect(page.getByText('You stopped this answer')).toBeVisible();
+  const [answer] = await listLatestMessages(account);
+  expect(answer.state).toBe('stopped');
+});
+
+test('a device file is stored in Chat attachments and cited', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await openApp(account);
+  await openChat(page, 'New chat');
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    selectMenuItem(page, 'Add attachment', 'From this phone'),
+  ]);
+  await fileChooser.setFiles({
+    name: 'Lease.pdf',
+    mimeType: 'application/pdf',
+    buffer: await createPdf(LEASE_PAGES),
+  });
+
+  await sendQuestion(page, 'When is the deposit repaid?');
+
+  await expect(getButton(page, 'Lease.pdf · Page 2')).toBeVisible();
+  const { items } = await account.getJson<Schemas['ItemPage']>(
+    `/folders/${account.session.rootFolderId}/items`,
+  );
+  expect(items).toMatchObject([{ name: 'Chat attachments', itemCount: 1 }]);
+});
+
+test('a question is stored once if its response is lost', async ({ page, account, openApp }) => {
+  await page.route('**/events', (route) => route.abort());
+  await page.route('**/chats/*/messages', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await openApp(account);
+  await openChat(page, 'New chat');
+  await sendQuestion(page, 'What can you do?');
+  await expect(page.getByText('Not sent.')).toBeVisible();
+
+  await getButton(page, 'Send').click();
+
+  await expect(getButton(page, 'Regenerate')).toBeVisible();
+  expect(await listLatestMessages(account)).toHaveLength(2);
+});
+
+test.describe('a thread that is higher than the screen', () => {
+  test.beforeEach(async ({ page, account, openApp }) => {
+    await openApp(account);
+    await openChat(page, 'New chat');
+    await page.getByRole('switch', { name: 'Deep Think' }).click();
+    await sendQuestion(page, 'What can you do?\n'.repeat(60));
+    await expect(getButton(page, 'Stop')).toBeVisible();
+  });
+
+  test('follows the stream', async ({ page }) => {
+    await expect(getButton(page, 'Regenerate')).toBeInViewport();
+  });
+
+  test('stays in place after the user scrolls up', async ({ page }) => {
+    await scrollThread(page, -300);
+
+    await expect(getButton(page, 'Stop')).toBeHidden();
+    await expect(getButton(page, 'Regenerate')).not.toBeInViewport();
+    await getButton(page, 'Go to the latest message').click();
+    await expect(getButton(page, 'Regenerate')).toBeInViewport();
+  });
+});
+
+test('a chat of 500 messages scrolls to its start with few rows mounted', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const messages = Array.from({ length: 500 }, (_, index) =>
+    buildMessage({ role: index % 2 ? 'assistant' : 'user', text: `Message ${index + 1}.` }),
+  );
+  await mockThread(page, messages);
+  await createChat(account, 'Long chat');
+  await openApp(account);
+  await openChat(page, 'Long chat');
+  await expect(page.getByText('Message 500.')).toBeInViewport();
+
+  await expect(async () => {
+    await scrollThread(page, -5000);
+    await expect(page.getByText('Message 1.')).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+
+  expect(await page.getByText(/^Message \d+/).count()).toBeLessThan(60);
+});
