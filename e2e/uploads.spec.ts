@@ -3,7 +3,13 @@ import type { Schemas } from '@/lib/api/types';
 import { expect, getButton, test } from './support/fixtures';
 import { createPdf } from './support/pdf';
 import { createCredentials, TestAccount } from './support/TestAccount';
-import { createRandomFile, limitUploadSpeed, PART_SIZE_BYTES, pickFiles } from './support/uploads';
+import {
+  createFile,
+  createRandomFile,
+  limitUploadSpeed,
+  PART_SIZE_BYTES,
+  pickFiles,
+} from './support/uploads';
 
 async function downloadOnlyFile(account: TestAccount) {
   const { items } = await account.getJson<{ items: Schemas['FileResponse'][] }>(
@@ -13,12 +19,17 @@ async function downloadOnlyFile(account: TestAccount) {
   return (await account.http.get(`/files/${items[0].id}/content`)).body();
 }
 
-test('a 2 MB PDF shows progress, arrives and raises the storage used', async ({ page, account, openApp, t }) => {
+test('a 2 MB PDF shows progress, arrives and raises the storage used', async ({
+  page,
+  account,
+  openApp,
+  t,
+}) => {
   const buffer = await createPdf(['Annual report'], 2_000_000);
   await openApp(account);
   await limitUploadSpeed(page, 400_000);
 
-  await pickFiles(page, t, { name: 'Report.pdf', mimeType: 'application/pdf', buffer });
+  await pickFiles(page, t, [createFile('Report.pdf', buffer)]);
 
   await expect(page.getByText(/of 2 MB · \d+\ss left/)).toBeVisible();
   await expect(getButton(page, 'Report.pdf')).toBeVisible();
@@ -27,11 +38,16 @@ test('a 2 MB PDF shows progress, arrives and raises the storage used', async ({ 
   await expect(page.getByText('2 MB of 50 GB')).toBeVisible();
 });
 
-test('a reload resumes with the missing parts and gives identical bytes', async ({ page, account, openApp, t }) => {
+test('a reload resumes with the missing parts and gives identical bytes', async ({
+  page,
+  account,
+  openApp,
+  t,
+}) => {
   const file = createRandomFile('Archive.bin', 3 * PART_SIZE_BYTES + 1);
   await openApp(account);
   await page.route(/\/parts\/[23]$/, (route) => route.abort());
-  await pickFiles(page, t, file);
+  await pickFiles(page, t, [file]);
   await expect(page.getByText(/^Interrupted/)).toBeVisible();
 
   await page.goto('about:blank');
@@ -48,18 +64,28 @@ test('a reload resumes with the missing parts and gives identical bytes', async 
 });
 
 for (const sizeBytes of [0, PART_SIZE_BYTES, PART_SIZE_BYTES + 1]) {
-  test(`a file of ${sizeBytes} bytes comes back identical`, async ({ page, account, openApp, t }) => {
+  test(`a file of ${sizeBytes} bytes comes back identical`, async ({
+    page,
+    account,
+    openApp,
+    t,
+  }) => {
     const file = createRandomFile('Archive.bin', sizeBytes);
     await openApp(account);
 
-    await pickFiles(page, t, file);
+    await pickFiles(page, t, [file]);
 
     await expect(getButton(page, file.name)).toBeVisible();
     expect((await downloadOnlyFile(account)).equals(file.buffer)).toBe(true);
   });
 }
 
-test('files picked offline wait and upload after reconnecting', async ({ page, account, openApp, t }) => {
+test('files picked offline wait and upload after reconnecting', async ({
+  page,
+  account,
+  openApp,
+  t,
+}) => {
   const files = [createRandomFile('First.bin', 1000), createRandomFile('Second.bin', 2000)];
   await openApp(account);
   await expect(page.getByText('No files yet')).toBeVisible();
@@ -75,15 +101,20 @@ test('files picked offline wait and upload after reconnecting', async ({ page, a
 test('a file that exceeds the quota shows "Storage full"', async ({ page, openApp, t }) => {
   await openApp(await TestAccount.signIn(await createCredentials({ quotaBytes: 1000 })));
 
-  await pickFiles(page, t, createRandomFile('Archive.bin', 1001));
+  await pickFiles(page, t, [createRandomFile('Archive.bin', 1001)]);
 
   await expect(page.getByText('Storage full')).toBeVisible();
 });
 
-test('"Keep both" numbers a name that differs only in its Unicode form', async ({ page, account, openApp, t }) => {
+test('"Keep both" numbers a name that differs only in its Unicode form', async ({
+  page,
+  account,
+  openApp,
+  t,
+}) => {
   await account.uploadFile('Müller.pdf', await createPdf(['Invoice']));
   await openApp(account);
-  await pickFiles(page, t, createRandomFile('Müller.pdf'.normalize('NFD'), 1000));
+  await pickFiles(page, t, [createRandomFile('Müller.pdf'.normalize('NFD'), 1000)]);
 
   await getButton(page, 'Keep both').click();
 

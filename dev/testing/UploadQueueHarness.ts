@@ -73,7 +73,7 @@ export class UploadQueueHarness {
   }
 
   getUpload(uploadId: string) {
-    return this.queue.store.getState().uploads.get(uploadId);
+    return this.queue.repository.getUpload(uploadId);
   }
 
   getUploadedContent(uploadId: string) {

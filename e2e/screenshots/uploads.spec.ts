@@ -1,14 +1,20 @@
 import { expect, getButton, selectMenuItem, test } from '../support/fixtures';
 import { createPdf } from '../support/pdf';
 import { createCredentials, TestAccount } from '../support/TestAccount';
-import { createRandomFile, limitUploadSpeed, pickFiles } from '../support/uploads';
+import { createFile, createRandomFile, limitUploadSpeed, pickFiles } from '../support/uploads';
 
-test('running, paused and finished uploads', async ({ page, account, openApp, t, captureScreen }) => {
+test('running, paused and finished uploads', async ({
+  page,
+  account,
+  openApp,
+  t,
+  captureScreen,
+}) => {
   await account.createFolder('Contracts');
   await openApp(account);
   const removeSpeedLimit = await limitUploadSpeed(page, 1_000_000);
   await pickFiles(page, t, [
-    { name: 'Invoice.pdf', mimeType: 'application/pdf', buffer: await createPdf(['Invoice'], 86e3) },
+    createFile('Invoice.pdf', await createPdf(['Invoice'], 86e3)),
     createRandomFile('Annual report 2026.pdf', 24e6),
     createRandomFile('Site visit.mov', 27e6),
   ]);

@@ -1,25 +1,33 @@
 import { randomBytes } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
 
-import type { FileChooser, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { selectMenuItem } from './fixtures';
+import { selectMenuItem, test } from './fixtures';
 
 export const PART_SIZE_BYTES = 8 * 1024 * 1024;
 
+/** Writes to disk, because Playwright hands a large buffer to the file chooser very slowly. */
+export function createFile(name: string, buffer: Buffer) {
+  const path = test.info().outputPath(name);
+  writeFileSync(path, buffer);
+  return { name, path, buffer };
+}
+
 export function createRandomFile(name: string, sizeBytes: number) {
-  return { name, mimeType: 'application/octet-stream', buffer: randomBytes(sizeBytes) };
+  return createFile(name, randomBytes(sizeBytes));
 }
 
 /** Picks `files` through the add button of the open folder. */
 export async function pickFiles(
   page: Page,
   t: TFunction,
-  files: Parameters<FileChooser['setFiles']>[0],
+  files: { path: string }[],
 ): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await selectMenuItem(page, t('drive.add.label'), t('drive.add.uploadFile'));
-  await (await fileChooser).setFiles(files);
+  await (await fileChooser).setFiles(files.map(({ path }) => path));
 }
 
 /** Returns the function that removes the limit. */

@@ -14,15 +14,25 @@ import { UploadQueue } from '@/lib/uploads/queue';
 import { isActive } from '@/lib/uploads/states';
 import { listBatchUploads } from '@/lib/uploads/summary';
 
-/** Reloads the lists itself, because the event stream may be reconnecting. */
+const RELOAD_DEBOUNCE_MILLISECONDS = 1000;
+
+/** Reloads the lists after the last upload of a burst, in case the event stream is down. */
 function createCompletionListener(
   queryClient: QueryClient,
   userId: string,
 ): QueueOptions['onUploaded'] {
   const invalidateQueries = createInvalidationListener(queryClient);
-  return ({ name, folderId, isRelocated }) => {
-    invalidateQueries({ type: 'folder_changed', id: folderId });
+  const changedFolderIds = new Set<string>();
+  let reloadTimer: ReturnType<typeof setTimeout>;
+  const reloadLists = (): void => {
+    changedFolderIds.forEach((id) => invalidateQueries({ type: 'folder_changed', id }));
+    changedFolderIds.clear();
     invalidateQueries({ type: 'account_changed', id: userId });
+  };
+  return ({ name, folderId, isRelocated }) => {
+    changedFolderIds.add(folderId);
+    clearTimeout(reloadTimer);
+    reloadTimer = setTimeout(reloadLists, RELOAD_DEBOUNCE_MILLISECONDS);
     if (isRelocated) showToast({ message: i18n.t('uploads.relocatedToast', { name }) });
   };
 }
@@ -38,7 +48,9 @@ export function UploadQueueProvider({ children }: { children: ReactNode }): Reac
     const onUploaded = createCompletionListener(queryClient, userId);
     return new UploadQueue({ userId, rootFolderId, api, services, onUploaded });
   });
-  const hasActiveUpload = useStore(queue.store, (state) => listBatchUploads(state).some(isActive));
+  const hasActiveUpload = useStore(queue.repository.store, (state) =>
+    listBatchUploads(state).some(isActive),
+  );
   const needsWakeLock = hasActiveUpload && isOnline && isForeground;
 
   useEffect(() => {

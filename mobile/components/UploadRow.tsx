@@ -125,7 +125,7 @@ export const UploadRow = memo(function UploadRow({
 const styles = StyleSheet.create({
   progress: { marginTop: 2, marginBottom: 4 },
   statusLine: { flexDirection: 'row', gap: 4 },
-  statusIcon: { paddingTop: 1 },
+  statusIcon: { paddingTop: 2 },
   statusText: { flex: 1, fontVariant: ['tabular-nums'] },
   keepBothButton: { alignSelf: 'flex-start', marginTop: 8 },
 });

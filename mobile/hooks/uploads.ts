@@ -18,7 +18,7 @@ export const [UploadQueueContext, useUploadQueue] =
 
 /** Re-renders only if the selection differs in a shallow comparison. */
 function useQueueSelector<Selection>(selector: (state: QueueState) => Selection): Selection {
-  return useStore(useUploadQueue().store, useShallow(selector));
+  return useStore(useUploadQueue().repository.store, useShallow(selector));
 }
 
 function findUpload({ uploads }: QueueState, uploadId: string): Upload | undefined {

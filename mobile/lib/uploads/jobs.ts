@@ -129,5 +129,5 @@ export async function runCleanupJob(
       if (signal.aborted) return;
     }
   }
-  context.repository.removeUploads([upload.id]);
+  context.repository.removeUpload(upload.id);
 }

@@ -62,7 +62,7 @@ describe('transfer', () => {
     await expect(harness.queue.enqueueBytes(scan, { folderId: 'root' })).rejects.toBe(error);
     await advanceTime();
 
-    expect(harness.queue.store.getState().uploads.size).toBe(0);
+    expect(harness.queue.repository.listUploads()).toEqual([]);
   });
 });
 
@@ -88,6 +88,17 @@ describe('scheduling', () => {
 
     expect(harness.getUpload(smallFile.id)?.state).toBe('done');
     expect(harness.getUpload(largeIds[0])?.state).toBe('uploading');
+  });
+
+  test('observers get the pick at once and the transfers as one batch', async () => {
+    const listener = jest.fn();
+    harness.queue.repository.store.subscribe(listener);
+
+    const [id] = await harness.enqueueFiles(20);
+    await advanceTime(1000);
+
+    const states = listener.mock.calls.map(([{ uploads }]) => uploads.get(id).state);
+    expect(states).toEqual(['preparing', 'done']);
   });
 
   test('1,000 files arrive with a constant number of writes each', async () => {

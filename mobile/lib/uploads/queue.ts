@@ -1,5 +1,3 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import type { PickedFile } from '@/lib/services/uploads/types';
 
 import type { QueueOptions, UploadContext } from './context';
@@ -12,7 +10,7 @@ import {
   runTransferJob,
 } from './jobs';
 import { PartScheduler } from './partScheduler';
-import { type QueueState, UploadRepository } from './repository';
+import { UploadRepository } from './repository';
 import {
   hasNameConflict,
   isActive,
@@ -36,9 +34,8 @@ const FORBIDDEN_CHARACTER_PATTERN = /[/\x00-\x1f\x7f]/g;
 
 /** One account's persistent upload queue. Each upload runs at most one job at a time. */
 export class UploadQueue {
-  readonly store: StoreApi<QueueState>;
+  readonly repository: UploadRepository;
   private readonly context: UploadContext;
-  private readonly repository: UploadRepository;
   private readonly jobs = new Map<string, { controller: AbortController; result: Promise<void> }>();
   private isRunning = false;
   private isOnline = true;
@@ -46,7 +43,6 @@ export class UploadQueue {
   constructor(options: QueueOptions) {
     const storage = new UploadStorage(options.userId);
     this.repository = new UploadRepository(storage);
-    this.store = this.repository.store;
     this.context = {
       ...options,
       storage,
@@ -144,6 +140,7 @@ export class UploadQueue {
     );
     repository.updateUploads(stoppedIds, { state: 'queued', errorCode: undefined });
     repository.updateUploads(repository.filterIds(stoppedIds, needsImport), { state: 'preparing' });
+    repository.publishChanges();
     this.skipBackoff(uploadIds);
   }
 
@@ -167,6 +164,7 @@ export class UploadQueue {
 
   private interruptUploads(uploadIds: string[], state: 'paused' | 'cancelled'): void {
     this.repository.updateUploads(uploadIds, { state });
+    this.repository.publishChanges();
     this.abortJobs(uploadIds);
     this.scheduleJobs();
   }

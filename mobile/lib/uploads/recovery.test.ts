@@ -264,7 +264,7 @@ describe('a change on the device', () => {
 });
 
 test('every file arrives once and intact after any sequence of faults', async () => {
-  const listIds = () => [...harness.queue.store.getState().uploads.keys()];
+  const listIds = () => harness.queue.repository.listUploads().map(({ id }) => id);
   const faults = {
     dropPart: () => harness.server.uploads.dropNextPart(1),
     dropCreateResponse: () => harness.server.uploads.dropNextResponse(UPLOAD_ROUTES.create),

@@ -6,6 +6,8 @@ import type { Upload } from './types';
 
 // Finished uploads outlast a restart, so that a chat draft can resolve its attachments.
 const MAX_RESTORED_DONE_COUNT = 500;
+// Small files cause hundreds of changes a second. Rendering each one would delay the transfers.
+const PUBLISH_DELAY_MILLISECONDS = 200;
 
 export interface QueueState {
   /** By id, in the order of processing: the smallest file first. */
@@ -14,85 +16,94 @@ export interface QueueState {
   batchStartedAt: number;
 }
 
-function indexBySize(uploads: Upload[]): Map<string, Upload> {
-  const sortedUploads = [...uploads].sort((left, right) => left.sizeBytes - right.sizeBytes);
-  return new Map(sortedUploads.map((upload) => [upload.id, upload]));
-}
-
-/** The observable list of uploads. Changes are written through to `storage`. */
+/** The list of uploads. A change goes to `storage` at once, and to `store` in a batch. */
 export class UploadRepository {
-  readonly store = createStore<QueueState>(() => ({
-    uploads: new Map(),
-    batchStartedAt: Date.now(),
-  }));
+  private uploads = new Map<string, Upload>();
+  private batchStartedAt = Date.now();
+  private publishTimer?: ReturnType<typeof setTimeout>;
+  readonly store = createStore(() => this.createSnapshot());
 
   constructor(private readonly storage: UploadStorage) {}
 
   getUpload(uploadId: string): Upload | undefined {
-    return this.store.getState().uploads.get(uploadId);
+    return this.uploads.get(uploadId);
   }
 
   listUploads(): Upload[] {
-    return Array.from(this.store.getState().uploads.values());
+    return Array.from(this.uploads.values());
   }
 
   filterIds(uploadIds: string[], predicate: (upload: Upload) => boolean): string[] {
     return uploadIds.filter((id) => {
-      const upload = this.getUpload(id);
+      const upload = this.uploads.get(id);
       return upload && predicate(upload);
     });
   }
 
   async restoreUploads(): Promise<void> {
     const restoredUploads = (await this.storage.loadUploads())
-      .filter(({ id }) => !this.getUpload(id))
+      .filter(({ id }) => !this.uploads.has(id))
       .map((upload): Upload =>
         upload.state === 'uploading' ? { ...upload, state: 'queued' } : upload,
       );
-    this.store.setState({ uploads: indexBySize([...restoredUploads, ...this.listUploads()]) });
-    const outdatedUploads = restoredUploads
+    this.insertUploads(restoredUploads);
+    restoredUploads
       .filter(isDone)
       .sort((left, right) => Number(right.finishedAt) - Number(left.finishedAt))
-      .slice(MAX_RESTORED_DONE_COUNT);
-    this.removeUploads(outdatedUploads.map(({ id }) => id));
+      .slice(MAX_RESTORED_DONE_COUNT)
+      .forEach(({ id }) => this.removeUpload(id));
+    this.publishChanges();
   }
 
   addUploads(newUploads: Upload[]): void {
-    const existingUploads = this.listUploads();
-    if (!existingUploads.some(isPending)) this.store.setState({ batchStartedAt: Date.now() });
-    this.commitChanges(
-      indexBySize([...existingUploads, ...newUploads]),
-      newUploads.map(({ id }) => id),
-    );
+    if (!this.listUploads().some(isPending)) this.batchStartedAt = Date.now();
+    this.insertUploads(newUploads);
+    this.storeUploads(newUploads.map(({ id }) => id));
+    this.publishChanges();
   }
 
   updateUploads(uploadIds: string[], changes: Partial<Upload>): void {
-    this.commitChanges(this.applyChanges(uploadIds, changes), uploadIds);
+    uploadIds.forEach((id) => this.updateInMemory(id, changes));
+    this.storeUploads(uploadIds);
   }
 
   /** For changes that are too frequent to store. */
   updateInMemory(uploadId: string, changes: Partial<Upload>): void {
-    this.store.setState({ uploads: this.applyChanges([uploadId], changes) });
+    const upload = this.uploads.get(uploadId);
+    if (upload) this.uploads.set(uploadId, { ...upload, ...changes });
+    this.schedulePublish();
   }
 
-  removeUploads(uploadIds: string[]): void {
-    const uploads = new Map(this.store.getState().uploads);
-    uploadIds.forEach((id) => uploads.delete(id));
-    this.commitChanges(uploads, uploadIds);
+  removeUpload(uploadId: string): void {
+    this.uploads.delete(uploadId);
+    this.storeUploads([uploadId]);
+    this.schedulePublish();
   }
 
-  private applyChanges(uploadIds: string[], changes: Partial<Upload>): Map<string, Upload> {
-    const uploads = new Map(this.store.getState().uploads);
-    for (const id of uploadIds) {
-      const upload = uploads.get(id);
-      if (upload) uploads.set(id, { ...upload, ...changes });
-    }
-    return uploads;
+  /** Updates `store` without the delay, as the response to a user's action. */
+  publishChanges(): void {
+    clearTimeout(this.publishTimer);
+    this.publishTimer = undefined;
+    this.store.setState(this.createSnapshot());
   }
 
-  private commitChanges(uploads: Map<string, Upload>, changedIds: string[]): void {
-    changedIds.forEach((id) => this.storage.stageWrite(id, uploads.get(id) ?? null));
+  private schedulePublish(): void {
+    this.publishTimer ??= setTimeout(() => this.publishChanges(), PUBLISH_DELAY_MILLISECONDS);
+  }
+
+  private createSnapshot(): QueueState {
+    return { uploads: new Map(this.uploads), batchStartedAt: this.batchStartedAt };
+  }
+
+  private insertUploads(newUploads: Upload[]): void {
+    const sortedUploads = [...this.listUploads(), ...newUploads].sort(
+      (left, right) => left.sizeBytes - right.sizeBytes,
+    );
+    this.uploads = new Map(sortedUploads.map((upload) => [upload.id, upload]));
+  }
+
+  private storeUploads(uploadIds: string[]): void {
+    uploadIds.forEach((id) => this.storage.stageWrite(id, this.uploads.get(id) ?? null));
     void this.storage.flushWrites();
-    this.store.setState({ uploads });
   }
 }

@@ -81,13 +81,13 @@ export function describeUpload(upload: Upload, isOnline: boolean, retrySeconds: 
 export function describeSummary(summary: UploadSummary, isOnline: boolean): SummaryStatus {
   const { activeCount, pausedCount, failedCount, doneCount } = summary;
   const progress = computeUploadProgress(summary);
-  const details = joinDetails(
-    failedCount > 0 && i18n.t('uploads.failedCount', { count: failedCount }),
-    formatByteProgress(summary),
-  );
+  const details =
+    failedCount > 0
+      ? i18n.t('uploads.failedCount', { count: failedCount })
+      : formatByteProgress(summary);
   if (activeCount > 0 && (!isOnline || summary.isStalled)) {
     const title = i18n.t('uploads.summaryWaiting', { count: activeCount });
-    return { icon: 'time', tone: 'neutral', title, details, progress };
+    return { icon: 'hourglass-outline', tone: 'neutral', title, details, progress };
   }
   if (activeCount > 0) {
     const title = i18n.t('uploads.summaryActive', { count: activeCount });

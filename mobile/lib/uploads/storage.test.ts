@@ -28,7 +28,8 @@ test('a queue stored in version 1 opens and continues', async () => {
 
   await harness.restartApp();
 
-  expect(Object.fromEntries(harness.queue.store.getState().uploads)).toEqual({
+  const entries = harness.queue.repository.listUploads().map((upload) => [upload.id, upload]);
+  expect(Object.fromEntries(entries)).toEqual({
     preparing: expect.objectContaining({ state: 'done', name: 'Photo.jpg' }),
     uploading: expect.objectContaining({ state: 'done', name: 'Scan.pdf' }),
     paused: expect.objectContaining({ state: 'paused', sentBytes: 16777216 }),

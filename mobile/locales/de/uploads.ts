@@ -40,8 +40,8 @@ export const uploads: typeof english = {
   bulkActions: 'Aktionen für alle Uploads',
   needsAttention: 'Bitte prüfen',
   inProgress: 'Ausstehend',
-  failedCount_one: '{{count, number}} Fehler',
-  failedCount_other: '{{count, number}} Fehler',
+  failedCount_one: '{{count, number}} gestoppt',
+  failedCount_other: '{{count, number}} gestoppt',
   summaryActive_one: '{{count, number}} Upload läuft',
   summaryActive_other: '{{count, number}} Uploads laufen',
   summaryWaiting_one: '{{count, number}} Upload wartet',
@@ -57,6 +57,7 @@ export const uploads: typeof english = {
   offlineMessage: 'Uploads laufen weiter, sobald Sie online sind.',
   emptyTitle: 'Keine Uploads',
   emptyMessage: 'Neue Dateien und Scans erscheinen hier, bis sie sicher in Ihrem Drive liegen.',
+  backToDrive: 'Zurück zu Drive',
   errors: {
     copy_failed: 'Nicht lesbar. Geben Sie Speicher frei oder fügen Sie die Datei erneut hinzu.',
     copy_changed: 'Die Datei wurde geändert oder entfernt. Bitte fügen Sie sie erneut hinzu.',

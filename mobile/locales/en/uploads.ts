@@ -38,8 +38,8 @@ export const uploads = {
   bulkActions: 'Actions for all uploads',
   needsAttention: 'Needs attention',
   inProgress: 'In progress',
-  failedCount_one: '{{count, number}} failed',
-  failedCount_other: '{{count, number}} failed',
+  failedCount_one: '{{count, number}} needs attention',
+  failedCount_other: '{{count, number}} need attention',
   summaryActive_one: 'Uploading {{count, number}} file',
   summaryActive_other: 'Uploading {{count, number}} files',
   summaryWaiting_one: '{{count, number}} upload waiting',
@@ -55,6 +55,7 @@ export const uploads = {
   offlineMessage: 'Uploads continue when you’re back.',
   emptyTitle: 'No uploads',
   emptyMessage: 'Files that you add or scan appear here until they’re safe in your Drive.',
+  backToDrive: 'Back to Drive',
   errors: {
     copy_failed: 'Couldn’t be read. Free up space on your phone, or add it again.',
     copy_changed: 'The file changed or was removed. Please add it again.',

@@ -57,7 +57,7 @@ export function UploadsSheet({ navigation }: RootScreenProps<'UploadsSheet'>): R
           sideTiles={[getFileTypeTile('image'), getFileTypeTile('document')]}
           title={t('uploads.emptyTitle')}
           message={t('uploads.emptyMessage')}
-          action={{ label: t('common.done'), onPress: () => navigation.goBack() }}
+          action={{ label: t('uploads.backToDrive'), onPress: () => navigation.goBack() }}
         />
       ) : (
         <FlashList
