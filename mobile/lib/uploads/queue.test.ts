@@ -77,6 +77,21 @@ describe('scheduling', () => {
     expect(computeSha256).toHaveBeenCalledTimes(3);
   });
 
+  test.each([
+    [1000, [0, 1, 2, 3]],
+    [20_000, [0, 1]],
+  ])('after a first part of %d ms the parts %j have started', async (duration, partIndexes) => {
+    const resumeFirstPart = harness.server.uploads.stallParts();
+    harness.server.uploads.stallParts(1);
+    await harness.enqueueFile({ sizeBytes: 9 * PART_SIZE_BYTES });
+    await advanceTime(duration);
+
+    resumeFirstPart();
+    await advanceTime();
+
+    expect(harness.listRequestedPartIndexes()).toEqual(partIndexes);
+  });
+
   test('a small file overtakes large files that started earlier', async () => {
     const resumeFirstParts = harness.server.uploads.stallParts();
     harness.server.uploads.stallParts(3);

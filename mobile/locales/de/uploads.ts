@@ -39,7 +39,7 @@ export const uploads: typeof english = {
   keepBothForAll: 'Jeweils beide behalten',
   bulkActions: 'Aktionen für alle Uploads',
   needsAttention: 'Bitte prüfen',
-  inProgress: 'Ausstehend',
+  remaining: 'Ausstehend',
   failedCount_one: '{{count, number}} gestoppt',
   failedCount_other: '{{count, number}} gestoppt',
   summaryActive_one: '{{count, number}} Upload läuft',

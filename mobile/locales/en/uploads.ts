@@ -37,7 +37,7 @@ export const uploads = {
   keepBothForAll: 'Keep both for all',
   bulkActions: 'Actions for all uploads',
   needsAttention: 'Needs attention',
-  inProgress: 'In progress',
+  remaining: 'Remaining',
   failedCount_one: '{{count, number}} needs attention',
   failedCount_other: '{{count, number}} need attention',
   summaryActive_one: 'Uploading {{count, number}} file',

@@ -4,6 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { type SessionEndReason, SessionManager } from '@/lib/auth/sessionManager';
 import * as timing from '@/lib/timing';
+import { UploadRepository } from '@/lib/uploads/repository';
 import * as status from '@/lib/uploads/status';
 import { UploadStorage } from '@/lib/uploads/storage';
 import { FakeApiServer } from '@dev/fakes/api/FakeApiServer';
@@ -13,6 +14,12 @@ import { pressButton, renderApp, selectMenuItem } from '@dev/testing/renderApp';
 
 let server: FakeApiServer;
 let services: FakeServices;
+
+// The queue publishes from a timer, which can fire outside `act`.
+const { publishChanges } = UploadRepository.prototype;
+jest.spyOn(UploadRepository.prototype, 'publishChanges').mockImplementation(function (this: UploadRepository) {
+  act(() => publishChanges.call(this));
+});
 
 beforeEach(() => {
   server = new FakeApiServer();

@@ -29,7 +29,7 @@ export function UploadsSheet({ navigation }: RootScreenProps<'UploadsSheet'>): R
       actions: [bulkActions.retry, bulkActions.keepBoth],
     },
     {
-      title: t('uploads.inProgress'),
+      title: t('uploads.remaining'),
       uploadIds: useUploadIds(isPending),
       actions: [bulkActions.pause, bulkActions.resume],
     },
