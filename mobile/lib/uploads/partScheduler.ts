@@ -27,7 +27,14 @@ export class PartScheduler {
     const onAbort = (): void => this.dispatchParts();
     options.signal.addEventListener('abort', onAbort);
     return new Promise<void>((resolve, reject) => {
-      this.groups.push({ ...options, partIndexes: [...options.partIndexes], inFlightCount: 0, isParallel: false, resolve, reject });
+      this.groups.push({
+        ...options,
+        partIndexes: [...options.partIndexes],
+        inFlightCount: 0,
+        isParallel: false,
+        resolve,
+        reject,
+      });
       this.groups.sort((left, right) => left.fileSizeBytes - right.fileSizeBytes);
       this.dispatchParts();
     }).finally(() => options.signal.removeEventListener('abort', onAbort));

@@ -9,7 +9,7 @@ export const uploads: typeof english = {
   uploaded: 'Hochgeladen',
   interrupted: 'Unterbrochen',
   serverFull: 'Server voll',
-  retryCountdown: 'weiter in\u00a0{{seconds}}\u00a0s',
+  retryCountdown: 'weiter\u00a0in\u00a0{{seconds}}\u00a0s',
   byteProgress: '{{sent}} von {{total}}',
   secondsLeft: 'noch\u00a0{{seconds}}\u00a0s',
   minutesLeft: 'noch\u00a0{{minutes}}\u00a0min',

@@ -17,7 +17,9 @@ let services: FakeServices;
 
 // The queue publishes from a timer, which can fire outside `act`.
 const { publishChanges } = UploadRepository.prototype;
-jest.spyOn(UploadRepository.prototype, 'publishChanges').mockImplementation(function (this: UploadRepository) {
+jest.spyOn(UploadRepository.prototype, 'publishChanges').mockImplementation(function (
+  this: UploadRepository,
+) {
   act(() => publishChanges.call(this));
 });
 

@@ -7,6 +7,7 @@ import { getFileTypeTile } from '@/components/FileTypeTile';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SheetHeader } from '@/components/ui/Header';
 import { MenuButton } from '@/components/ui/IconButton';
+import { ListCell } from '@/components/ui/ListCell';
 import { UploadRow } from '@/components/UploadRow';
 import { GUTTER } from '@/constants/theme';
 import { useBulkUploadActions } from '@/hooks/uploadActions';
@@ -62,6 +63,7 @@ export function UploadsSheet({ navigation }: RootScreenProps<'UploadsSheet'>): R
       ) : (
         <FlashList
           data={items}
+          CellRendererComponent={ListCell}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.title)}
           getItemType={(item) => typeof item}
           renderItem={({ item }) =>
