@@ -17,9 +17,8 @@ let services: FakeServices;
 
 // The queue publishes from a timer, which can fire outside `act`.
 const { publishChanges } = UploadRepository.prototype;
-jest.spyOn(UploadRepository.prototype, 'publishChanges').mockImplementation(function (
-  this: UploadRepository,
-) {
+const publishSpy = jest.spyOn(UploadRepository.prototype, 'publishChanges');
+publishSpy.mockImplementation(function (this: UploadRepository) {
   act(() => publishChanges.call(this));
 });
 
@@ -37,6 +36,8 @@ async function openSheet(fileNames: string[] = [], folderId = 'root') {
     storage.stageWrite(name, { ...fields, id: name, sentBytes: 0, state: 'preparing' });
   }
   await storage.flushWrites();
+  // The restored queue is published during the first render, which already runs in `act`.
+  publishSpy.mockImplementationOnce(publishChanges);
   await renderApp({ server, services, route: { name: 'UploadsSheet' } });
 }
 
