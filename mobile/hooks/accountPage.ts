@@ -5,6 +5,7 @@ import { showErrorToast } from './toasts';
 
 type AccountPagePath =
   | '/account'
+  | '/account/export'
   | '/account/forgot-password'
   | '/account/passkeys'
   | '/account/register'

@@ -1,11 +1,26 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { ApiError } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 import { requestPasskeyGrant } from '@/lib/auth/passkey';
+import type { Hosting } from '@/lib/hosting';
 
 import { useServices } from './services';
 import { useSessionManager } from './session';
+
+/** The hosting facts without a session. A signed-in screen reads them from the profile. */
+export function usePublicHosting(): UseQueryResult<Hosting> {
+  const { anonymousApi } = useSessionManager();
+  return useQuery({
+    queryKey: ['hosting'],
+    queryFn: ({ signal }) => anonymousApi.get('/hosting', { signal }),
+  });
+}
 
 /** Resolves with a challenge token if the account needs a second factor. */
 export function usePasswordSignIn(): UseMutationResult<

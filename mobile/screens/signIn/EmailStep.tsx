@@ -10,7 +10,9 @@ import { TextField } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, radii } from '@/constants/theme';
 import { useOpenAccountPage } from '@/hooks/accountPage';
+import { usePublicHosting } from '@/hooks/signIn';
 import { joinDetails } from '@/lib/formatting';
+import { describeLocation } from '@/lib/hosting';
 
 import { PasskeyButton } from './PasskeyButton';
 import { SignInNotices } from './SignInNotices';
@@ -39,11 +41,17 @@ function RegistrationLink(): ReactElement {
 
 function PrivacyFooter(): ReactElement {
   const { t } = useTranslation();
+  const hosting = usePublicHosting().data;
+  const region = hosting && describeLocation(hosting, t).region;
   return (
     <View style={styles.footer}>
       <Icon name="shield-checkmark" size={15} color="mutedForeground" />
       <Text variant="caption" color="mutedForeground" style={styles.footerText}>
-        {joinDetails(t('account.signIn.encrypted'), t('account.signIn.noTracking'))}
+        {joinDetails(
+          t('account.signIn.encrypted'),
+          region && t('account.hosting.hostedIn', { region }),
+          t('account.signIn.noTracking'),
+        )}
       </Text>
     </View>
   );

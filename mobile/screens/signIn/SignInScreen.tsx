@@ -1,17 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Screen } from '@/components/ui/Screen';
-import { GUTTER } from '@/constants/theme';
 
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { PasswordStep } from './PasswordStep';
-
-// Keeps the two buttons below the focused field above the keyboard.
-const KEYBOARD_OFFSET = 150;
 
 type Step =
   | { name: 'email' }
@@ -21,15 +16,9 @@ type Step =
 export function SignInScreen(): ReactElement {
   const [email, setEmail] = useState('');
   const [step, setStep] = useState<Step>({ name: 'email' });
-  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
   return (
     <Screen>
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_OFFSET}
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-      >
+      <FormScrollView contentContainerStyle={styles.content}>
         {step.name === 'email' && (
           <EmailStep
             email={email}
@@ -53,7 +42,7 @@ export function SignInScreen(): ReactElement {
             onBack={() => setStep({ name: 'password' })}
           />
         )}
-      </KeyboardAwareScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
 
+import { createLocalPushService } from './localPush';
 import type { AccountServices, AuthSessionRequest } from './types';
 
 async function openAuthSession({ url, redirectUri }: AuthSessionRequest): Promise<string | null> {
@@ -9,5 +10,5 @@ async function openAuthSession({ url, redirectUri }: AuthSessionRequest): Promis
 }
 
 export function createDeviceAccountServices(): AccountServices {
-  return { openAuthSession };
+  return { openAuthSession, pushService: createLocalPushService() };
 }
