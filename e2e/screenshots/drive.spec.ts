@@ -42,6 +42,12 @@ test('sample drive', async ({ page, sampleAccount, openApp, captureScreen, t }) 
   await expect(page.getByRole('link', { name: t('common.drive') })).toBeVisible();
   await captureScreen('drive-folder-grid');
 
+  await selectMenuItem(page, t('common.more'), t('drive.actions.select'));
+  await page.getByRole('checkbox').first().click();
+  await expect(page.getByRole('checkbox').first()).toBeChecked();
+  await captureScreen('drive-selection-grid');
+
+  await getButton(page, t('common.cancel')).click();
   await getButton(page, t('drive.showList')).click();
   await expect(getButton(page, t('drive.showGrid'))).toBeVisible();
   await captureScreen('drive-folder');
@@ -59,7 +65,7 @@ test('sample drive', async ({ page, sampleAccount, openApp, captureScreen, t }) 
   await getButton(page, t('common.close')).click();
   await getButton(page, t('common.cancel')).click();
   await page.getByRole('switch', { name: t('drive.starred') }).click();
-  await expect(page.getByRole('img', { name: t('drive.starred') }).first()).toBeVisible();
+  await expect(page.getByRole('img', { name: t('drive.starredItem') }).first()).toBeVisible();
   await captureScreen('drive-starred');
 });
 
@@ -188,4 +194,23 @@ test('trash', async ({ page, context, account, openApp, captureScreen, t }) => {
   await context.setOffline(true);
   await expect(page.getByText(t('drive.trash.offline'))).toBeVisible();
   await captureScreen('trash-offline');
+});
+
+test('upload above the grid', async ({ page, account, openApp, captureScreen, t }) => {
+  const buffer = await createPdf(['Annual report']);
+  for (const name of ['Contracts', 'Receipts', 'Tax']) await account.createFolder(name);
+  await page.route('**/uploads/*/parts/*', (route) => route.abort());
+  await openApp(account);
+  await getButton(page, t('drive.showGrid')).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await selectMenuItem(page, t('drive.add.label'), t('drive.add.uploadFile'));
+  await (
+    await fileChooser
+  ).setFiles({ name: 'Annual report.pdf', mimeType: 'application/pdf', buffer });
+  await expect(page.getByText('Annual report.pdf').first()).toBeVisible();
+  await captureScreen('drive-grid-uploading');
+
+  await page.unrouteAll();
+  await expect(page.getByTestId('thumbnail')).toBeVisible();
+  await captureScreen('drive-grid-uploaded');
 });

@@ -12,12 +12,16 @@ export const DRIVE_KEY = ['drive'];
 // a long batch therefore cannot undo them, and the offline cache holds only confirmed data.
 export const usePendingChanges = create<PendingChange[]>(() => []);
 
-/** Returns the function that removes the change. */
-function addPendingChange(type: ChangeType, items: DriveItem[]): () => void {
-  const change = { type, itemIds: new Set(items.map((item) => item.id)) };
-  usePendingChanges.setState((changes) => [...changes, change], true);
-  return () =>
-    usePendingChanges.setState((changes) => changes.filter((other) => other !== change), true);
+function createChange(type: ChangeType, items: DriveItem[]): PendingChange {
+  return { type, itemIds: new Set(items.map((item) => item.id)) };
+}
+
+/** Keeps the order of the changes, because a later one overrides an earlier one. */
+function replaceChange(oldChange: PendingChange, newChanges: PendingChange[]): void {
+  usePendingChanges.setState(
+    (changes) => changes.flatMap((change) => (change === oldChange ? newChanges : change)),
+    true,
+  );
 }
 
 type SendChange = <Response>(
@@ -30,11 +34,14 @@ type SendChange = <Response>(
 export function useOptimisticChange(): SendChange {
   const queryClient = useQueryClient();
   return async (type, items, sendRequest) => {
-    const removeSentChange = addPendingChange(type, items);
+    const sentChange = createChange(type, items);
+    usePendingChanges.setState((changes) => [...changes, sentChange], true);
     const result = await sendBatch(items, sendRequest);
-    const removeConfirmedChange = addPendingChange(type, result.changedItems);
-    removeSentChange();
-    void queryClient.invalidateQueries({ queryKey: DRIVE_KEY }).then(removeConfirmedChange);
+    const confirmedChange = createChange(type, result.changedItems);
+    replaceChange(sentChange, [confirmedChange]);
+    void queryClient
+      .invalidateQueries({ queryKey: DRIVE_KEY })
+      .then(() => replaceChange(confirmedChange, []));
     return result;
   };
 }

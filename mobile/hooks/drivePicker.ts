@@ -6,6 +6,7 @@ import type { DriveFile, DriveFolder } from '@/lib/drive/items';
 
 export interface FolderPickerOptions {
   title: string;
+  subtitle?: string;
   confirmLabel: string;
   /** The folder that is open at first. Defaults to the root folder. */
   initialFolderId?: string;

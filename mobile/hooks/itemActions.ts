@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/lib/api/errors';
-import { type DriveItem, getParentId, summarizeItems } from '@/lib/drive/items';
+import { abbreviateName, type DriveItem, getParentId, summarizeItems } from '@/lib/drive/items';
 import { type BatchResult, restoreItem, trashItem, updateItem } from '@/lib/drive/requests';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { playLightHaptic } from '@/lib/haptics';
@@ -60,7 +60,7 @@ function useMoveItems(): ItemActions['moveItems'] {
     const conflicts = moved.failures.filter(({ error }) => hasErrorCode(error, 'name_conflict'));
     const otherFailures = moved.failures.filter((failure) => !conflicts.includes(failure));
     const conflictingItems = conflicts.map(({ item }) => item);
-    if (conflicts.length === 0 || !(await confirmKeepBoth(summarizeItems(conflictingItems)))) {
+    if (conflicts.length === 0 || !(await confirmKeepBoth(conflictingItems))) {
       return { changedItems: moved.changedItems, failures: otherFailures };
     }
     const renamed = await sendChange('move', conflictingItems, (item) =>
@@ -86,7 +86,8 @@ function useMoveItems(): ItemActions['moveItems'] {
     const listItemsOutside = (folderId: string): DriveItem[] =>
       items.filter((item) => getParentId(item) !== folderId);
     const destination = await pickFolder({
-      title: t('drive.move.title', summarizeItems(items)),
+      title: t('drive.actions.move'),
+      subtitle: t('drive.move.subtitle', summarizeItems(items)),
       confirmLabel: t('drive.move.confirm'),
       initialFolderId: items.map(getParentId)[0] ?? undefined,
       excludedFolderIds: items.map((item) => item.id),
@@ -100,7 +101,7 @@ function useMoveItems(): ItemActions['moveItems'] {
       outcome,
       t('drive.toasts.moved', {
         ...summarizeItems(outcome.changedItems),
-        folder: destination.name,
+        folder: abbreviateName(destination.name),
       }),
       () => undoMove(outcome.changedItems),
     );

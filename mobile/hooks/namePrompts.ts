@@ -8,6 +8,7 @@ import {
   type DriveItem,
   getStemLength,
   MAX_NAME_LENGTH,
+  summarizeItems,
 } from '@/lib/drive/items';
 import { updateItem } from '@/lib/drive/requests';
 import { playLightHaptic } from '@/lib/haptics';
@@ -29,7 +30,8 @@ interface NamePrompts {
   renameItem: (item: DriveItem) => Promise<DriveItem | null>;
 }
 
-export function confirmKeepBoth(conflicts: { count: number; name: string }): Promise<boolean> {
+export function confirmKeepBoth(conflictingItems: { name: string }[]): Promise<boolean> {
+  const conflicts = summarizeItems(conflictingItems);
   return showDialog({
     title: i18n.t('drive.conflict.title', conflicts),
     message: i18n.t('drive.conflict.message', conflicts),
@@ -41,7 +43,7 @@ async function saveOrKeepBoth<Item>(name: string, saveName: SaveName<Item>): Pro
   try {
     return await saveName({ name, conflictStrategy: 'fail' });
   } catch (error) {
-    if (hasErrorCode(error, 'name_conflict') && (await confirmKeepBoth({ count: 1, name }))) {
+    if (hasErrorCode(error, 'name_conflict') && (await confirmKeepBoth([{ name }]))) {
       return saveName({ name, conflictStrategy: 'rename' });
     }
     throw error;

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { type DriveItem, getParentId } from '@/lib/drive/items';
+import { abbreviateName, type DriveItem, getParentId } from '@/lib/drive/items';
 import { fetchFolderDetails, restoreItem } from '@/lib/drive/requests';
 
 import { showDialog } from './dialogs';
@@ -39,11 +39,11 @@ export function useTrashActions(): TrashActions {
       failures,
     } = await sendChange('restore', [item], () => restoreItem(api, item));
     if (!restoredItem) return showErrorToast(failures[0]?.error);
-    const { name } = restoredItem;
+    const name = abbreviateName(restoredItem.name);
     try {
       const folder = await fetchFolderDetails(api, getParentId(restoredItem) ?? rootFolderId);
       showToast({
-        message: t('drive.trash.restored', { name, folder: folder.name }),
+        message: t('drive.trash.restored', { name, folder: abbreviateName(folder.name) }),
         action: { label: t('drive.trash.show'), onPress: () => openFolder(folder) },
       });
     } catch {
@@ -52,7 +52,7 @@ export function useTrashActions(): TrashActions {
   }
 
   async function purgeEntry(item: DriveItem): Promise<void> {
-    const { name } = item;
+    const name = abbreviateName(item.name);
     const isConfirmed = await showDialog({
       title: t('drive.trash.purgeTitle', { name }),
       message: t(`drive.trash.purgeMessage.${item.kind}`),

@@ -1,9 +1,10 @@
 import type { Schemas } from '@/lib/api/types';
 import { type DriveFile, type DriveFolder, type DriveItem, getParentId } from '@/lib/drive/items';
 
-import { buildPage, buildSortedPage, resolveName } from './driveRules';
 import type { FakeEventStream } from './FakeEventStream';
 import { createErrorResponse, type FakeRouter } from './FakeRouter';
+import { resolveName } from './itemNames';
+import { buildPage, buildSortedPage } from './itemPages';
 
 /** An in-memory tree with a trash. As on the server, a trashed item has no parent. */
 export class FakeDrive {

@@ -46,3 +46,12 @@ export function formatItemSubtitle(item: DriveItem): string {
     hasRecognizedText && i18n.t('drive.status.textRecognized'),
   );
 }
+
+/** Returns what a screen reader says in place of the item's badges and icons. */
+export function formatItemState(item: DriveItem): string {
+  return joinDetails(
+    item.kind === 'folder' && item.isHub && i18n.t('drive.hub'),
+    item.starred && i18n.t('drive.starredItem'),
+    getItemWarning(item)?.label,
+  );
+}

@@ -10,6 +10,8 @@ export type FolderDetails = Schemas['FolderDetailResponse'];
 export type FolderReference = Schemas['FolderReference'];
 
 export const MAX_NAME_LENGTH = 255;
+const ABBREVIATION_PREFIX_LENGTH = 24;
+const ABBREVIATION_SUFFIX_LENGTH = 12;
 
 /** Returns null for the root folder and for an item in the trash. */
 export function getParentId(item: DriveItem): string | null {
@@ -32,7 +34,15 @@ export function formatItemSize(item: DriveItem): string {
     : formatBytes(item.sizeBytes);
 }
 
+/** Shortens a long name in the middle, so that the sentence around it stays visible. */
+export function abbreviateName(name: string): string {
+  const characters = [...name];
+  const omittedCount = characters.length - ABBREVIATION_PREFIX_LENGTH - ABBREVIATION_SUFFIX_LENGTH;
+  if (omittedCount > 1) characters.splice(ABBREVIATION_PREFIX_LENGTH, omittedCount, '…');
+  return characters.join('');
+}
+
 /** Returns the values of a message that names one item, or counts several. */
-export function summarizeItems(items: DriveItem[]): { count: number; name: string } {
-  return { count: items.length, name: items[0]?.name ?? '' };
+export function summarizeItems(items: { name: string }[]): { count: number; name: string } {
+  return { count: items.length, name: abbreviateName(items[0]?.name ?? '') };
 }

@@ -3,13 +3,14 @@ import type { drive as english } from '../en/drive';
 export const drive: typeof english = {
   searchPlaceholder: 'Namen und Inhalte suchen',
   searchFolder: 'Im Ordner suchen',
-  offline: 'Uploads starten, sobald Sie online sind.',
+  offline: 'Uploads starten später.',
   staleList: 'Kastl ist nicht erreichbar.',
   nextPageFailed: 'Der Rest der Liste wurde nicht geladen.',
   nextPageOffline: 'Der Rest lädt, sobald Sie wieder online sind.',
   breadcrumb: 'Ordnerpfad',
   nameLabel: 'Name',
   starred: 'Favoriten',
+  starredItem: 'Favorit',
   starredScope: 'Aus allen Ihren Ordnern',
   hub: 'Hub',
   showGrid: 'Als Raster anzeigen',
@@ -76,8 +77,8 @@ export const drive: typeof english = {
       'Wenn Sie beide behalten, werden die Namen der verschobenen Elemente um eine Zahl ergänzt.',
   },
   move: {
-    title_one: '„{{name}}“ verschieben',
-    title_other: '{{count, number}} Elemente verschieben',
+    subtitle_one: '{{name}}',
+    subtitle_other: '{{count, number}} Elemente',
     confirm: 'Hierher verschieben',
     sameFolder: 'Bereits hier. Wählen Sie einen anderen Ordner.',
   },
@@ -99,9 +100,8 @@ export const drive: typeof english = {
   },
   trash: {
     title: 'Papierkorb',
-    retention:
-      'Elemente werden nach {{count}} Tagen endgültig gelöscht. Bis dahin belegen sie Speicherplatz.',
-    offline: 'Wiederherstellen und Löschen brauchen eine Verbindung.',
+    retention: 'Gelöschtes belegt Speicher, bis es nach {{count}} Tagen entfernt wird.',
+    offline: 'Wiederherstellen und Löschen geht nur online.',
     deletedOn: 'Gelöscht am {{date}}',
     daysLeft_one: 'Noch {{count}} Tag',
     daysLeft_other: 'Noch {{count}} Tage',

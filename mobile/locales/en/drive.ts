@@ -8,6 +8,7 @@ export const drive = {
   breadcrumb: 'Folder path',
   nameLabel: 'Name',
   starred: 'Starred',
+  starredItem: 'Starred',
   starredScope: 'From all your folders',
   hub: 'Hub',
   showGrid: 'Show as grid',
@@ -72,8 +73,8 @@ export const drive = {
     message_other: 'If you keep both, a number is added to the names of the moved items.',
   },
   move: {
-    title_one: 'Move “{{name}}”',
-    title_other: 'Move {{count, number}} items',
+    subtitle_one: '{{name}}',
+    subtitle_other: '{{count, number}} items',
     confirm: 'Move here',
     sameFolder: 'Already in this folder. Choose another one.',
   },
@@ -95,8 +96,7 @@ export const drive = {
   },
   trash: {
     title: 'Trash',
-    retention:
-      'Items are deleted forever after {{count}} days. Until then they count towards your storage.',
+    retention: 'Items use storage until they are deleted forever, after {{count}} days.',
     offline: 'Restoring and deleting need a connection.',
     deletedOn: 'Deleted {{date}}',
     daysLeft_one: '{{count}} day left',

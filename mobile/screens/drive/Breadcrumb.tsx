@@ -28,6 +28,7 @@ export function Breadcrumb({
 }: BreadcrumbProps): ReactElement {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
+  const scrollToEnd = (): void => scrollRef.current?.scrollToEnd({ animated: false });
   return (
     <ScrollView
       ref={scrollRef}
@@ -37,7 +38,8 @@ export function Breadcrumb({
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       scrollsToTop={false}
-      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      onLayout={scrollToEnd}
+      onContentSizeChange={scrollToEnd}
       contentContainerStyle={styles.path}
     >
       {ancestors.map((folder) => (

@@ -37,6 +37,7 @@ function FolderPicker({ request }: { request: FolderPickerRequest }): ReactEleme
   return (
     <PickerBrowser
       title={request.title}
+      subtitle={request.subtitle}
       location={location}
       excludedFolderIds={request.excludedFolderIds}
       emptyMessage={t('drive.picker.emptyFolderMessage')}

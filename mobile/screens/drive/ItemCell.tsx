@@ -6,14 +6,20 @@ import { getFileTypeTile } from '@/components/FileTypeTile';
 import { ThumbnailImage } from '@/components/ItemThumbnail';
 import { Icon } from '@/components/ui/Icon';
 import { MenuButton } from '@/components/ui/IconButton';
+import { LONG_PRESS_DELAY_MILLISECONDS } from '@/components/ui/ListRow';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { fileTypeColors, GUTTER, MIN_TOUCH_SIZE, radii } from '@/constants/theme';
+import { fileTypeColors, GUTTER, radii } from '@/constants/theme';
 import { useServices } from '@/hooks/services';
 import { createStyles } from '@/hooks/theme';
-import { type DriveItem, getItemType } from '@/lib/drive/items';
-import { formatSizeAndDate, getItemWarning, getProcessingLabel } from '@/lib/drive/itemStatus';
+import { type DriveItem, formatItemSize, getItemType } from '@/lib/drive/items';
+import {
+  formatItemState,
+  formatSizeAndDate,
+  getItemWarning,
+  getProcessingLabel,
+} from '@/lib/drive/itemStatus';
 import { playLightHaptic } from '@/lib/haptics';
 
 import { CheckMark, HubBadge, StarIndicator, WarningLine } from './ItemIndicators';
@@ -70,41 +76,47 @@ export function ItemCell({
   const { Menu } = useServices();
   const styles = useStyles();
   const warning = getItemWarning(item);
-  const subtitle = getProcessingLabel(item) ?? formatSizeAndDate(item);
+  const subtitle =
+    item.kind === 'folder'
+      ? formatItemSize(item)
+      : (getProcessingLabel(item) ?? formatSizeAndDate(item));
   return (
     <View style={index % GRID_COLUMN_COUNT === 0 ? styles.leftCell : styles.rightCell}>
       <Menu trigger="longPress" actions={menuActions ?? []}>
         <Touchable
           label={item.name}
           accessibilityHint={subtitle}
+          accessibilityValue={{ text: formatItemState(item) }}
           role={isChecked === undefined ? 'button' : 'checkbox'}
           aria-checked={isChecked}
           onPress={() => onPress()}
           onLongPress={menuActions && playLightHaptic}
-          delayLongPress={350}
+          delayLongPress={LONG_PRESS_DELAY_MILLISECONDS}
         >
           <CellPicture item={item} />
           <View style={styles.labels}>
             <Text variant="label" weight="medium" numberOfLines={1} ellipsizeMode="middle">
               {item.name}
             </Text>
-            {warning ? (
-              <WarningLine warning={warning} />
-            ) : (
-              <Text variant="caption" color="mutedForeground" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            )}
+            <View style={styles.details}>
+              {warning ? (
+                <WarningLine warning={warning} />
+              ) : (
+                <Text variant="caption" color="mutedForeground" numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              )}
+            </View>
           </View>
           {isChecked !== undefined && (
-            <View style={styles.control}>
+            <View style={styles.checkMark}>
               <CheckMark isChecked={isChecked} />
             </View>
           )}
         </Touchable>
       </Menu>
       {menuActions && (
-        <View style={styles.control}>
+        <View style={styles.menuButton}>
           <MenuButton
             label={t('drive.actions.label', { name: item.name })}
             color="mutedForeground"
@@ -134,8 +146,8 @@ export function SkeletonCells(): ReactElement {
 }
 
 const useStyles = createStyles((palette) => ({
-  leftCell: { marginTop: 8, marginLeft: GUTTER, marginRight: COLUMN_GAP / 2 },
-  rightCell: { marginTop: 8, marginLeft: COLUMN_GAP / 2, marginRight: GUTTER },
+  leftCell: { marginTop: 4, marginLeft: GUTTER, marginRight: COLUMN_GAP / 2 },
+  rightCell: { marginTop: 4, marginLeft: COLUMN_GAP / 2, marginRight: GUTTER },
   picture: {
     aspectRatio: 4 / 3,
     alignItems: 'center',
@@ -160,22 +172,22 @@ const useStyles = createStyles((palette) => ({
     backgroundColor: palette.raisedSurface,
     boxShadow: '0 1px 4px rgba(0, 0, 0, 0.16)',
   },
-  labels: { paddingVertical: 8, paddingLeft: 2, paddingRight: 30 },
-  control: {
+  checkMark: {
     position: 'absolute',
-    right: -COLUMN_GAP / 2,
-    bottom: 5,
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
+    top: 8,
+    left: 8,
+    borderRadius: radii.pill,
+    backgroundColor: palette.raisedSurface,
   },
+  labels: { paddingTop: 8, paddingBottom: 12, paddingHorizontal: 2 },
+  details: { paddingRight: 26 },
+  menuButton: { position: 'absolute', right: -COLUMN_GAP / 2, bottom: 0 },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: GUTTER - COLUMN_GAP / 2 },
   skeletonCell: {
     width: '50%',
     gap: 9,
     paddingHorizontal: COLUMN_GAP / 2,
-    paddingTop: 8,
-    paddingBottom: 14,
+    paddingTop: 4,
+    paddingBottom: 18,
   },
 }));

@@ -14,7 +14,7 @@ import { getProcessingLabel, type ItemWarning } from '@/lib/drive/itemStatus';
 export function StarIndicator({ size = 17 }: { size?: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="img" aria-label={t('drive.starred')}>
+    <View role="img" aria-label={t('drive.starredItem')}>
       <Icon name="star" size={size} tint={fileTypeColors.folder} />
     </View>
   );

@@ -5,7 +5,7 @@ import { ItemTile } from '@/components/ItemThumbnail';
 import { MenuButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import type { DriveItem } from '@/lib/drive/items';
-import { formatItemSubtitle, getItemWarning } from '@/lib/drive/itemStatus';
+import { formatItemState, formatItemSubtitle, getItemWarning } from '@/lib/drive/itemStatus';
 import type { MenuAction } from '@/lib/services/system/types';
 
 import { CheckMark, ItemIndicators, WarningLine } from './ItemIndicators';
@@ -27,6 +27,7 @@ export function ItemRow({ item, isChecked, menuActions, onPress }: ItemViewProps
       leading={<ItemTile item={item} />}
       title={item.name}
       subtitle={formatItemSubtitle(item)}
+      stateLabel={formatItemState(item)}
       indicators={
         <>
           <ItemIndicators item={item} />

@@ -102,6 +102,7 @@ function FolderRow({
 
 interface PickerBrowserProps {
   title: string;
+  subtitle?: string;
   location: PickerLocation;
   excludedFolderIds?: string[];
   emptyMessage: string;
@@ -115,6 +116,7 @@ interface PickerBrowserProps {
 
 export function PickerBrowser({
   title,
+  subtitle,
   location,
   excludedFolderIds,
   emptyMessage,
@@ -143,6 +145,7 @@ export function PickerBrowser({
     <>
       <SheetHeader
         title={title}
+        subtitle={subtitle}
         leading={
           hasParent && (
             <IconButton

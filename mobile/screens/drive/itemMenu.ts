@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/hooks/connectivity';
 import { useCreateHub } from '@/hooks/hubs';
 import { useItemActions } from '@/hooks/itemActions';
+import { validateAttachment } from '@/lib/chat/attachments';
 import type { DriveItem } from '@/lib/drive/items';
 import { i18n } from '@/lib/i18n';
 import type { MenuAction } from '@/lib/services/system/types';
@@ -49,6 +50,7 @@ function useAssistantActions(): (item: DriveItem) => MenuAction[] {
   return (item) => {
     const { id } = item;
     if (item.kind === 'file') {
+      if (validateAttachment(item) !== null) return [];
       return [
         { ...askAction, onSelect: () => navigation.navigate('Chat', { attachmentFileIds: [id] }) },
       ];

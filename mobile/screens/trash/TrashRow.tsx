@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/connectivity';
 import { showDialog } from '@/hooks/dialogs';
 import type { TrashActions } from '@/hooks/trash';
-import { type DriveItem, formatItemSize, getItemType } from '@/lib/drive/items';
+import { abbreviateName, type DriveItem, formatItemSize, getItemType } from '@/lib/drive/items';
 import { computeDaysLeft } from '@/lib/drive/trash';
 import { formatDate, joinDetails } from '@/lib/formatting';
 import type { MenuAction } from '@/lib/services/system/types';
@@ -29,6 +29,7 @@ export function TrashRow({
   const { name } = item;
   const trashedAt = item.trashedAt ?? item.modifiedAt;
   const daysLeft = computeDaysLeft(trashedAt);
+  const daysLeftLabel = t('drive.trash.daysLeft', { count: daysLeft });
   const menuActions: MenuAction[] = [
     {
       title: t('drive.trash.restore'),
@@ -46,7 +47,7 @@ export function TrashRow({
   ];
   const offerRestore = async (): Promise<void> => {
     const isConfirmed = await showDialog({
-      title: t('drive.trash.restoreTitle', { name }),
+      title: t('drive.trash.restoreTitle', { name: abbreviateName(name) }),
       message: t('drive.trash.restoreMessage'),
       confirmLabel: t('drive.trash.restore'),
     });
@@ -56,10 +57,8 @@ export function TrashRow({
     <ListRow
       leading={<FileTypeTile fileType={getItemType(item)} />}
       title={name}
-      subtitle={joinDetails(
-        t('drive.trash.deletedOn', { date: formatDate(trashedAt) }),
-        formatItemSize(item),
-      )}
+      subtitle={t('drive.trash.deletedOn', { date: formatDate(trashedAt) })}
+      stateLabel={daysLeftLabel}
       controls={
         <MenuButton
           label={t('drive.actions.label', { name })}
@@ -72,10 +71,9 @@ export function TrashRow({
     >
       <Text
         variant="caption"
-        weight="medium"
         color={daysLeft <= EXPIRY_WARNING_DAYS ? 'warning' : 'mutedForeground'}
       >
-        {t('drive.trash.daysLeft', { count: daysLeft })}
+        {joinDetails(daysLeftLabel, formatItemSize(item))}
       </Text>
     </ListRow>
   );
