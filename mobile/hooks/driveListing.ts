@@ -55,7 +55,6 @@ function truncateInactiveListings(queryClient: QueryClient): void {
       pages: data.pages.slice(0, MAX_INACTIVE_PAGE_COUNT),
       pageParams: data.pageParams.slice(0, MAX_INACTIVE_PAGE_COUNT),
     });
-    void queryClient.invalidateQueries({ queryKey });
   }
 }
 
@@ -67,6 +66,8 @@ export function useItemListing(source: ListSource, sorting?: Sorting): ItemListi
     queryKey: [...LISTINGS_KEY, source, { ...sorting }],
     queryFn: ({ pageParam: cursor, signal }) =>
       fetchItemPage(api, source, { sorting, cursor, signal }),
+    // Opening a cached list always reloads it, which also reveals an unreachable server.
+    staleTime: 0,
     ...cursorPageOptions,
     ...buildOfflineOptions(...listInvalidatingEvents(source)),
   });
