@@ -7,6 +7,7 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ListCell } from '@/components/ui/ListCell';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
@@ -97,6 +98,7 @@ export function PaginatedItemList<Entry>({
   return (
     <FlashList
       {...props}
+      CellRendererComponent={ListCell}
       ListEmptyComponent={
         items ? (
           query.hasNextPage ? null : (
