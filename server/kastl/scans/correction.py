@@ -3,6 +3,7 @@
 import cv2
 import numpy as np
 from cv2.typing import MatLike
+from numpy.typing import NDArray
 
 from kastl.scans.geometry import FloatArray, resize_image
 
@@ -18,6 +19,8 @@ INK_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (11, 11))
 # An area that is darker or more tinted than this, relative to the paper, is printed content.
 MIN_SHADOW_BRIGHTNESS = 0.45
 MAX_SHADOW_SATURATION = 0.14
+SHARP_EDGE_THRESHOLDS = (30, 60)
+MARGIN_PIXELS = 8
 BLACK_LEVEL = 0.12
 WHITE_LEVEL = 0.95
 
@@ -50,6 +53,17 @@ def correct_perspective(photo: MatLike, corners: FloatArray) -> MatLike:
     return resize_image(page, min(max(width, height), MAX_PAGE_SIZE_PIXELS))
 
 
+def find_enclosed_areas(sample: MatLike) -> NDArray[np.bool_]:
+    """Mark the areas that sharp edges enclose. A shadow, unlike a gray box, reaches the margin."""
+    edges = cv2.dilate(cv2.Canny(sample, *SHARP_EDGE_THRESHOLDS), np.ones((3, 3), np.uint8))
+    labels = cv2.connectedComponents(cv2.bitwise_not(edges))[1].astype(np.intp)
+    margin_labels = labels.copy()
+    margin_labels[MARGIN_PIXELS:-MARGIN_PIXELS, MARGIN_PIXELS:-MARGIN_PIXELS] = 0
+    # The paper itself is enclosed if the crop includes the table around it.
+    largest_label = np.bincount(labels.ravel(), sample.min(axis=2).ravel()).argmax()
+    return ~np.isin(labels, np.append(margin_labels, largest_label))
+
+
 def estimate_illumination(page: MatLike) -> MatLike:
     """Return the color that blank paper would have at each pixel."""
     sample = resize_image(page, ILLUMINATION_SIZE_PIXELS)
@@ -60,6 +74,7 @@ def estimate_illumination(page: MatLike) -> MatLike:
     brightness = relative_colors.max(axis=2)
     saturation = 1 - relative_colors.min(axis=2) / brightness
     is_content = (brightness < MIN_SHADOW_BRIGHTNESS) | (saturation > MAX_SHADOW_SATURATION)
+    is_content |= find_enclosed_areas(sample)
     content_mask = cv2.dilate(is_content.astype(np.uint8), np.ones((5, 5), np.uint8))
     sample = cv2.inpaint(sample, content_mask, 3, cv2.INPAINT_NS)
     return cv2.resize(cv2.medianBlur(sample, 3), page.shape[1::-1])

@@ -14,6 +14,7 @@ def build_shaded_page():
     page = Image.new("RGB", (800, 1100), (225, 210, 185))
     draw = ImageDraw.Draw(page)
     draw.line((50, 200, 750, 200), fill=(30, 30, 30), width=5)
+    draw.rectangle((480, 240, 760, 340), fill=(158, 147, 130))
     draw.rectangle((480, 400, 760, 700), fill=(200, 40, 40))
     draw.rectangle((480, 760, 760, 1040), fill=(40, 38, 34))
     light = np.interp(np.arange(800), [300, 420], [0.55, 1])[:, None]
@@ -32,6 +33,10 @@ def test_large_colored_area_keeps_its_color():
     assert correct_lighting(build_shaded_page())[550, 620].tolist() == pytest.approx(
         (230, 25, 25), abs=25
     )
+
+
+def test_gray_box_is_not_removed_as_a_shadow():
+    assert correct_lighting(build_shaded_page())[290, 620].max() < 200
 
 
 def test_large_dark_area_stays_dark():
