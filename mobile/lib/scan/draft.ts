@@ -1,0 +1,130 @@
+import { createStore } from 'zustand';
+
+import type { ScanImage } from '@/lib/services/scan/types';
+
+import { type Corners, WHOLE_PHOTO } from './geometry';
+import { needsRetry, type ScanPage } from './pages';
+import { buildPdf } from './pdf';
+import { detectPage, importPhoto, renderPage, type ScanContext } from './processing';
+
+/** The pages of an unsaved scan. It processes them in the background and owns their files. */
+export class ScanDraft {
+  readonly store = createStore<{ pages: ScanPage[] }>(() => ({ pages: [] }));
+  private nextPageId = 0;
+  private discardCount = 0;
+  // Pages are rendered one at a time, which bounds memory.
+  private renderQueue = Promise.resolve();
+
+  constructor(private readonly context: ScanContext) {}
+
+  get pages(): ScanPage[] {
+    return this.store.getState().pages;
+  }
+
+  /** Resolves before the page's edges are detected, so that the next capture can start. */
+  async capturePage(takePhoto: () => Promise<ScanImage>, replacedPageId?: number): Promise<void> {
+    const { discardCount } = this;
+    const page: ScanPage = {
+      id: this.nextPageId++,
+      photo: await importPhoto(this.context.images, await takePhoto()),
+      corners: WHOLE_PHOTO,
+      detectionState: 'pending',
+      image: null,
+      renderState: 'pending',
+      rotationDegrees: 0,
+    };
+    if (discardCount === this.discardCount) {
+      this.insertPage(page, replacedPageId);
+      this.scheduleRender(page.id, this.detectCorners(page));
+    } else {
+      this.deleteFiles(page.photo);
+    }
+  }
+
+  cropPage(pageId: number, corners: Corners): void {
+    this.updatePage(pageId, { corners, detectionState: 'manual' });
+    this.scheduleRender(pageId);
+  }
+
+  rotatePage({ id, rotationDegrees }: ScanPage): void {
+    this.updatePage(id, { rotationDegrees: (rotationDegrees + 90) % 360 });
+  }
+
+  movePage(fromIndex: number, toIndex: number): void {
+    const pages = [...this.pages];
+    pages.splice(toIndex, 0, ...pages.splice(fromIndex, 1));
+    this.store.setState({ pages });
+  }
+
+  deletePage(pageId: number): void {
+    const page = this.findPage(pageId);
+    this.store.setState({ pages: this.pages.filter(({ id }) => id !== pageId) });
+    this.deleteFiles(page?.photo, page?.image);
+  }
+
+  /** Deletes every page, including one that is still being captured. */
+  discardPages(): void {
+    this.discardCount += 1;
+    this.pages.forEach(({ id }) => this.deletePage(id));
+  }
+
+  /** Processes again the pages that the server has not corrected. */
+  retryPages(): void {
+    for (const page of this.pages.filter(needsRetry)) {
+      const needsDetection = page.detectionState === 'unavailable';
+      this.scheduleRender(page.id, needsDetection ? this.detectCorners(page) : undefined);
+    }
+  }
+
+  async exportPdf(): Promise<Uint8Array> {
+    const failedPages = this.pages.filter((page) => page.renderState === 'failed');
+    failedPages.forEach(({ id }) => this.scheduleRender(id));
+    while (this.pages.some((page) => page.renderState === 'pending')) await this.renderQueue;
+    return buildPdf(this.pages, this.context.images);
+  }
+
+  private findPage(pageId?: number): ScanPage | undefined {
+    return this.pages.find(({ id }) => id === pageId);
+  }
+
+  private insertPage(page: ScanPage, replacedPageId?: number): void {
+    const replacedPage = this.findPage(replacedPageId);
+    if (replacedPage) {
+      this.updatePage(replacedPage.id, page);
+      this.deleteFiles(replacedPage.photo, replacedPage.image);
+    } else {
+      this.store.setState({ pages: [...this.pages, page] });
+    }
+  }
+
+  private updatePage(pageId: number, fields: Partial<ScanPage>): void {
+    const pages = this.pages.map((page) => (page.id === pageId ? { ...page, ...fields } : page));
+    this.store.setState({ pages });
+  }
+
+  private deleteFiles(...images: (ScanImage | null | undefined)[]): void {
+    for (const image of images) if (image) this.context.images.deleteImage(image.uri);
+  }
+
+  private async detectCorners({ id, photo }: ScanPage): Promise<void> {
+    const detection = await detectPage(this.context, photo);
+    if (this.findPage(id)?.detectionState !== 'manual') this.updatePage(id, detection);
+  }
+
+  private scheduleRender(pageId: number, detection?: Promise<void>): void {
+    this.updatePage(pageId, { renderState: 'pending' });
+    this.renderQueue = Promise.all([this.renderQueue, detection])
+      .then(() => this.renderPendingPage(pageId))
+      .catch(() => this.updatePage(pageId, { image: null, renderState: 'failed' }));
+  }
+
+  private async renderPendingPage(pageId: number): Promise<void> {
+    const page = this.findPage(pageId);
+    if (page?.renderState !== 'pending') return;
+    const result = await renderPage(this.context, page);
+    // The page can be cropped or deleted during the render.
+    const isCurrent = this.findPage(pageId)?.corners === page.corners;
+    if (isCurrent) this.updatePage(pageId, result);
+    this.deleteFiles(isCurrent ? page.image : result.image);
+  }
+}

@@ -1,0 +1,71 @@
+import { type MutationStatus, useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useFolderDetails } from '@/hooks/drive';
+import { useOpenFolder } from '@/hooks/driveNavigation';
+import { useDrivePicker } from '@/hooks/drivePicker';
+import { useUploadQueue } from '@/hooks/uploads';
+import { playLightHaptic } from '@/lib/haptics';
+import type { ScanDraft } from '@/lib/scan/draft';
+import { buildDefaultName, buildFileName } from '@/lib/scan/names';
+
+export interface SaveForm {
+  name: string;
+  isNameValid: boolean;
+  setName: (name: string) => void;
+  folderName?: string;
+  changeFolder: () => Promise<void>;
+  status: MutationStatus;
+  /** Puts the PDF into the upload queue and opens its folder. */
+  saveScan: () => void;
+}
+
+export function useSaveForm(draft: ScanDraft, initialFolderId: string): SaveForm {
+  const { t } = useTranslation();
+  const uploadQueue = useUploadQueue();
+  const openFolder = useOpenFolder();
+  const { pickFolder } = useDrivePicker();
+  const [defaultName] = useState(buildDefaultName);
+  const [name, setName] = useState(defaultName);
+  const [folderId, setFolderId] = useState(initialFolderId);
+  const folderName = useFolderDetails(folderId).data?.name;
+  const fileName = buildFileName(name);
+
+  const { mutate, status } = useMutation({
+    mutationFn: async (validFileName: string) =>
+      uploadQueue.enqueueBytes(
+        { name: validFileName, bytes: await draft.exportPdf() },
+        // The queue asks about a conflict only if the user chose the name.
+        { folderId, conflictStrategy: name === defaultName ? 'rename' : 'fail' },
+      ),
+    onSuccess: playLightHaptic,
+  });
+
+  // Navigation waits for the render in which the screen stops preventing its removal.
+  const openTargetFolder = useEffectEvent(() => openFolder({ id: folderId, name: folderName }));
+  useEffect(() => {
+    if (status === 'success') openTargetFolder();
+  }, [status]);
+
+  return {
+    name,
+    isNameValid: fileName !== null,
+    setName,
+    folderName,
+    changeFolder: async () => {
+      const folder = await pickFolder({
+        title: t('scan.save.pickFolder'),
+        confirmLabel: t('scan.save.confirmFolder'),
+        initialFolderId: folderId,
+      });
+      if (folder) setFolderId(folder.id);
+    },
+    status,
+    saveScan: () => {
+      Keyboard.dismiss();
+      if (fileName) mutate(fileName);
+    },
+  };
+}
