@@ -15,6 +15,7 @@ import { useDownloadCleanup } from '@/hooks/downloads';
 import { useLiveUpdates } from '@/hooks/liveEvents';
 import { useProfile } from '@/hooks/profile';
 import { usePushNotifications } from '@/hooks/push';
+import { useScanCleanup } from '@/hooks/scans';
 import { type Account, AccountContext, useSessionEnd, useSessionManager } from '@/hooks/session';
 import { usePalette } from '@/hooks/theme';
 import { dismissToast } from '@/hooks/toasts';
@@ -47,6 +48,7 @@ function AccountEffects(): null {
   usePushNotifications();
   useDownloadCleanup();
   useDraftCleanup();
+  useScanCleanup();
   return null;
 }
 

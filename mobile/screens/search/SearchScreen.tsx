@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { BackButton, HeaderBar } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListCell } from '@/components/ui/ListCell';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { PlainInput } from '@/components/ui/TextField';
@@ -118,6 +119,7 @@ export function SearchScreen({ route }: RootScreenProps<'Search'>): ReactElement
       )}
       {hits?.length ? (
         <FlashList
+          CellRendererComponent={ListCell}
           data={hits}
           keyExtractor={(hit) => `${hit.fileId}:${hit.page}`}
           renderItem={({ item }) => <SearchHitRow hit={item} />}

@@ -8,6 +8,7 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { CompactHeader } from '@/components/ui/Header';
 import { MenuButton } from '@/components/ui/IconButton';
+import { ListCell } from '@/components/ui/ListCell';
 import { ListRow } from '@/components/ui/ListRow';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
@@ -88,6 +89,7 @@ export function ShareLinksScreen({ navigation }: RootScreenProps<'ShareLinks'>):
       )}
       {Boolean(links.data?.length) && (
         <FlashList
+          CellRendererComponent={ListCell}
           data={links.data}
           keyExtractor={(link) => link.id}
           renderItem={({ item }) => <ShareLinkRow key={item.id} link={item} />}
