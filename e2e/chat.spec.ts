@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
@@ -193,4 +194,27 @@ test('a chat of 500 messages scrolls to its start with few rows mounted', async 
   }).toPass({ intervals: [50] });
 
   expect(await page.getByText(/^Message \d+/).count()).toBeLessThan(60);
+});
+
+test('a chat with more than one page of messages follows a new answer', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const chat = await createChat(account, 'Long chat');
+  for (let number = 1; number <= 25; number++) {
+    const { assistantMessage } = await account.postJson<Schemas['MessagePair']>(
+      `/chats/${chat.id}/messages`,
+      { id: randomUUID(), text: `Question ${number}` },
+    );
+    await account.postJson(`/messages/${assistantMessage.id}/stop`);
+  }
+  await openApp(account);
+  await openChat(page, chat.title);
+
+  await sendQuestion(page, 'What can you do?');
+
+  await expect(getButton(page, 'Stop')).toBeVisible();
+  await expect(getButton(page, 'Stop')).toBeHidden();
+  await expect(getButton(page, 'Regenerate').last()).toBeInViewport();
 });

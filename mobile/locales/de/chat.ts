@@ -39,8 +39,7 @@ export const chat: typeof english = {
   welcome: {
     general: {
       title: 'Wie kann ich helfen?',
-      message:
-        'Stellen Sie eine Frage oder hängen Sie eine Datei an. Kein externer KI-Anbieter sieht sie.',
+      message: 'Fragen Sie, auch zu Ihren Dateien. Kein externer KI-Anbieter liest mit.',
     },
     hub: {
       title: 'Den ganzen Ordner befragen',

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FloatingBar } from '@/components/ui/FloatingBar';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListCell } from '@/components/ui/ListCell';
 import { GUTTER } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/connectivity';
 import type { PendingQuestion } from '@/hooks/questions';
@@ -74,6 +75,7 @@ export function Thread({
 
         data={messages}
         renderItem={renderMessage}
+        CellRendererComponent={ListCell}
         keyExtractor={(message) => message.id}
         getItemType={(message) => message.role}
         maintainVisibleContentPosition={{

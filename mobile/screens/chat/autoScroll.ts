@@ -6,7 +6,10 @@ const RESUME_DISTANCE = 32;
 const FAR_DISTANCE = 160;
 
 interface AutoScroll {
-  scrollProps: Pick<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'>;
+  scrollProps: Pick<
+    ScrollViewProps,
+    'scrollEventThrottle' | 'onScroll' | 'onLayout' | 'onContentSizeChange'
+  >;
   isFarFromEnd: boolean;
   pauseAutoScroll: () => void;
   resumeAutoScroll: () => void;
@@ -15,7 +18,7 @@ interface AutoScroll {
 /** Keeps the end of the list visible while its content or size changes, until the user scrolls up. */
 export function useAutoScroll<Item>(listRef: RefObject<FlashListRef<Item> | null>): AutoScroll {
   const isActive = useRef(true);
-  const viewport = useRef({ offset: 0, height: 0 });
+  const viewport = useRef({ offset: 0, height: 0, contentHeight: 0 });
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
 
   const scrollToEnd = useCallback(
@@ -41,13 +44,22 @@ export function useAutoScroll<Item>(listRef: RefObject<FlashListRef<Item> | null
     layoutMeasurement,
   }: NativeScrollEvent): void {
     const distance = Math.floor(contentSize.height - layoutMeasurement.height - contentOffset.y);
-    if (contentOffset.y < viewport.current.offset && distance > 0) isActive.current = false;
+    // The list itself reduces the offset when a reload drops the oldest messages.
+    const isScrollingUp =
+      contentOffset.y < viewport.current.offset &&
+      contentSize.height >= viewport.current.contentHeight;
+    if (isScrollingUp && distance > 0) isActive.current = false;
     else if (distance < RESUME_DISTANCE) isActive.current = true;
-    viewport.current = { offset: contentOffset.y, height: layoutMeasurement.height };
+    viewport.current = {
+      offset: contentOffset.y,
+      height: layoutMeasurement.height,
+      contentHeight: contentSize.height,
+    };
     updateDistance(contentSize.height);
   }
 
   const scrollProps: AutoScroll['scrollProps'] = {
+    scrollEventThrottle: 16,
     onScroll: (event) => handleScroll(event.nativeEvent),
     onLayout: (event) => {
       viewport.current.height = event.nativeEvent.layout.height;

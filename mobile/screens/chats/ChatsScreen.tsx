@@ -11,6 +11,7 @@ import { SettingsButton } from '@/components/SettingsButton';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LargeHeader } from '@/components/ui/Header';
+import { ListCell } from '@/components/ui/ListCell';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -66,6 +67,7 @@ function ChatList(): ReactElement {
       <FlashList
         data={insertSectionTitles(query.data)}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
         getItemType={(item) => typeof item}
         // Otherwise a chat that moves to the top would appear above the visible area.
