@@ -76,6 +76,18 @@ test('signing out works without a connection', async () => {
   expect(manager.store.getState()).toMatchObject({ session: null, endReason: 'signedOut' });
 });
 
+test('a request that is rejected during the logout does not report an expired session', async () => {
+  const { server, manager, api } = await createExpiredSession();
+  const endReasons = [];
+  manager.store.subscribe(({ endReason }) => endReasons.push(endReason));
+  server.setHandler('post', '/auth/refresh', () => createErrorResponse(401, 'invalid_token'));
+  server.setHandler('post', '/auth/logout', () => api.get('/me').catch(() => undefined));
+
+  await manager.signOut();
+
+  expect(endReasons).toEqual(['signedOut']);
+});
+
 test('the client of a previous account cannot use the token of the next one', async () => {
   const { server, manager, api } = await createExpiredSession();
   server.auth.user.id = 'other-user';

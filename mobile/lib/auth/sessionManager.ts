@@ -32,6 +32,7 @@ export class SessionManager {
   }));
   readonly anonymousApi: ApiClient;
   private pendingRefresh: Promise<void> | null = null;
+  private isSigningOut = false;
 
   constructor(
     private readonly connection: ServerConnection,
@@ -60,13 +61,17 @@ export class SessionManager {
   async signOut(): Promise<void> {
     const { session } = this.store.getState();
     if (!session) return;
+    this.isSigningOut = true;
     await this.createAccountApi(session.userId)
       .post('/auth/logout', { timeout: LOGOUT_TIMEOUT_MILLISECONDS })
       .catch(() => undefined);
+    this.isSigningOut = false;
     await this.endSession('signedOut');
   }
 
   async endSession(endReason: SessionEndReason): Promise<void> {
+    // Other requests are rejected before the response to the logout arrives.
+    if (this.isSigningOut) return;
     this.store.setState({ session: null, endReason });
     await this.secureStorage.removeItem(SESSION_STORAGE_KEY);
   }
