@@ -1,5 +1,7 @@
 """Chat shortcuts for the seed, the tests and the benchmarks."""
 
+import json
+from collections.abc import AsyncGenerator
 from uuid import uuid4
 
 from dev.api_client import ApiClient, JsonObject
@@ -24,3 +26,18 @@ async def ask_question(client: ApiClient, chat_id: str, text: str, **fields: obj
     """Return the answer in its final state."""
     answer = await send_question(client, chat_id, text, **fields)
     return await wait_for_answer(client, answer["id"])
+
+
+async def stream_events(client: ApiClient, path: str) -> AsyncGenerator[JsonObject]:
+    """Yield the payload of each server-sent event."""
+    async with client.stream("GET", path) as response:
+        async for line in response.raise_for_status().aiter_lines():
+            if line.startswith("data:"):
+                yield json.loads(line.removeprefix("data:"))
+
+
+async def create_hub_chat(client: ApiClient, folder_id: str) -> JsonObject:
+    """Make the folder a hub, wait until it is ready, and return a new chat in it."""
+    hub = await client.post_json("/hubs", folderId=folder_id)
+    await client.wait_until(f"/hubs/{hub['id']}", lambda body: body["state"] == "ready")
+    return await client.post_json("/chats", hubId=hub["id"])

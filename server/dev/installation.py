@@ -13,6 +13,7 @@ from pathlib import Path
 from unittest.mock import patch
 from uuid import uuid4
 
+import httpx2
 from argon2 import PasswordHasher, profiles
 
 from dev.api_client import ApiClient
@@ -28,6 +29,8 @@ from kastl.settings import load_settings
 CHECKOUT_COMMAND = ("env", f"PYTHONPATH={SERVER_DIRECTORY}", sys.executable, "-m", "kastl")
 API_NAMES = ("api-1", "api-2")
 WORKER_NAMES = ("worker-default", "worker-bulk")
+# Identifies the connections of the processes in pg_stat_activity.
+APPLICATION_NAME = "kastl-installation"
 READY_PATTERN = re.compile("Uvicorn running on|process is ready")
 START_TIMEOUT_SECONDS = 180
 REQUEST_TIMEOUT_SECONDS = 180
@@ -45,8 +48,10 @@ class Installation:
         self.log_directory = directory / "logs"
         self.log_directory.mkdir()
         self.storage_directory = Path(environment["KASTL_STORAGE_DIRECTORY"])
+        self.temporary_directory = Path(environment["KASTL_TEMPORARY_DIRECTORY"])
         self.database_url = environment["DATABASE_URL"]
         self.api_ports = [find_free_port() for _ in API_NAMES]
+        environment.setdefault("KASTL_PUBLIC_URL", f"http://127.0.0.1:{self.api_ports[0]}")
         self._kastl_command = kastl_command
         self._processes: dict[str, subprocess.Popen[bytes]] = {}
         self._arguments_by_name = {
@@ -109,6 +114,8 @@ class Installation:
         return ApiClient(
             base_url=f"http://127.0.0.1:{self.api_ports[api_index]}",
             timeout=REQUEST_TIMEOUT_SECONDS,
+            # uvicorn closes an idle connection after 5 seconds.
+            limits=httpx2.Limits(keepalive_expiry=2),
             trust_env=False,
         )
 
@@ -147,7 +154,6 @@ def build_environment(
     temporary_directory = directory / "temporary"
     temporary_directory.mkdir()
     values = build_setting_values(database_url, directory) | {
-        "public_url": "http://127.0.0.1",
         "temporary_directory": str(temporary_directory),
         "access_token_lifetime_seconds": str(24 * 60 * 60),
         **setting_values,
@@ -156,6 +162,7 @@ def build_environment(
         **{name: value for name, value in os.environ.items() if not name.startswith("KASTL_")},
         **{f"KASTL_{name.upper()}": value for name, value in values.items()},
         "DATABASE_URL": database_url,
+        "PGAPPNAME": APPLICATION_NAME,
         "TMPDIR": str(temporary_directory),
     }
 

@@ -1,23 +1,14 @@
 """Use of the account page and its mails through an HTTP client."""
 
-import html
 import re
 
+from dev.account_pages import submit_form
 from dev.fake_mailer import read_mails
 from tests.auth.flows import EMAIL
 
 
-def read_attribute(response, name):
-    return html.unescape(re.search(rf"""{name}=(["'])(.*?)\1""", response.text, re.DOTALL)[2])
-
-
 async def open_page(client, path):
     return await client.get(path, follow_redirects=True)
-
-
-async def submit_form(client, path, **fields):
-    csrf_token = read_attribute(await client.get("/account/sign-in"), 'name="csrf_token" value')
-    return await client.post(path, data={"csrf_token": csrf_token, **fields}, follow_redirects=True)
 
 
 async def sign_in(client, password, email=EMAIL):

@@ -3,8 +3,9 @@ import asyncio
 import pytest
 from typer.testing import CliRunner
 
+from dev.account_pages import submit_form
 from kastl.auth import commands
-from tests.auth.browser import find_link, submit_form
+from tests.auth.browser import find_link
 from tests.auth.flows import EMAIL, add_totp, lock_password, send_login
 
 

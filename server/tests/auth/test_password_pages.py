@@ -1,8 +1,9 @@
 import pytest
 
+from dev.account_pages import submit_form
 from kastl.auth.models import OneTimeToken
 from tests.assertions import assert_error
-from tests.auth.browser import find_link, is_signed_in, submit_form
+from tests.auth.browser import find_link, is_signed_in
 from tests.auth.flows import EMAIL, add_totp, backdate_rows, lock_password, send_login
 
 NEW_PASSWORD = "a new long password"

@@ -1,7 +1,8 @@
 import pytest
 
+from dev.account_pages import submit_form
 from tests.assertions import assert_error
-from tests.auth.browser import find_link, is_signed_in, submit_form
+from tests.auth.browser import find_link, is_signed_in
 from tests.auth.flows import EMAIL, send_login
 
 NEW_EMAIL = "new@example.com"

@@ -3,11 +3,12 @@ import json
 import pytest
 from pyotp import TOTP
 
+from dev.account_pages import read_attribute, submit_form
 from dev.seed.accounts import create_dev_authenticator
 from kastl.auth.passkeys import list_passkeys
 from kastl.auth.sessions import list_sessions
 from tests.assertions import assert_error
-from tests.auth.browser import is_signed_in, read_attribute, submit_form
+from tests.auth.browser import is_signed_in
 from tests.auth.flows import (
     add_passkey,
     add_totp,

@@ -4,8 +4,9 @@ from uuid import UUID
 
 import pytest
 
+from dev.account_pages import submit_form
 from kastl.auth.models import DeviceSession
-from tests.auth.browser import is_signed_in, open_page, sign_in, submit_form
+from tests.auth.browser import is_signed_in, open_page, sign_in
 from tests.auth.flows import (
     EMAIL,
     add_passkey,

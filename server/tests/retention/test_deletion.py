@@ -4,10 +4,11 @@ from unittest.mock import patch
 import pytest
 from sqlmodel import SQLModel
 
+from dev.account_pages import submit_form
 from kastl.auth.models import DeletedAccountToken
 from kastl.retention import deletion, tasks
 from tests.assertions import assert_error
-from tests.auth.browser import receive_mails, sign_in, submit_form
+from tests.auth.browser import receive_mails, sign_in
 from tests.auth.flows import (
     EMAIL,
     add_passkey,

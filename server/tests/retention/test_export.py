@@ -5,7 +5,8 @@ from zipfile import ZipFile
 
 import pytest
 
-from tests.auth.browser import sign_in_and_confirm, submit_form
+from dev.account_pages import submit_form
+from tests.auth.browser import sign_in_and_confirm
 from tests.auth.flows import EMAIL
 
 
