@@ -87,7 +87,7 @@ class Installation:
                     env=self.environment,
                     stdout=log_file,
                     stderr=log_file,
-                    process_group=0,
+                    start_new_session=True,
                 )
         deadline = time.monotonic() + START_TIMEOUT_SECONDS
         for name, start_count in start_counts.items():

@@ -74,6 +74,8 @@ class Settings(BaseSettings):
     model_server_type: Literal["vllm", "llama.cpp", "ollama"] = "vllm"
     model_context_tokens: int = Field(default=32_768, ge=2_048)
     model_supports_images: bool = False
+    # The model has no switch for its reasoning, so it also reasons without Deep Think.
+    model_always_reasons: bool = False
     model_timeout_seconds: float = Field(default=120, gt=0)
     searxng_base_url: BaseUrl | None = None
 

@@ -89,7 +89,7 @@ async def request_completion(
     body = build_request_body(settings, request)
     api_key = settings.model_api_key
     headers = {"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {}
-    completion = Completion(request.thinking_enabled)
+    completion = Completion(request.thinking_enabled or settings.model_always_reasons)
     try:
         async with (
             create_http_client(settings.model_timeout_seconds) as client,

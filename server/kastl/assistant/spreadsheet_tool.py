@@ -13,8 +13,8 @@ from kastl.assistant.page_selection import PageTextReader
 from kastl.assistant.sources import Source
 from kastl.assistant.support import compute_support
 from kastl.assistant.tables.aggregation import aggregate_table
+from kastl.assistant.tables.cache import load_cached_tables
 from kastl.assistant.tables.description import describe_tables
-from kastl.assistant.tables.reader import load_tables
 from kastl.assistant.tables.schemas import (
     TOOL_DESCRIPTION,
     TOOL_NAME,
@@ -71,7 +71,7 @@ async def load_spreadsheets(
             continue
         fields: dict[str, object] = {"spreadsheet": len(spreadsheets) + 1, "file": file.name}
         try:
-            tables = await asyncio.to_thread(load_tables, workbook)
+            tables = await load_cached_tables(file.id, workbook)
         except TableError as error:
             tables = []
             fields["error"] = str(error)

@@ -4,7 +4,6 @@ import asyncio
 import logging
 import time
 from contextlib import suppress
-from dataclasses import dataclass
 
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -32,14 +31,6 @@ SAVE_INTERVAL_SECONDS = 0.1
 HEARTBEAT_INTERVAL_SECONDS = 1
 
 
-@dataclass(frozen=True)
-class PreviousAnswer:
-    """What a regeneration replaces. It is restored if the new attempt fails without any text."""
-
-    encrypted_content: bytes
-    citations: list[Citation]
-
-
 def build_citation(user_key: bytes, answer: Message, number: int, quotation: Quotation) -> Citation:
     source = quotation.source
     citation = Citation(
@@ -65,14 +56,12 @@ class AnswerWriter:
         user: User,
         answer: Message,
         draft: AnswerDraft,
-        previous_answer: PreviousAnswer | None,
     ) -> None:
         self._context = context
         self._user = user
         self._user_key = unwrap_user_key(context, user)
         self._answer = answer
         self._draft = draft
-        self._previous_answer = previous_answer
         self._is_own_attempt = (col(Message.id) == answer.id) & (
             col(Message.attempt_number) == answer.attempt_number
         )
@@ -127,8 +116,6 @@ class AnswerWriter:
         async with self._context.create_session() as session:
             if not await self._update_rows(session, rendered):
                 return False
-            if state is MessageState.ERROR and not rendered.text and self._previous_answer:
-                await self._restore_answer(session, self._previous_answer)
             if not is_streaming:
                 await end_answers(
                     session, self._is_own_attempt, state=state, error_code=self._error_code
@@ -148,9 +135,12 @@ class AnswerWriter:
                 heartbeat_at=get_current_time(),
             )
         )
+        is_first_text = rendered.text and not self._saved_answer.text
+        if is_first_text:
+            statement = statement.values(previous_encrypted_content=None)
         if (await session.exec(statement)).rowcount == 0:
             return False
-        if rendered.quotations != self._saved_answer.quotations:
+        if is_first_text or rendered.quotations != self._saved_answer.quotations:
             await session.exec(delete(Citation).where(col(Citation.message_id) == self._answer.id))
             session.add_all(
                 build_citation(self._user_key, self._answer, number, quotation)
@@ -158,8 +148,3 @@ class AnswerWriter:
             )
         await publish_notification(session, self._answer.id)
         return True
-
-    async def _restore_answer(self, session: DatabaseSession, previous: PreviousAnswer) -> None:
-        statement = update(Message).where(self._is_own_attempt)
-        await session.exec(statement.values(encrypted_content=previous.encrypted_content))
-        session.add_all(Citation(**citation.model_dump()) for citation in previous.citations)

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, update
+from sqlmodel import col, func, update
 
 from kastl.chats.models import Chat, Message, MessageState
 from kastl.chats.queries import get_answer
@@ -25,11 +25,22 @@ async def end_answers(
     state: MessageState,
     error_code: ErrorCode | None = None,
 ) -> None:
-    """Move the streaming answers that match `conditions` to `state`. They keep their text."""
+    """Move the streaming answers that match `conditions` to `state`.
+
+    They keep their text. A regeneration that has none yet returns to the previous text.
+    """
     statement = (
         update(Message)
         .where(IS_STREAMING, col(Message.chat_id) == Chat.id, *conditions)
-        .values(state=state, error_code=error_code, phase=None)
+        .values(
+            state=state,
+            error_code=error_code,
+            phase=None,
+            encrypted_content=func.coalesce(
+                Message.previous_encrypted_content, Message.encrypted_content
+            ),
+            previous_encrypted_content=None,
+        )
         .returning(col(Message.id), col(Message.chat_id), col(Chat.user_id))
     )
     for message_id, chat_id, user_id in (await session.exec(statement)).all():

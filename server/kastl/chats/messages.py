@@ -54,9 +54,8 @@ async def build_message_responses(
     context: AppContext, session: DatabaseSession, user: User, messages: Sequence[Message]
 ) -> list[MessageResponse]:
     user_key = unwrap_user_key(context, user)
-    statement = select(Citation).where(
-        match_any_id(col(Citation.message_id), [message.id for message in messages])
-    )
+    message_ids = [message.id for message in messages if message.previous_encrypted_content is None]
+    statement = select(Citation).where(match_any_id(col(Citation.message_id), message_ids))
     citations = (await session.exec(statement.order_by(col(Citation.number)))).all()
     file_ids = {citation.file_id for citation in citations if citation.file_id}
     file_ids.update(*(message.attachment_file_ids for message in messages))

@@ -58,6 +58,8 @@ class Message(SQLModel, table=True):
 
     # Answers only. Regenerating advances `attempt_number`, which excludes the previous writer.
     attempt_number: int = 0
+    # Set during a regeneration until it has text. The citations belong to this content until then.
+    previous_encrypted_content: bytes | None = None
     heartbeat_at: datetime = Field(default_factory=get_current_time)
     phase: AnswerPhase | None = Field(
         default=None, sa_column=create_enum_column(AnswerPhase, nullable=True)

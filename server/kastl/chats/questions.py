@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import col, delete, func, select
+from sqlmodel import func, select
 
 from kastl.accounts.models import User
 from kastl.accounts.service import lock_user, unwrap_user_key
@@ -11,11 +11,11 @@ from kastl.assistant.markdown import truncate_text
 from kastl.assistant.question import Question
 from kastl.assistant.schemas import AnswerPhase
 from kastl.chats import queries, validation
-from kastl.chats.answer_writer import AnswerWriter, PreviousAnswer
+from kastl.chats.answer_writer import AnswerWriter
 from kastl.chats.encryption import decrypt_title, encrypt_content, encrypt_title
 from kastl.chats.history import load_question
 from kastl.chats.messages import build_message_responses
-from kastl.chats.models import Chat, Citation, Message, MessageRole, MessageState
+from kastl.chats.models import Chat, Message, MessageRole, MessageState
 from kastl.chats.schemas import MessageContent, MessagePair, SendMessageRequest
 from kastl.columns import get_current_time
 from kastl.context import AppContext
@@ -51,7 +51,6 @@ async def start_answer(
     chat: Chat,
     answer: Message,
     language: str,
-    previous_answer: PreviousAnswer | None = None,
 ) -> None:
     """Reset `answer`, and generate it in this process once `session` commits."""
     user_key = unwrap_user_key(context, user)
@@ -65,7 +64,7 @@ async def start_answer(
     session.add(answer)
     await publish_event(session, user.id, EventType.CHAT_CHANGED, chat.id)
     draft = AnswerDraft(question, answer.phase)
-    writer = AnswerWriter(context, user, answer, draft, previous_answer)
+    writer = AnswerWriter(context, user, answer, draft)
 
     async def start_writer() -> None:
         context.start_background_task(writer.write_answer())
@@ -145,7 +144,5 @@ async def regenerate_answer(
     await validation.validate_hub(session, chat)
     await validation.validate_concurrency(session, chat)
     await session.refresh(answer)
-    statement = delete(Citation).where(col(Citation.message_id) == answer.id).returning(Citation)
-    citations = list((await session.exec(statement)).scalars())
-    previous_answer = PreviousAnswer(answer.encrypted_content, citations)
-    await start_answer(context, session, user, chat, answer, language, previous_answer)
+    answer.previous_encrypted_content = answer.encrypted_content
+    await start_answer(context, session, user, chat, answer, language)

@@ -11,6 +11,7 @@ from sqlalchemy import union_all
 from sqlmodel import select
 
 from kastl.context import AppContext
+from kastl.database import DatabaseSession
 from kastl.drive.models import DriveItem
 from kastl.search.models import IndexShard
 from kastl.storage.blob_store import TEMPORARY_SUFFIX, BlobStore
@@ -34,10 +35,9 @@ async def list_orphan_ids(context: AppContext) -> set[UUID]:
         return stored_ids - set(await session.exec(select(REFERENCED_IDS.c.id)))
 
 
-async def is_referenced(context: AppContext, resource_id: UUID) -> bool:
+async def is_referenced(session: DatabaseSession, resource_id: UUID) -> bool:
     statement = select(REFERENCED_IDS.c.id).where(REFERENCED_IDS.c.id == resource_id)
-    async with context.create_session() as session:
-        return await session.scalar(statement) is not None
+    return await session.scalar(statement) is not None
 
 
 def delete_orphans(blob_store: BlobStore, orphan_ids: Collection[UUID]) -> None:

@@ -3,8 +3,9 @@
 import asyncio
 import re
 from collections.abc import Iterable, Iterator, Sequence
-from itertools import chain
+from itertools import chain, count
 from stat import S_IFREG
+from uuid import UUID
 
 from pydantic_core import to_json
 from sqlmodel import col, select
@@ -23,10 +24,14 @@ from kastl.columns import get_current_time
 from kastl.context import AppContext
 from kastl.database import DatabaseSession
 from kastl.drive.models import DriveItem
-from kastl.drive.queries import get_folder
-from kastl.drive.trash import IS_TRASH_ENTRY
 from kastl.retention.schemas import ExportedDevice, ExportedPasskey
-from kastl.sharing.archives import build_members, load_items_by_path
+from kastl.sharing.archives import (
+    ArchiveItem,
+    ChildrenByParentId,
+    build_members,
+    load_tree,
+    walk_tree,
+)
 from kastl.web.pages import render_template
 
 MAX_FILE_TITLE_LENGTH = 60
@@ -50,17 +55,12 @@ async def build_account_member(
     return build_text_member("account.json", to_json(account, indent=2))
 
 
-async def load_drive_items(session: DatabaseSession, user: User) -> dict[str, DriveItem]:
-    """Return the items by path. Trash entries are numbered, because their names can repeat."""
-    root_folder = await get_folder(session, user.id, user.root_folder_id)
-    items_by_path = await load_items_by_path(session, root_folder)
-    trash_entries = await session.exec(
-        select(DriveItem).where(DriveItem.user_id == user.id, IS_TRASH_ENTRY)
-    )
-    for number, entry in enumerate(trash_entries.all(), start=1):
-        for path, item in (await load_items_by_path(session, entry)).items():
-            items_by_path[f"Trash/{number}/{path}"] = item
-    return items_by_path
+def walk_drive(tree: ChildrenByParentId, root_folder_id: UUID) -> Iterator[tuple[str, ArchiveItem]]:
+    """Trash entries are numbered, because their names can repeat."""
+    trash_numbers = count(1)
+    for root in tree[None]:
+        path_prefix = "" if root.id == root_folder_id else f"Trash/{next(trash_numbers)}/"
+        yield from walk_tree(tree, root, path_prefix)
 
 
 async def load_messages(context: AppContext, user: User, chat: Chat) -> list[MessageResponse]:
@@ -95,9 +95,10 @@ async def build_export_members(
 ) -> Iterable[MemberFile]:
     statement = select(Chat).where(Chat.user_id == user.id).order_by(col(Chat.created_at))
     chats = (await session.exec(statement)).all()
-    items_by_path = await load_drive_items(session, user)
+    tree = await load_tree(session, col(DriveItem.user_id) == user.id)
+    entries = walk_drive(tree, user.root_folder_id)
     return chain(
         [await build_account_member(context, session, user)],
         build_chat_members(context, asyncio.get_running_loop(), user, chats, language),
-        build_members(context.blob_store, unwrap_user_key(context, user), items_by_path),
+        build_members(context.blob_store, unwrap_user_key(context, user), entries),
     )

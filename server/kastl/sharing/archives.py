@@ -3,44 +3,72 @@
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from contextlib import closing
+from datetime import datetime
 from stat import S_IFDIR, S_IFREG
+from typing import NamedTuple
+from uuid import UUID
 
 from fastapi.responses import StreamingResponse
-from sqlmodel import select
+from sqlalchemy import ColumnElement, select
 from stream_zip import ZIP_AUTO, MemberFile, stream_zip
 
 from kastl.database import DatabaseSession
 from kastl.drive.blobs import CONTENT_BLOB_NAME, unwrap_file_key
 from kastl.drive.models import DriveItem, ItemKind
-from kastl.drive.queries import match_descendants
 from kastl.storage.blob_store import BlobId, BlobStore
 from kastl.storage.responses import CHUNK_SIZE_BYTES, build_content_disposition
 
+# Documents and photos are compressed already. Each call of ZIP_AUTO defines a class, which takes
+# longer than writing a small member, so the members share these two.
+MAX_ZIP32_SIZE_BYTES = 2**31
+ZIP32_METHOD = ZIP_AUTO(MAX_ZIP32_SIZE_BYTES, level=0)
+ZIP64_METHOD = ZIP_AUTO(2**32, level=0)
 
-def build_path_segment(item: DriveItem) -> str:
+
+class ArchiveItem(NamedTuple):
+    """The required columns of a DriveItem, which load many times faster than the model."""
+
+    id: UUID
+    user_id: UUID
+    parent_id: UUID | None
+    kind: ItemKind
+    name: str
+    size_bytes: int
+    modified_at: datetime
+    wrapped_key: bytes
+
+
+ChildrenByParentId = defaultdict[UUID | None, list[ArchiveItem]]
+
+
+def build_path_segment(item: ArchiveItem) -> str:
     # Extractors on Windows treat a backslash as a path separator.
     name = item.name.replace("\\", "\N{FULLWIDTH REVERSE SOLIDUS}")
     return f"{name}/" if item.kind is ItemKind.FOLDER else name
 
 
-async def load_items_by_path(session: DatabaseSession, folder: DriveItem) -> dict[str, DriveItem]:
-    """Return `folder` and its descendants by their path in the archive."""
-    children_by_parent_id = defaultdict(list)
-    statement = select(DriveItem).where(match_descendants(folder.id))
+async def load_tree(session: DatabaseSession, condition: ColumnElement[bool]) -> ChildrenByParentId:
+    tree: ChildrenByParentId = defaultdict(list)
+    statement = select(*(getattr(DriveItem, name) for name in ArchiveItem._fields)).where(condition)
     # In batches, so that a large folder does not block the event loop.
-    async for item in await session.stream_scalars(statement.execution_options(yield_per=500)):
-        children_by_parent_id[item.parent_id].append(item)
-    items_by_path = {}
-    pending_items = [("", folder)]
-    while pending_items:
-        parent_path, item = pending_items.pop()
-        path = parent_path + build_path_segment(item)
-        items_by_path[path] = item
-        pending_items += [(path, child) for child in children_by_parent_id[item.id]]
-    return items_by_path
+    result = await session.stream(statement.execution_options(yield_per=1_000))
+    async for rows in result.partitions():
+        for item in map(ArchiveItem._make, rows):
+            tree[item.parent_id].append(item)
+    return tree
 
 
-def read_file_chunks(blob_store: BlobStore, user_key: bytes, file: DriveItem) -> Iterator[bytes]:
+def walk_tree(
+    tree: ChildrenByParentId, root: ArchiveItem, path_prefix: str = ""
+) -> Iterator[tuple[str, ArchiveItem]]:
+    """Yield `root` and its descendants with their paths in the archive."""
+    path = path_prefix + build_path_segment(root)
+    yield path, root
+    for child in tree.get(root.id, ()):
+        yield from walk_tree(tree, child, path)
+
+
+def read_file_chunks(blob_store: BlobStore, user_key: bytes, file: ArchiveItem) -> Iterator[bytes]:
     file_key = unwrap_file_key(user_key, file.id, file.wrapped_key)
     blob_id = BlobId(file.user_id, file.id, CONTENT_BLOB_NAME)
     with closing(blob_store.open_blob(blob_id, file_key)) as reader:
@@ -51,11 +79,10 @@ def read_file_chunks(blob_store: BlobStore, user_key: bytes, file: DriveItem) ->
 
 
 def build_members(
-    blob_store: BlobStore, user_key: bytes, items_by_path: dict[str, DriveItem]
+    blob_store: BlobStore, user_key: bytes, entries: Iterable[tuple[str, ArchiveItem]]
 ) -> Iterator[MemberFile]:
-    for path, item in items_by_path.items():
-        # Documents and photos are compressed already.
-        method = ZIP_AUTO(item.size_bytes, level=0)
+    for path, item in entries:
+        method = ZIP32_METHOD if item.size_bytes <= MAX_ZIP32_SIZE_BYTES else ZIP64_METHOD
         if item.kind is ItemKind.FOLDER:
             yield path, item.modified_at, S_IFDIR | 0o755, method, ()
         else:

@@ -17,6 +17,7 @@ from kastl.documents.file_types import MimeType
 from kastl.drive.blobs import open_file_blob
 from kastl.drive.listing import ListOptions, list_folder_items
 from kastl.drive.models import DriveItem, ItemKind
+from kastl.drive.queries import match_descendants
 from kastl.drive.schemas import build_item_response
 from kastl.errors import ApiError, ErrorCode
 from kastl.sharing import archives
@@ -99,9 +100,10 @@ async def download_shared_item(
             request, reader, media_type=item.mime_type, file_name=item.name
         )
     async with context.create_session() as session:
-        items_by_path = await archives.load_items_by_path(session, item)
+        tree = await archives.load_tree(session, match_descendants(item.id))
+    root = archives.ArchiveItem(**item.model_dump(include=set(archives.ArchiveItem._fields)))
     user_key = unwrap_user_key(context, access.owner)
-    members = archives.build_members(context.blob_store, user_key, items_by_path)
+    members = archives.build_members(context.blob_store, user_key, archives.walk_tree(tree, root))
     return archives.create_archive_response(members, f"{item.name}.zip")
 
 

@@ -17,7 +17,7 @@ from kastl.accounts.service import unwrap_user_key
 from kastl.columns import get_current_time
 from kastl.context import AppContext
 from kastl.database import DatabaseSession
-from kastl.drive.blobs import CONTENT_BLOB_NAME, unwrap_file_key
+from kastl.drive.blobs import CONTENT_BLOB_NAME, open_blob_write_session, unwrap_file_key
 from kastl.errors import ApiError, ErrorCode, NotFoundError
 from kastl.storage.blob_store import BlobId
 from kastl.uploads.models import Upload, UploadPart
@@ -109,7 +109,7 @@ async def store_part(
 
     file_key = unwrap_file_key(unwrap_user_key(context, user), upload.file_id, upload.wrapped_key)
     keyed_digest = hmac.digest(file_key, expected_digest, "sha256")
-    async with context.create_session() as session:
+    async with open_blob_write_session(context, user.id, upload.file_id) as session:
         if await claim_part(session, upload, part_index, keyed_digest):
             await asyncio.to_thread(
                 context.blob_store.write_part,

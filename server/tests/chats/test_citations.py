@@ -3,6 +3,7 @@ import pytest
 
 from dev.chat_client import ask_question, wait_for_answer
 from tests.assertions import assert_error
+from tests.chats.scripted_model import PAUSE
 
 NOTICE = "Either party may terminate at the end of a quarter by giving six months of notice."
 DEPOSIT = "The deposit of 8,400 euros is repaid within 30 days of the return of all keys."
@@ -105,6 +106,30 @@ async def test_failed_regeneration_keeps_the_previous_answer(client, model, cite
 
     answer = await wait_for_answer(client, cited_answer["id"])
     assert answer == cited_answer | {"state": "error", "errorCode": "model_unavailable"}
+
+
+async def test_regeneration_stopped_before_any_text_keeps_the_previous_answer(
+    client, model, cited_answer
+):
+    path = f"/messages/{cited_answer['id']}"
+    model.add_text(PAUSE, "New answer.")
+    await client.post_json(f"{path}/regenerate")
+
+    await client.post_json(f"{path}/stop")
+
+    assert await client.get_json(path) == cited_answer | {"state": "stopped"}
+
+
+async def test_regeneration_never_shows_the_previous_citations(client, model, cited_answer):
+    path = f"/messages/{cited_answer['id']}"
+    model.add_text(PAUSE, "New answer.")
+
+    await client.post_json(f"{path}/regenerate")
+    streaming_answer = await client.get_json(path)
+    model.resume_stream()
+    final_answer = await wait_for_answer(client, cited_answer["id"])
+
+    assert streaming_answer["citations"] == final_answer["citations"] == []
 
 
 async def test_citation_preview_marks_only_the_cited_page(client, cited_answer):

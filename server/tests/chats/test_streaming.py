@@ -170,6 +170,15 @@ async def test_model_failure_in_mid_answer_keeps_the_text(client, chat_id, model
     assert (answer["errorCode"], answer["text"]) == ("model_failed", "First sentence.")
 
 
+async def test_interrupted_inline_reasoning_is_not_saved(client, context, chat_id, model):
+    context.settings.model_always_reasons = True
+    model.add_text("The user greets me. ", finish_reason=None)
+
+    answer = await ask_question(client, chat_id, "Hello")
+
+    assert (answer["errorCode"], answer["text"]) == ("model_failed", "")
+
+
 async def test_retry_clears_the_error(client, chat_id, model):
     model.add_error(500)
     failed = await ask_question(client, chat_id, "Hello")

@@ -1,6 +1,7 @@
 import os
 from uuid import UUID, uuid4
 
+import psycopg
 import pytest
 
 from kastl.maintenance.orphans import delete_orphans, list_orphan_ids
@@ -61,3 +62,27 @@ async def test_temporary_file_of_running_write_is_kept(run_tasks, temporary_path
     await run_tasks("maintenance.delete_temporary_files")
 
     assert temporary_path.exists()
+
+
+async def test_part_written_after_account_deletion_is_deleted(
+    monkeypatch, context, client, run_tasks
+):
+    upload = (await client.create_upload("a.bin", 4)).json()
+    write_part = context.blob_store.write_part
+
+    def write_part_after_deletion(*arguments, **options):
+        with psycopg.connect(context.settings.database_url, autocommit=True) as connection:
+            connection.execute(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+                "WHERE datname = current_database() AND state = 'idle in transaction'"
+            )
+            connection.execute("DELETE FROM users")
+        write_part(*arguments, **options)
+
+    monkeypatch.setattr(context.blob_store, "write_part", write_part_after_deletion)
+
+    await client.upload_part(upload["id"], 0, b"data")
+    assert context.blob_store.list_resource_ids()
+    await run_tasks()
+
+    assert list(context.blob_store.root_directory.iterdir()) == []

@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import lru_cache
 from typing import Literal
 
 DecimalSeparator = Literal[",", "."]
@@ -15,6 +16,8 @@ CURRENCIES = {
     *("CHF", "CZK", "Kč", "HUF", "PLN", "SEK", "NOK", "DKK", "RON"),
 }
 CURRENCY_REGEX = "|".join(map(re.escape, sorted(CURRENCIES)))
+# Padding such as `_€`, and the `[$` that introduces a symbol or only a locale, as in `[$€-407]`.
+UNDISPLAYED_FORMAT_PATTERN = re.compile(r"_.|\[\$|\\")
 CHARACTER_REPLACEMENTS = str.maketrans("−–‑’\u00a0\u202f\u2009", "---'   ")
 AMOUNT_PATTERN = re.compile(
     rf"(?P<outer_sign>[+-])? ?(?P<prefix>{CURRENCY_REGEX})? ?(?P<inner_sign>[+-])?"
@@ -60,3 +63,10 @@ def parse_amounts(text: str) -> dict[DecimalSeparator, Amount]:
                 has_grouping=integer != grouped_integer,
             )
     return amounts
+
+
+@lru_cache
+def parse_format_currency(number_format: str) -> str:
+    """Return the currency that a cell's `number_format` displays, or the empty string."""
+    match = re.search(CURRENCY_REGEX, UNDISPLAYED_FORMAT_PATTERN.sub("", number_format))
+    return CURRENCY_SYMBOLS.get(match[0], match[0]) if match else ""

@@ -4,16 +4,18 @@ Formulas are read from their cached values. The document pipeline stores a workb
 them, and converts other spreadsheet formats to XLSX.
 """
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import closing
 from datetime import date, datetime
 from decimal import Decimal
 from io import BytesIO
 
 from openpyxl import load_workbook
+from openpyxl.cell import Cell, MergedCell
 
 from kastl.assistant.tables.cells import CellValue
 from kastl.assistant.tables.layout import detect_tables
+from kastl.assistant.tables.numbers import parse_format_currency
 from kastl.assistant.tables.schemas import TableError
 from kastl.assistant.tables.table import Row, Table
 from kastl.documents.errors import ProcessingError
@@ -43,6 +45,17 @@ def convert_cell(value: object) -> CellValue:
             return " ".join(str(value).split())
 
 
+def read_row(row_number: int, sheet_cells: Iterable[Cell | MergedCell]) -> Row:
+    row = Row(row_number, cells={}, currencies={})
+    for column_number, sheet_cell in enumerate(sheet_cells, start=1):
+        if sheet_cell.value is None or (value := convert_cell(sheet_cell.value)) == "":
+            continue
+        row.cells[column_number] = value
+        if isinstance(value, Decimal) and (unit := parse_format_currency(sheet_cell.number_format)):
+            row.currencies[column_number] = unit
+    return row
+
+
 def read_sheets(content: bytes, max_cell_count: int) -> Iterator[tuple[str, list[Row]]]:
     """Yield the name and the non-empty rows of each worksheet."""
     cell_count = character_count = 0
@@ -52,23 +65,19 @@ def read_sheets(content: bytes, max_cell_count: int) -> Iterator[tuple[str, list
             # Some writers declare too small a range, at which openpyxl would stop reading.
             sheet.reset_dimensions()
             rows = []
-            for row_number, values in enumerate(sheet.iter_rows(values_only=True), start=1):
-                cells = {
-                    column_number: cell
-                    for column_number, value in enumerate(values, start=1)
-                    if value is not None and (cell := convert_cell(value)) != ""
-                }
-                cell_count += len(cells)
+            for row_number, sheet_cells in enumerate(sheet.iter_rows(), start=1):
+                row = read_row(row_number, sheet_cells)
+                cell_count += len(row.cells)
                 character_count += sum(
-                    len(cell) for cell in cells.values() if isinstance(cell, str)
+                    len(cell) for cell in row.cells.values() if isinstance(cell, str)
                 )
                 if cell_count > max_cell_count or character_count > MAX_CHARACTER_COUNT:
                     raise ProcessingError(
                         SkipReason.TOO_LARGE,
                         f"{cell_count=} or {character_count=} exceeds its limit",
                     )
-                if cells:
-                    rows.append(Row(row_number, cells))
+                if row.cells:
+                    rows.append(row)
             yield sheet.title, rows
 
 

@@ -14,7 +14,6 @@ from kastl.assistant.tables.cells import (
     NotationT,
     ValueT,
     compute_text_key,
-    format_cell,
     infer_notation,
     interpret_amount,
     interpret_date,
@@ -123,7 +122,11 @@ class RowSelection:
         return values
 
     def read_amounts(self, column: Column) -> dict[int, Amount]:
-        return self._read_values(column, CellType.NUMBER, interpret_amount, "decimal_separator")
+        amounts = self._read_values(column, CellType.NUMBER, interpret_amount, "decimal_separator")
+        for row in self.rows:
+            if currency := row.currencies.get(column.number):
+                amounts[row.number] = Amount(amounts[row.number].value, currency)
+        return amounts
 
     def read_dates(self, column: Column) -> dict[int, date]:
         return self._read_values(column, CellType.DATE, interpret_date, "date_order")
@@ -148,7 +151,7 @@ class RowSelection:
         if row_filter.operator != "ne":
             self.read_cells(column)
         keys = {
-            row.number: compute_text_key(format_cell(row.cells.get(column.number, "")))
+            row.number: compute_text_key(row.format_with_currency(column.number))
             for row in self.rows
         }
         return keys, compute_text_key(operand)

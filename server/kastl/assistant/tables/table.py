@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from openpyxl.utils import get_column_letter
 
-from kastl.assistant.tables.cells import CellType, CellValue
+from kastl.assistant.tables.cells import CellType, CellValue, format_cell
 
 
 @dataclass(frozen=True, slots=True)
@@ -13,6 +13,12 @@ class Row:
 
     number: int
     cells: dict[int, CellValue]
+    # The currency that the number format of a numeric cell displays.
+    currencies: dict[int, str]
+
+    def format_with_currency(self, column_number: int) -> str:
+        text = format_cell(self.cells.get(column_number, ""))
+        return f"{text} {self.currencies.get(column_number, '')}".rstrip()
 
 
 @dataclass(frozen=True)

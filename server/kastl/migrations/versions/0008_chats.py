@@ -51,6 +51,7 @@ def upgrade() -> None:
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attempt_number", sa.Integer(), nullable=False),
+        sa.Column("previous_encrypted_content", sa.LargeBinary(), nullable=True),
         sa.Column("heartbeat_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "phase",
