@@ -20,7 +20,7 @@ from dev.api_client import ApiClient
 from dev.databases import create_temporary_database
 from dev.environment import SERVER_DIRECTORY, build_setting_values
 from dev.servers import find_free_port
-from dev.stack import create_broker_queues, kill_process_group, run_fakes, stop_processes
+from dev.stack import kill_process_group, run_fakes, stop_processes
 from kastl.accounts.models import User
 from kastl.accounts.service import create_user
 from kastl.context import AppContext, create_context
@@ -77,8 +77,9 @@ class Installation:
         return result.stdout.strip()
 
     def start_processes(self, *names: str) -> None:
-        """Start the named processes, or all of them, and wait until they are ready."""
-        start_counts = {name: self._count_starts(name) for name in names or self._arguments_by_name}
+        """Start the named processes, or all stopped ones, and wait until they are ready."""
+        stopped_names = self._arguments_by_name.keys() - self._processes.keys()
+        start_counts = {name: self._count_starts(name) for name in names or stopped_names}
         for name in start_counts:
             with self._get_log_path(name).open("ab") as log_file:
                 self._processes[name] = subprocess.Popen(
@@ -191,6 +192,7 @@ def run_installation(
 ) -> Iterator[Installation]:
     with create_installation(kastl_command, **setting_values) as installation:
         installation.run_command("migrate")
-        create_broker_queues(installation.environment["KASTL_BROKER_URL"])
+        # The PostgreSQL broker creates its tables on first use, which races between processes.
+        installation.start_processes("worker-default")
         installation.start_processes()
         yield installation

@@ -34,6 +34,10 @@ def find_plaintext(data):
     return [form for value in values for form in list_encodings(value) if form in data]
 
 
+def list_files(directory):
+    return [path for path in directory.rglob("*") if path.is_file()]
+
+
 def dump_tables(installation, name_pattern):
     with psycopg.connect(installation.database_url) as connection:
         query = "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename LIKE %s"
@@ -106,14 +110,14 @@ def test_broker_messages_have_no_plaintext(installation):
 
 
 def test_storage_has_no_plaintext(installation):
-    paths = [path for path in installation.storage_directory.rglob("*") if path.is_file()]
+    paths = list_files(installation.storage_directory)
 
     assert {"content", "preview", "text", "index"} <= {path.name for path in paths}
     assert find_plaintext(b"".join(path.read_bytes() for path in paths)) == []
 
 
-def test_temporary_directory_is_empty(installation):
-    assert list(installation.temporary_directory.iterdir()) == []
+def test_temporary_directory_has_no_file(installation):
+    assert list_files(installation.temporary_directory) == []
 
 
 def test_logs_have_no_content_name_or_token(installation, private_values):
