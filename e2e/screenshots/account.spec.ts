@@ -128,6 +128,16 @@ test('settings while loading and after an error', async ({
   await captureScreen('sign-in-expired');
 });
 
+test('denied notification permission', async ({ page, t, account, openApp, captureScreen }) => {
+  await openApp(account);
+  await getButton(page, t('common.settings')).click();
+  await page.evaluate(() => (window.pushService.isPermissionGranted = false));
+
+  await page.getByRole('switch', { name: t('account.push.title') }).click();
+  await expect(page.getByText(t('account.push.deniedMessage'))).toBeVisible();
+  await captureScreen('settings-notifications-denied');
+});
+
 test('data deletion', async ({ page, t, account, openApp, captureScreen }) => {
   const word = t('account.deletion.confirmationWord');
   const passwordInput = page.getByLabel(t('account.signIn.password'), { exact: true });

@@ -25,9 +25,12 @@ test('only events that are worth a notification are shown', async () => {
   expect(pushService.shownEvents).toEqual([HUB_EVENT]);
 });
 
-test('the item on the screen causes no notification', async () => {
+test.each([
+  ['the open chat', { chatId: 'chat' }],
+  ['a new chat', {}],
+])('an answer in %s causes no notification', async (_, params) => {
   const { server, pushService } = await renderWithPush({
-    route: { name: 'Chat', params: { chatId: 'chat' } },
+    route: { name: 'Chat', params },
   });
 
   server.events.sendEvent({ type: 'answer_ready', id: 'chat' });

@@ -5,13 +5,14 @@ export const account: typeof english = {
     title: 'Ihre Dateien und Ihr Assistent. Privat.',
     subtitle: 'Melden Sie sich mit Ihrem Kastl-Konto an.',
     email: 'E-Mail',
-    emailPlaceholder: 'name@beispiel.at',
+    emailPlaceholder: 'name@example.com',
     emailInvalid: 'Geben Sie die E-Mail-Adresse Ihres Kontos ein.',
     usePasskey: 'Mit Passkey anmelden',
     usePassword: 'Passwort verwenden',
     noAccount: 'Kein Konto?',
     register: 'Im Web anlegen',
     encrypted: 'Verschlüsselt',
+    location: 'Daten in {{region}}',
     noTracking: 'Kein Tracking',
     expired: 'Ihre Anmeldung ist abgelaufen. Offene Uploads laufen nach dem Anmelden weiter.',
     deletionComplete: 'Löschung abgeschlossen.',
@@ -67,7 +68,7 @@ export const account: typeof english = {
     action: 'Abmelden',
     title: 'Von Kastl abmelden?',
     message:
-      'Ihre Dateien und Chats bleiben in Ihrem Konto und werden von diesem Telefon entfernt.',
+      'Ihre Dateien und Chats bleiben in Ihrem Konto. Nur die Kopien auf diesem Telefon werden entfernt.',
     uploads_one:
       '{{count, number}} Upload ist noch nicht fertig. Wenn Sie sich jetzt abmelden, wird er abgebrochen, und ein nicht hochgeladener Scan geht verloren.',
     uploads_other:
@@ -95,7 +96,7 @@ export const account: typeof english = {
     operatedBy: 'Betrieben von {{operator}}',
     highlights: {
       fileKeys: 'Ein Schlüssel pro Datei',
-      ownModel: 'Kein fremder KI-Anbieter',
+      ownModel: 'Keine externe KI',
       noTracking: 'Keinerlei Tracking',
     },
     illustration:
@@ -170,8 +171,8 @@ export const account: typeof english = {
     title: 'Datenlöschung',
     heading: 'Konto und alle Daten löschen',
     warning:
-      'Das Konto {{email}} wird mit allen Dateien ({{size}}), Chats, Hubs, geteilten Links und Schlüsseln gelöscht. Das lässt sich nicht rückgängig machen.',
-    export: 'Daten vorher herunterladen',
+      'Alle Dateien, Chats, Hubs, Links und Schlüssel von {{email}} werden gelöscht. Das lässt sich nicht rückgängig machen.',
+    export: 'Daten vorher sichern',
     exportDetails: 'Alle Dateien und Chats als ZIP',
     confirmationWord: 'LÖSCHEN',
     confirmationLabel: 'Zur Bestätigung {{word}} eingeben',

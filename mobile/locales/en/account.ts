@@ -10,6 +10,7 @@ export const account = {
     noAccount: 'No account?',
     register: 'Get one on the web',
     encrypted: 'Encrypted',
+    location: 'Hosted in {{region}}',
     noTracking: 'No tracking',
     expired: 'Your sign-in has expired. Unfinished uploads continue when you sign in again.',
     deletionComplete: 'Deletion complete.',
@@ -36,7 +37,7 @@ export const account = {
     },
   },
   settings: {
-    offline: 'These are the details from your last visit.',
+    offline: 'Showing saved details.',
     passkeys: 'Passkeys',
     noPasskeys: 'None',
     twoFactor: 'Two-factor sign-in',
@@ -62,7 +63,8 @@ export const account = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out of Kastl?',
-    message: 'Your files and chats stay in your account and are removed from this phone.',
+    message:
+      'Your files and chats stay in your account. Only the copies on this phone are removed.',
     uploads_one:
       '{{count, number}} upload isn’t finished. If you sign out now, it is cancelled, and a scan that isn’t uploaded is lost.',
     uploads_other:
@@ -160,8 +162,7 @@ export const account = {
     action: 'Request data deletion',
     title: 'Data deletion',
     heading: 'Delete your account and data',
-    warning:
-      'This erases the account {{email}} with all its files ({{size}}), chats, hubs, shared links and keys. It can’t be undone.',
+    warning: 'This erases every file, chat, hub, link and key of {{email}}. It can’t be undone.',
     export: 'Download your data first',
     exportDetails: 'A ZIP of all your files and chats',
     confirmationWord: 'DELETE',

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { FormGroup, FormRow } from '@/components/ui/FormGroup';
 import { useOpenAccountPage } from '@/hooks/accountPage';
 import type { Profile } from '@/hooks/profile';
-import { formatBytes } from '@/lib/formatting';
 
 import { DeletionHeading } from './DeletionHeading';
 
@@ -12,12 +11,12 @@ import { DeletionHeading } from './DeletionHeading';
 export function DeletionScope({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const openAccountPage = useOpenAccountPage();
-  const { email, storageUsedBytes, hosting } = profile;
+  const { email, hosting } = profile;
   return (
     <>
       <DeletionHeading
         title={t('account.deletion.heading')}
-        message={t('account.deletion.warning', { email, size: formatBytes(storageUsedBytes) })}
+        message={t('account.deletion.warning', { email })}
       />
       <FormGroup
         footer={t('account.hosting.retention.backups', { count: hosting.backupRetentionDays })}

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 
 import { SESSION_STORAGE_KEY } from '@/constants/storageKeys';
 import { setLanguagePreference } from '@/hooks/language';
@@ -16,12 +17,13 @@ async function returnFromOtherApp() {
   await act(async () => focusManager.setFocused(true));
 }
 
-function findNotificationsSwitch(checked: boolean) {
-  return screen.findByRole('switch', { name: 'Notifications', checked });
+/** A query by role does not match Android's native switch. */
+function getNotificationsSwitch() {
+  return screen.UNSAFE_getByType(Switch);
 }
 
 async function turnOnNotifications() {
-  await fireEventAsync(await findNotificationsSwitch(false), 'valueChange', true);
+  await fireEventAsync(await waitFor(getNotificationsSwitch), 'valueChange', true);
 }
 
 afterEach(() => act(() => setLanguagePreference('system')));
@@ -130,7 +132,7 @@ describe('notifications', () => {
     await turnOnNotifications();
 
     expect(await screen.findByText(/briefly unavailable/)).toBeOnTheScreen();
-    expect(await findNotificationsSwitch(false)).toBeOnTheScreen();
+    await waitFor(() => expect(getNotificationsSwitch().props.value).toBe(false));
   });
 
   test('a denied permission leads to the system settings', async () => {
@@ -145,6 +147,6 @@ describe('notifications', () => {
     services.pushService.isPermissionGranted = true;
     await returnFromOtherApp();
 
-    expect(await findNotificationsSwitch(true)).toBeOnTheScreen();
+    await waitFor(() => expect(getNotificationsSwitch().props.value).toBe(true));
   });
 });

@@ -49,7 +49,7 @@ function PrivacyFooter(): ReactElement {
       <Text variant="caption" color="mutedForeground" style={styles.footerText}>
         {joinDetails(
           t('account.signIn.encrypted'),
-          region && t('account.hosting.hostedIn', { region }),
+          region && t('account.signIn.location', { region }),
           t('account.signIn.noTracking'),
         )}
       </Text>
