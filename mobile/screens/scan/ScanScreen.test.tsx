@@ -43,6 +43,7 @@ async function saveScan(server: FakeApiServer) {
   await pressButton('Continue');
   await pressButton('Save');
   await waitFor(() => expect(server.uploads.contents.size).toBe(1));
+  await act(() => waitForDelay(300));
   const [content] = server.uploads.contents.values();
   const document = await PDFDocument.load(new Uint8Array(content!));
   return document.getPages().map((page) => page.getRotation().angle);

@@ -1,5 +1,5 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBackButton } from '@/hooks/backButton';
@@ -47,6 +47,12 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
     });
     if (isConfirmed) navigation.dispatch(data.action);
   });
+
+  // This effect follows `usePreventRemove`, which would otherwise still ask for confirmation.
+  const openTargetFolder = useEffectEvent(form.openTargetFolder);
+  useEffect(() => {
+    if (isSaved) openTargetFolder();
+  }, [isSaved]);
 
   // A retry replaces the pages' files, so it must not start while the PDF is being built.
   useEffect(() => {

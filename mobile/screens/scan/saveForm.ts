@@ -1,5 +1,5 @@
 import { type MutationStatus, useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -18,8 +18,9 @@ export interface SaveForm {
   folderName?: string;
   changeFolder: () => Promise<void>;
   status: MutationStatus;
-  /** Puts the PDF into the upload queue and opens its folder. */
+  /** Puts the PDF into the upload queue. */
   saveScan: () => void;
+  openTargetFolder: () => void;
 }
 
 export function useSaveForm(draft: ScanDraft, initialFolderId: string): SaveForm {
@@ -43,12 +44,6 @@ export function useSaveForm(draft: ScanDraft, initialFolderId: string): SaveForm
     onSuccess: playLightHaptic,
   });
 
-  // Navigation waits for the render in which the screen stops preventing its removal.
-  const openTargetFolder = useEffectEvent(() => openFolder({ id: folderId, name: folderName }));
-  useEffect(() => {
-    if (status === 'success') openTargetFolder();
-  }, [status]);
-
   return {
     name,
     isNameValid: fileName !== null,
@@ -62,6 +57,7 @@ export function useSaveForm(draft: ScanDraft, initialFolderId: string): SaveForm
       });
       if (folder) setFolderId(folder.id);
     },
+    openTargetFolder: () => openFolder({ id: folderId, name: folderName }),
     status,
     saveScan: () => {
       Keyboard.dismiss();

@@ -105,7 +105,7 @@ export function ReviewStep({
         onRotate={() => draft.rotatePage(page)}
         onMove={(toIndex) => movePage(selectedIndex, toIndex)}
         onRetake={() => onOpenStep('retake')}
-        onDelete={deletePage}
+        onDelete={() => void deletePage()}
       />
       <StepFooter>
         <Button
