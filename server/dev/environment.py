@@ -11,6 +11,23 @@ from kastl.database import build_driver_url
 from kastl.settings import SECRET_SIZE_BYTES
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
+# The settings that a temporary server takes from the developer's environment.
+INHERITED_VARIABLE_NAMES = (
+    "KASTL_ACCESS_TOKEN_LIFETIME_SECONDS",
+    "KASTL_APP_REDIRECT_URIS",
+    "KASTL_BROKER_URL",
+    "KASTL_LIBREOFFICE_COMMAND",
+    "KASTL_TESSERACT_COMMAND",
+)
+
+
+def build_isolated_environment() -> dict[str, str]:
+    """Leave out the developer's other settings, which can name real storage and keys."""
+    return {
+        name: value
+        for name, value in os.environ.items()
+        if name in INHERITED_VARIABLE_NAMES or not name.startswith("KASTL_")
+    }
 
 
 def load_secrets(data_directory: Path) -> dict[str, str]:

@@ -18,7 +18,7 @@ from argon2 import PasswordHasher, profiles
 
 from dev.api_client import ApiClient
 from dev.databases import create_temporary_database
-from dev.environment import SERVER_DIRECTORY, build_setting_values
+from dev.environment import SERVER_DIRECTORY, build_isolated_environment, build_setting_values
 from dev.servers import find_free_port
 from dev.stack import kill_process_group, run_fakes, stop_processes
 from kastl.accounts.models import User
@@ -151,7 +151,6 @@ class Installation:
 def build_environment(
     database_url: str, directory: Path, setting_values: dict[str, str]
 ) -> dict[str, str]:
-    """Leave out the developer's own settings, which can name real data."""
     temporary_directory = directory / "temporary"
     temporary_directory.mkdir()
     values = build_setting_values(database_url, directory) | {
@@ -160,7 +159,7 @@ def build_environment(
         **setting_values,
     }
     return {
-        **{name: value for name, value in os.environ.items() if not name.startswith("KASTL_")},
+        **build_isolated_environment(),
         **{f"KASTL_{name.upper()}": value for name, value in values.items()},
         "DATABASE_URL": database_url,
         "PGAPPNAME": APPLICATION_NAME,

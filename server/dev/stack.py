@@ -15,7 +15,12 @@ from unittest.mock import patch
 import httpx2
 
 from dev.databases import create_temporary_database
-from dev.environment import SERVER_DIRECTORY, build_setting_values, export_settings
+from dev.environment import (
+    SERVER_DIRECTORY,
+    build_isolated_environment,
+    build_setting_values,
+    export_settings,
+)
 from dev.fake_mailer import run_fake_mailer
 from dev.fake_model.app import create_fake_model_app
 from dev.fake_search import create_fake_search_app
@@ -130,6 +135,7 @@ def run_stack(database_url: str, data_directory: Path, host: str, port: int) -> 
 def run_temporary_stack(port: int | None = None) -> Iterator[Stack]:
     """Run on a database and a data directory that are deleted afterwards."""
     with (
+        patch.dict(os.environ, build_isolated_environment(), clear=True),
         create_temporary_database() as database_url,
         tempfile.TemporaryDirectory(prefix="kastl-") as data_directory,
         run_stack(

@@ -14,7 +14,7 @@ from kastl.auth.commands import users_cli
 from kastl.context import AppContext, create_context
 from kastl.logs import LOGGING_CONFIG
 from kastl.maintenance.key_rotation import rewrap_user_keys
-from kastl.maintenance.orphans import delete_orphans, list_orphan_ids
+from kastl.maintenance.orphans import list_orphan_ids
 from kastl.maintenance.verification import verify_storage
 from kastl.migrations import migrate_database
 from kastl.settings import load_settings
@@ -102,5 +102,5 @@ def delete_orphan_blobs() -> None:
     if orphan_ids:
         # With a wrong DATABASE_URL every resource is an orphan, so the operator sees the count.
         typer.confirm(f"Delete {len(orphan_ids)} orphan resources permanently?", abort=True)
-    delete_orphans(BlobStore(load_settings().storage_directory), orphan_ids)
+    BlobStore(load_settings().storage_directory).delete_resources(orphan_ids)
     typer.echo(f"Deleted {len(orphan_ids)} orphan resources.")

@@ -51,7 +51,9 @@ async def handle_exception(_request: Request, error: Exception) -> JSONResponse:
         error.status_code if isinstance(error, HTTPException) else api_error.code.status_code
     )
     if status_code >= 500:
-        logger.error("request failed: code=%s message=%s", api_error.code, api_error)
+        logger.error(
+            "request failed: code=%s message=%s", api_error.code, api_error, exc_info=error
+        )
     headers = dict(api_error.headers)
     if api_error.body.retry_after_seconds is not None:
         headers["Retry-After"] = str(api_error.body.retry_after_seconds)

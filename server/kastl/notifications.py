@@ -68,8 +68,8 @@ class NotificationListener:
         while True:
             try:
                 await self._receive_notifications()
-            except psycopg.OperationalError:
-                logger.warning("LISTEN connection lost: channel=%s", CHANNEL_NAME)
+            except Exception:
+                logger.warning("LISTEN connection lost: channel=%s", CHANNEL_NAME, exc_info=True)
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _receive_notifications(self) -> None:

@@ -1,6 +1,7 @@
 """Process configuration, read from DATABASE_URL and the KASTL_* environment variables."""
 
 import base64
+import re
 from pathlib import Path
 from typing import Annotated, Literal
 
@@ -26,6 +27,12 @@ def normalize_base_url(url: str) -> str:
     return str(HttpUrl(url)).rstrip("/")
 
 
+def remove_driver_name(database_url: str) -> str:
+    """libpq rejects SQLAlchemy's `postgresql+psycopg://`."""
+    return re.sub(r"^(\w+)\+\w+:", r"\1:", database_url)
+
+
+DatabaseUrl = Annotated[str, AfterValidator(remove_driver_name)]
 RandomSecret = Annotated[SecretStr, AfterValidator(validate_secret)]
 BaseUrl = Annotated[str, AfterValidator(normalize_base_url)]
 
@@ -35,7 +42,7 @@ class Settings(BaseSettings):
         env_prefix="KASTL_", env_ignore_empty=True, hide_input_in_errors=True
     )
 
-    database_url: str = Field(validation_alias="database_url", repr=False)
+    database_url: DatabaseUrl = Field(validation_alias="database_url", repr=False)
     broker_url: str = Field(repr=False)
     public_url: BaseUrl
 

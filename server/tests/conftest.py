@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 import httpx2
 import pytest
 from argon2 import PasswordHasher, profiles
-from sqlmodel import SQLModel
+from sqlmodel import SQLModel, select
 
 from dev.api_client import ApiClient
 from dev.databases import create_temporary_database
@@ -16,6 +16,7 @@ from dev.stack import run_fakes
 from kastl.accounts.models import User
 from kastl.accounts.service import create_user
 from kastl.app import create_app
+from kastl.auth.models import DeviceSession
 from kastl.context import create_context
 from kastl.migrations import migrate_database
 from kastl.settings import Settings
@@ -150,3 +151,11 @@ async def user(context, client):
     """The row of the user of `client`."""
     async with context.create_session() as session:
         return await session.get_one(User, UUID((await client.get_json("/me"))["id"]))
+
+
+@pytest.fixture
+async def device_session_id(context, user):
+    async with context.create_session() as session:
+        return await session.scalar(
+            select(DeviceSession.id).where(DeviceSession.user_id == user.id)
+        )

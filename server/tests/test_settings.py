@@ -2,7 +2,7 @@ import base64
 
 import pytest
 
-from kastl.settings import load_settings
+from kastl.settings import Settings, load_settings
 
 
 def test_missing_variable_is_named(monkeypatch):
@@ -18,3 +18,9 @@ def test_placeholder_master_key_is_rejected(monkeypatch, secret):
 
     with pytest.raises(SystemExit, match=r"KASTL_MASTER_KEY: .* expected 32 random bytes"):
         load_settings()
+
+
+def test_driver_name_is_removed_from_database_url(base_settings):
+    values = dict(base_settings) | {"database_url": "postgresql+psycopg://host/kastl"}
+
+    assert Settings(**values).database_url == "postgresql://host/kastl"

@@ -27,7 +27,7 @@ class RateLimit:
     async def count_attempt(
         self, settings: Settings, session: DatabaseSession, subject: str
     ) -> None:
-        """Count and commit. Call it before the attempt, so that parallel ones cannot slip by."""
+        """Count and commit. Call it before the attempt, so that parallel ones are counted."""
         now = get_current_time()
         key_hash = self._hash_key(settings, subject)
         expires_at = col(AttemptCounter.expires_at)

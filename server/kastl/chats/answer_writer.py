@@ -98,7 +98,7 @@ class AnswerWriter:
         self._state = MessageState.ERROR if self._error_code else MessageState.COMPLETE
 
     async def _save_until_ended(self) -> None:
-        """Outlast a database outage for as long as the last heartbeat is valid."""
+        """Retry during a database outage until the last heartbeat expires."""
         while time.monotonic() - self._save_time < HEARTBEAT_TIMEOUT.total_seconds():
             await asyncio.sleep(SAVE_INTERVAL_SECONDS)
             with suppress(OperationalError, PoolTimeoutError):

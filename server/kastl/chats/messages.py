@@ -33,7 +33,7 @@ class FinishedAnswer(MessagePair):
     chat_title: str
 
 
-def is_item_gone(item: DriveItem | None) -> bool:
+def is_item_deleted(item: DriveItem | None) -> bool:
     return item is None or item.trashed_at is not None
 
 
@@ -46,7 +46,7 @@ def build_citation_response(
         **decrypt_excerpt(user_key, citation, file).model_dump(),
         title=file.name if file else reference.title,
         url=reference.url,
-        file_gone=citation.file_id is not None and is_item_gone(file),
+        file_gone=citation.file_id is not None and is_item_deleted(file),
     )
 
 
@@ -71,7 +71,7 @@ async def build_message_responses(
         content = decrypt_content(user_key, message)
         for attachment in content.attachments:
             file = files_by_id.get(attachment.file_id)
-            attachment.file_gone = is_item_gone(file)
+            attachment.file_gone = is_item_deleted(file)
             if file:
                 attachment.name, attachment.skip_reason = file.name, file.skip_reason
         responses.append(
@@ -123,8 +123,7 @@ async def load_finished_answer(
     user_message, assistant_message = await build_message_responses(
         context, session, user, [question, answer]
     )
-    is_finished = answer.state in (MessageState.COMPLETE, MessageState.STOPPED)
-    if not is_finished or not assistant_message.text:
+    if answer.state is MessageState.STREAMING or not assistant_message.text:
         raise ApiError(
             ErrorCode.ANSWER_NOT_FINISHED,
             f"answer id={message_id} with state={answer.state} has no final text",

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request, Response
 from sse_starlette import EventSourceResponse
 
-from kastl.auth.dependencies import CurrentUser
+from kastl.auth.dependencies import CurrentUser, DeviceSessionId
 from kastl.chats import lifecycle, messages, queries, questions, service
 from kastl.chats.schemas import (
     AnswerEvent,
@@ -117,11 +117,15 @@ async def get_message(
     responses={200: {"model": AnswerEvent, "description": "Server-sent events"}},
 )
 async def stream_message(
-    message_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
+    message_id: UUID,
+    user: CurrentUser,
+    device_session_id: DeviceSessionId,
+    context: ContextDependency,
+    session: SessionDependency,
 ) -> EventSourceResponse:
     """Send `status` and `token` events, then each `citation`, then one `state`."""
     await queries.get_message(session, user.id, message_id)
-    return EventSourceResponse(stream_answer_events(context, user, message_id))
+    return EventSourceResponse(stream_answer_events(context, user, device_session_id, message_id))
 
 
 @router.post("/messages/{message_id}/stop")

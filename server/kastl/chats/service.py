@@ -3,9 +3,8 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy.orm import aliased
-from sqlmodel import col, select, true, tuple_
+from sqlmodel import col, select, true
 
 from kastl.accounts.models import User
 from kastl.accounts.service import lock_user, unwrap_user_key
@@ -20,10 +19,9 @@ from kastl.drive.queries import get_folder, match_any_id
 from kastl.errors import NotFoundError
 from kastl.events.schemas import EventType
 from kastl.events.service import publish_event
-from kastl.pagination import decode_cursor, encode_cursor
+from kastl.pagination import encode_cursor, select_newest_first
 
 PREVIEW_LENGTH = 140
-CURSOR_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
 async def load_previews(
@@ -95,15 +93,11 @@ async def list_chats(
     cursor: str | None,
     limit: int,
 ) -> ChatPage:
-    last_message_at, chat_id = col(Chat.last_message_at), col(Chat.id)
+    key_columns = col(Chat.last_message_at), col(Chat.id)
     statement = select(Chat).where(Chat.user_id == user.id)
     if hub_id:
         statement = statement.where(Chat.hub_id == hub_id)
-    if cursor:
-        statement = statement.where(
-            tuple_(last_message_at, chat_id) < decode_cursor(cursor, CURSOR_ADAPTER)
-        )
-    statement = statement.order_by(last_message_at.desc(), chat_id.desc()).limit(limit + 1)
+    statement = select_newest_first(statement, key_columns, cursor, limit)
     chats = (await session.exec(statement)).all()
     page = ChatPage(items=await build_chat_responses(context, session, user, chats[:limit]))
     if len(chats) > limit:

@@ -10,6 +10,7 @@ from sse_starlette import ServerSentEvent
 
 from kastl.accounts.models import User
 from kastl.accounts.service import unwrap_user_key
+from kastl.auth.sessions import find_session_user
 from kastl.chats.encryption import decrypt_content
 from kastl.chats.lifecycle import fail_expired_answers
 from kastl.chats.messages import load_message
@@ -29,9 +30,13 @@ from kastl.errors import NotFoundError
 IDLE_TIMEOUT_SECONDS = 2
 
 
-async def load_progress(context: AppContext, user: User, message_id: UUID) -> MessageResponse:
+async def load_progress(
+    context: AppContext, user: User, device_session_id: UUID, message_id: UUID
+) -> MessageResponse:
     """Leave out the citations until the final state, which saves two queries per token event."""
     async with context.create_session() as session:
+        if await find_session_user(session, device_session_id) is None:
+            raise NotFoundError("device session", device_session_id)
         message = await get_message(session, user.id, message_id)
         if message.state is not MessageState.STREAMING:
             return await load_message(context, session, user, message_id)
@@ -40,12 +45,12 @@ async def load_progress(context: AppContext, user: User, message_id: UUID) -> Me
 
 
 async def watch_message(
-    context: AppContext, user: User, message_id: UUID
+    context: AppContext, user: User, device_session_id: UUID, message_id: UUID
 ) -> AsyncIterator[MessageResponse]:
-    """Yield the message after each change, until it has a final state or is deleted."""
+    """Yield the message after each change, until it ends or is deleted, or the session ends."""
     with context.notification_listener.subscribe(message_id) as queue, suppress(NotFoundError):
         while True:
-            message = await load_progress(context, user, message_id)
+            message = await load_progress(context, user, device_session_id, message_id)
             yield message
             if message.state is not MessageState.STREAMING:
                 return
@@ -64,11 +69,11 @@ def encode_event(event: AnyAnswerEvent) -> ServerSentEvent:
 
 
 async def stream_answer_events(
-    context: AppContext, user: User, message_id: UUID
+    context: AppContext, user: User, device_session_id: UUID, message_id: UUID
 ) -> AsyncIterator[ServerSentEvent]:
     sent_status = None
     sent_text = ""
-    async for message in watch_message(context, user, message_id):
+    async for message in watch_message(context, user, device_session_id, message_id):
         if message.phase and (status := StatusEvent.model_validate(message)) != sent_status:
             yield encode_event(status)
             sent_status = status

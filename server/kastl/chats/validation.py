@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from kastl.chats.lifecycle import IS_STREAMING, fail_expired_answers
-from kastl.chats.messages import is_item_gone
+from kastl.chats.messages import is_item_deleted
 from kastl.chats.models import Chat, Message
 from kastl.chats.queries import load_items_by_id
 from kastl.chats.schemas import AttachmentResponse
@@ -59,7 +59,7 @@ async def validate_attachments(
     files_by_id = await load_items_by_id(session, user_id, unique_file_ids)
     attachments = []
     for file_id in unique_file_ids:
-        if is_item_gone(files_by_id.get(file_id)):
+        if is_item_deleted(files_by_id.get(file_id)):
             raise NotFoundError("file", file_id)
         file = files_by_id[file_id]
         if file.mime_type not in ATTACHMENT_MIME_TYPES:

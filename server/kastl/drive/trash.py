@@ -4,8 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
-from sqlmodel import and_, col, delete, select, tuple_, update
+from sqlmodel import and_, col, delete, select, update
 
 from kastl.accounts.models import User
 from kastl.accounts.service import lock_user
@@ -20,12 +19,11 @@ from kastl.drive.service import attach_item, get_parent_id, resolve_destination
 from kastl.errors import NotFoundError
 from kastl.events.schemas import EventType
 from kastl.events.service import publish_event
-from kastl.pagination import decode_cursor, encode_cursor
+from kastl.pagination import encode_cursor, select_newest_first
 from kastl.storage.service import schedule_blob_deletion
 
 TRASH_RETENTION = timedelta(days=30)
 IS_TRASH_ENTRY = and_(col(DriveItem.parent_id).is_(None), col(DriveItem.trashed_at).is_not(None))
-CURSOR_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
 async def set_trashed_at(
@@ -65,13 +63,9 @@ async def get_trash_entry(session: DatabaseSession, user_id: UUID, item_id: UUID
 async def list_trash(
     session: DatabaseSession, user_id: UUID, cursor: str | None, limit: int
 ) -> ItemPage:
-    trashed_at, item_id = col(DriveItem.trashed_at), col(DriveItem.id)
+    key_columns = col(DriveItem.trashed_at), col(DriveItem.id)
     statement = select(DriveItem).where(DriveItem.user_id == user_id, IS_TRASH_ENTRY)
-    if cursor:
-        statement = statement.where(
-            tuple_(trashed_at, item_id) < decode_cursor(cursor, CURSOR_ADAPTER)
-        )
-    statement = statement.order_by(trashed_at.desc(), item_id.desc()).limit(limit + 1)
+    statement = select_newest_first(statement, key_columns, cursor, limit)
     items = (await session.exec(statement)).all()
     page = ItemPage(items=[build_item_response(item) for item in items[:limit]])
     if len(items) > limit:

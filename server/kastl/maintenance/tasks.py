@@ -12,9 +12,7 @@ TEMPORARY_FILE_MIN_AGE = timedelta(hours=1)
 
 @register_task("maintenance.delete_temporary_files", interval=timedelta(hours=12))
 async def delete_temporary_files(context: AppContext) -> None:
-    await asyncio.to_thread(
-        orphans.delete_temporary_files, context.blob_store, TEMPORARY_FILE_MIN_AGE
-    )
+    await asyncio.to_thread(context.blob_store.delete_temporary_files, TEMPORARY_FILE_MIN_AGE)
 
 
 @register_task("maintenance.delete_if_orphan")

@@ -17,7 +17,6 @@ from kastl.search.models import IndexShard
 from kastl.search.shard_store import get_shard_blob_id
 from kastl.storage.blob_store import BlobId, BlobStore
 from kastl.storage.encryption import DecryptionError
-from kastl.storage.responses import CHUNK_SIZE_BYTES
 
 
 @dataclass
@@ -29,8 +28,8 @@ class StorageReport:
 def verify_blob(blob_store: BlobStore, blob_id: BlobId, key: bytes) -> None:
     """Decrypt every segment, which also authenticates the blob's size."""
     with closing(blob_store.open_blob(blob_id, key)) as reader:
-        for offset in range(0, max(reader.size_bytes, 1), CHUNK_SIZE_BYTES):
-            reader.read_range(offset, min(offset + CHUNK_SIZE_BYTES, reader.size_bytes))
+        for _ in reader.read_chunks(range(reader.size_bytes)):
+            pass
 
 
 def verify_resource(context: AppContext, user: User, resource: DriveItem | IndexShard) -> None:

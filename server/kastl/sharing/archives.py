@@ -15,8 +15,8 @@ from stream_zip import ZIP_AUTO, MemberFile, stream_zip
 from kastl.database import DatabaseSession
 from kastl.drive.blobs import CONTENT_BLOB_NAME, unwrap_file_key
 from kastl.drive.models import DriveItem, ItemKind
-from kastl.storage.blob_store import BlobId, BlobStore
-from kastl.storage.responses import CHUNK_SIZE_BYTES, build_content_disposition
+from kastl.storage.blob_store import CHUNK_SIZE_BYTES, BlobId, BlobStore
+from kastl.storage.responses import build_content_disposition
 
 # Documents and photos are compressed already. Each call of ZIP_AUTO defines a class, which takes
 # longer than writing a small member, so the members share these two.
@@ -72,10 +72,7 @@ def read_file_chunks(blob_store: BlobStore, user_key: bytes, file: ArchiveItem) 
     file_key = unwrap_file_key(user_key, file.id, file.wrapped_key)
     blob_id = BlobId(file.user_id, file.id, CONTENT_BLOB_NAME)
     with closing(blob_store.open_blob(blob_id, file_key)) as reader:
-        for offset in range(0, reader.size_bytes, CHUNK_SIZE_BYTES):
-            yield bytes(
-                reader.read_range(offset, min(offset + CHUNK_SIZE_BYTES, reader.size_bytes))
-            )
+        yield from map(bytes, reader.read_chunks(range(reader.size_bytes)))
 
 
 def build_members(
@@ -90,10 +87,21 @@ def build_members(
             yield path, item.modified_at, S_IFREG | 0o644, method, chunks
 
 
+def join_small_chunks(chunks: Iterable[bytes]) -> Iterator[bytes]:
+    """`stream_zip` ends a chunk at every member, and each chunk costs a thread switch."""
+    buffer = bytearray()
+    for chunk in chunks:
+        buffer += chunk
+        if len(buffer) >= CHUNK_SIZE_BYTES:
+            yield bytes(buffer)
+            buffer.clear()
+    yield bytes(buffer)
+
+
 def create_archive_response(members: Iterable[MemberFile], file_name: str) -> StreamingResponse:
     """`members` may block: Starlette iterates a synchronous body in its thread pool."""
     return StreamingResponse(
-        stream_zip(members, chunk_size=CHUNK_SIZE_BYTES),
+        join_small_chunks(stream_zip(members, chunk_size=CHUNK_SIZE_BYTES)),
         media_type="application/zip",
         headers={"Content-Disposition": build_content_disposition(file_name)},
     )

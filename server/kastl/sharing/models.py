@@ -15,7 +15,7 @@ class ShareTargetType(StrEnum):
 
 
 class ShareLink(SQLModel, table=True):
-    """Revoking deletes the row, and so does deleting the target for good."""
+    """Revoking deletes the row, and so does purging the target."""
 
     __tablename__ = "share_links"
     __table_args__ = (Index("ix_share_links_by_date", "user_id", "created_at", "id"),)

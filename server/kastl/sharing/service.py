@@ -4,9 +4,8 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import ColumnElement
-from sqlmodel import col, delete, func, or_, select, tuple_
+from sqlmodel import col, delete, func, or_, select
 from sqlmodel.sql.expression import Select
 
 from kastl.accounts.models import User
@@ -21,7 +20,7 @@ from kastl.drive.queries import get_item
 from kastl.errors import ApiError, ErrorCode, NotFoundError
 from kastl.events.schemas import EventType
 from kastl.events.service import publish_event
-from kastl.pagination import decode_cursor, encode_cursor
+from kastl.pagination import encode_cursor, select_newest_first
 from kastl.sharing.labels import build_title
 from kastl.sharing.models import ShareLink, ShareTargetType
 from kastl.sharing.schemas import (
@@ -36,7 +35,6 @@ from kastl.storage.encryption import decrypt_text, encrypt_text
 PUBLIC_PATH_PREFIX = "/s"
 TOKEN_SIZE_BYTES = 16
 MAX_LINK_COUNT = 1_000
-CURSOR_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
 def select_active_links() -> Select[ShareLink, DriveItem]:
@@ -105,7 +103,7 @@ async def list_links(
     context: AppContext, session: DatabaseSession, user: User, options: ShareLinkListOptions
 ) -> ShareLinkPage:
     """Return the active links, newest first."""
-    created_at, link_id = col(ShareLink.created_at), col(ShareLink.id)
+    key_columns = col(ShareLink.created_at), col(ShareLink.id)
     statement = select_active_links().where(ShareLink.user_id == user.id)
     if options.target_type:
         statement = statement.where(ShareLink.target_type == options.target_type)
@@ -113,11 +111,7 @@ async def list_links(
         statement = statement.where(
             or_(ShareLink.item_id == options.target_id, ShareLink.message_id == options.target_id)
         )
-    if options.cursor:
-        statement = statement.where(
-            tuple_(created_at, link_id) < decode_cursor(options.cursor, CURSOR_ADAPTER)
-        )
-    statement = statement.order_by(created_at.desc(), link_id.desc()).limit(options.limit + 1)
+    statement = select_newest_first(statement, key_columns, options.cursor, options.limit)
     rows = (await session.exec(statement)).all()
     user_key = unwrap_user_key(context, user)
     page = ShareLinkPage(

@@ -2,8 +2,11 @@
 
 import os
 import shutil
+import time
+from collections.abc import Collection, Iterator
 from contextlib import closing, suppress
 from dataclasses import dataclass
+from datetime import timedelta
 from pathlib import Path
 from uuid import UUID, uuid4
 
@@ -17,6 +20,7 @@ from kastl.storage.segments import (
 )
 
 TEMPORARY_SUFFIX = ".tmp"
+CHUNK_SIZE_BYTES = 1024 * 1024
 
 
 @dataclass(frozen=True)
@@ -54,6 +58,11 @@ class BlobReader:
         )
         plaintext = self._cipher.decrypt_segments(ciphertext, first_segment_index)
         return memoryview(plaintext)[offset_in_segment : offset_in_segment + length]
+
+    def read_chunks(self, offsets: range) -> Iterator[memoryview]:
+        """Yield at least one chunk, so that an empty blob is authenticated too."""
+        for start_offset in offsets[::CHUNK_SIZE_BYTES] or [0]:
+            yield self.read_range(start_offset, min(start_offset + CHUNK_SIZE_BYTES, offsets.stop))
 
     def close(self) -> None:
         self._file.close()
@@ -133,7 +142,21 @@ class BlobStore:
         return [path.name for path in paths if path.suffix != TEMPORARY_SUFFIX]
 
     def list_resource_ids(self) -> set[UUID]:
-        return {UUID(path.name) for path in self.root_directory.glob("*-*/??/*-*")}
+        return {UUID(directory.name) for directory in self._iterate_resource_directories()}
+
+    def delete_resources(self, resource_ids: Collection[UUID]) -> None:
+        """Delete resources whose user is unknown."""
+        for directory in self._iterate_resource_directories():
+            if UUID(directory.name) in resource_ids:
+                shutil.rmtree(directory)
+
+    def delete_temporary_files(self, min_age: timedelta) -> None:
+        """Delete the ciphertext that a process leaves when it is killed inside `write_blob`."""
+        for directory in self._iterate_resource_directories():
+            with suppress(FileNotFoundError):
+                for path in directory.glob(f"*{TEMPORARY_SUFFIX}"):
+                    if time.time() - path.stat().st_mtime >= min_age.total_seconds():
+                        path.unlink()
 
     def delete_resource(self, user_id: UUID, resource_id: UUID) -> None:
         with suppress(FileNotFoundError):
@@ -142,6 +165,9 @@ class BlobStore:
     def delete_user(self, user_id: UUID) -> None:
         with suppress(FileNotFoundError):
             shutil.rmtree(self.root_directory / str(user_id))
+
+    def _iterate_resource_directories(self) -> Iterator[Path]:
+        return self.root_directory.glob("*-*/??/*-*")
 
     def _get_resource_directory(self, user_id: UUID, resource_id: UUID) -> Path:
         return self.root_directory / str(user_id) / resource_id.hex[:2] / str(resource_id)

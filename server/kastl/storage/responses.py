@@ -13,7 +13,6 @@ from fastapi.responses import StreamingResponse
 from kastl.errors import ApiError, ErrorCode
 from kastl.storage.blob_store import BlobReader
 
-CHUNK_SIZE_BYTES = 1024 * 1024
 RANGE_PATTERN = re.compile(r"bytes=([0-9]{0,19})-([0-9]{0,19})")
 
 BINARY_BODY = {
@@ -53,9 +52,9 @@ def build_content_disposition(
 async def stream_blob(reader: BlobReader, offsets: range) -> AsyncIterator[memoryview]:
     """Yield the plaintext at `offsets` in at least one chunk, then close `reader`."""
     with closing(reader):
-        for start_offset in offsets[::CHUNK_SIZE_BYTES] or [0]:
-            end_offset = min(start_offset + CHUNK_SIZE_BYTES, offsets.stop)
-            yield await asyncio.to_thread(reader.read_range, start_offset, end_offset)
+        chunks = reader.read_chunks(offsets)
+        while (chunk := await asyncio.to_thread(next, chunks, None)) is not None:
+            yield chunk
 
 
 async def create_blob_response(

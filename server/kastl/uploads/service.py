@@ -113,9 +113,15 @@ async def create_upload(
         raise NotFoundError("folder", request.folder_id)
     await validate_quota(session, user, request.size_bytes)
     file_id = uuid4()
+    destination_id = user.root_folder_id if folder.trashed_at else folder.id
     # Reports a conflict before any byte is sent. The final name is chosen on completion.
     await resolve_name(
-        session, folder.id, name, request.conflict_strategy, item_id=file_id, kind=ItemKind.FILE
+        session,
+        destination_id,
+        name,
+        request.conflict_strategy,
+        item_id=file_id,
+        kind=ItemKind.FILE,
     )
     session.add(
         Upload(

@@ -41,11 +41,11 @@ async def test_stream_sends_tokens_then_citations_then_state(ask_about_pages, re
 
 
 async def test_reconnect_sends_the_saved_text_and_then_the_rest(
-    context, user, model, paused_answer
+    context, user, device_session_id, model, paused_answer
 ):
     tokens = []
 
-    async for event in stream_answer_events(context, user, paused_answer["id"]):
+    async for event in stream_answer_events(context, user, device_session_id, paused_answer["id"]):
         model.resume_stream()
         if event.event == "token":
             tokens.append(json.loads(event.data))
@@ -56,8 +56,8 @@ async def test_reconnect_sends_the_saved_text_and_then_the_rest(
     ]
 
 
-async def test_stream_starts_with_the_phase(context, user, paused_answer):
-    events = stream_answer_events(context, user, paused_answer["id"])
+async def test_stream_starts_with_the_phase(context, user, device_session_id, paused_answer):
+    events = stream_answer_events(context, user, device_session_id, paused_answer["id"])
 
     event = await anext(events)
     await events.aclose()
@@ -66,11 +66,11 @@ async def test_stream_starts_with_the_phase(context, user, paused_answer):
 
 
 async def test_deep_think_answer_completes_after_the_stream_disconnects(
-    client, context, user, chat_id, model
+    client, context, user, device_session_id, chat_id, model
 ):
     model.add_text("<think>Checking", PAUSE, "</think>Done.")
     answer = await send_question(client, chat_id, "Hello", deepThink=True)
-    events = stream_answer_events(context, user, answer["id"])
+    events = stream_answer_events(context, user, device_session_id, answer["id"])
     await anext(events)
 
     await events.aclose()
@@ -177,6 +177,18 @@ async def test_interrupted_inline_reasoning_is_not_saved(client, context, chat_i
     answer = await ask_question(client, chat_id, "Hello")
 
     assert (answer["errorCode"], answer["text"]) == ("model_failed", "")
+
+
+async def test_stream_ends_after_logout(
+    client, context, user, device_session_id, model, paused_answer
+):
+    events = stream_answer_events(context, user, device_session_id, paused_answer["id"])
+    await anext(events)
+
+    await client.post("/auth/logout")
+    model.resume_stream()
+
+    assert "Second sentence" not in "".join([event.data async for event in events])
 
 
 async def test_retry_clears_the_error(client, chat_id, model):

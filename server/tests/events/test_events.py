@@ -3,9 +3,8 @@ import json
 from contextlib import aclosing
 
 import pytest
-from sqlmodel import select, text
+from sqlmodel import text
 
-from kastl.auth.models import DeviceSession
 from kastl.events.service import stream_events
 
 
@@ -14,11 +13,7 @@ async def receive_event(events):
 
 
 @pytest.fixture
-async def events(context, user):
-    async with context.create_session() as session:
-        device_session_id = await session.scalar(
-            select(DeviceSession.id).where(DeviceSession.user_id == user.id)
-        )
+async def events(context, user, device_session_id):
     async with aclosing(stream_events(context, user.id, device_session_id)) as events:
         await receive_event(events)
         yield events

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 import psycopg
 import pytest
 
-from kastl.maintenance.orphans import delete_orphans, list_orphan_ids
+from kastl.maintenance.orphans import list_orphan_ids
 from kastl.storage.blob_store import BlobId
 
 
@@ -28,7 +28,7 @@ def temporary_path(context, user, file_id):
 
 
 async def test_only_orphans_are_deleted(context, file_id, orphan_id):
-    delete_orphans(context.blob_store, await list_orphan_ids(context))
+    context.blob_store.delete_resources(await list_orphan_ids(context))
 
     assert context.blob_store.list_resource_ids() == {file_id}
 

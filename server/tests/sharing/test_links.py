@@ -87,6 +87,11 @@ async def test_streaming_answer_cannot_be_shared(context, user, client):
     assert_error(await post_link(client, "answer", answer.id), 409, "answer_not_finished")
 
 
+async def test_text_of_failed_answer_can_be_shared(context, user, client):
+    answer = await create_answer(context, user, "Previous text", state=MessageState.ERROR)
+    assert (await post_link(client, "answer", answer.id)).is_success
+
+
 async def test_link_count_is_limited(client, file, file_link, monkeypatch):
     monkeypatch.setattr(service, "MAX_LINK_COUNT", 1)
     assert_error(await post_link(client, "file", file["id"]), 422, "too_many_links")

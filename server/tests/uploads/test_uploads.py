@@ -150,3 +150,13 @@ async def test_complete_keeps_both_when_name_is_taken_during_transfer(client):
     await client.post_json(f"/uploads/{upload_id}/complete")
 
     assert await client.list_names() == ["a.bin", "a (1).bin"]
+
+
+async def test_name_in_trashed_folder_is_no_conflict(client):
+    folder = await client.create_folder("A")
+    await client.upload_file("a.bin", b"first", folder["id"])
+    await client.delete(f"/folders/{folder['id']}")
+
+    await client.upload_file("a.bin", b"second", folder["id"])
+
+    assert await client.list_names() == ["a.bin"]
