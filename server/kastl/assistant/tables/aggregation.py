@@ -131,9 +131,11 @@ def list_row_notes(
     table: Table, rows: list[Row], reduce_rows: Reducer, operation: Operation
 ) -> list[str]:
     row_numbers = {row.number for row in rows}
+    rows_by_role = {"header": table.suspected_header_rows, "subtotal": table.suspected_total_rows}
     notes = [
-        f"included, but could be a subtotal: {describe_row(row)}"
-        for row in table.suspected_total_rows
+        f"included, but could be a {role}: {describe_row(row)}"
+        for role, suspected_rows in rows_by_role.items()
+        for row in suspected_rows
         if row.number in row_numbers
     ][:MAX_EXAMPLE_COUNT]
     if rows and operation in ("minimum", "maximum"):
@@ -141,6 +143,14 @@ def list_row_notes(
         row = next(row for row in rows if reduce_rows([row]) == extremum)
         notes.append(f"first {operation} in {describe_row(row)}")
     return notes
+
+
+def reduce_unsuspected_rows(table: Table, rows: list[Row], reduce_rows: Reducer) -> str | None:
+    """Return None if none or all of `rows` are suspected."""
+    suspected_rows = table.suspected_header_rows + table.suspected_total_rows
+    suspected_numbers = {row.number for row in suspected_rows}
+    other_rows = [row for row in rows if row.number not in suspected_numbers]
+    return format_cell(reduce_rows(other_rows)) if 0 < len(other_rows) < len(rows) else None
 
 
 def list_currency_notes(table: Table, rows: list[Row]) -> list[str]:
@@ -185,6 +195,7 @@ def aggregate_table(tables: list[Table], arguments: AggregateArguments) -> Aggre
         operation=arguments.operation,
         column=column.name if column else None,
         value=format_cell(reduce_rows(rows)) if rows or arguments.operation == "count" else None,
+        value_without_suspected_rows=reduce_unsuspected_rows(table, rows, reduce_rows),
         unit=unit,
         row_count=len(rows),
         groups=groups[:MAX_GROUP_COUNT],

@@ -6,10 +6,11 @@ from uuid import UUID
 
 from cachetools import TTLCache, cached
 
-from kastl.assistant.tables.reader import MAX_CELL_COUNT, load_tables
+from kastl.assistant.tables.reader import load_tables
 from kastl.assistant.tables.table import Table
 
 CACHE_LIFETIME_SECONDS = 15 * 60
+MAX_CACHED_CELL_COUNT = 1_000_000
 
 
 def count_cells(tables: list[Table]) -> int:
@@ -17,7 +18,7 @@ def count_cells(tables: list[Table]) -> int:
 
 
 TABLE_CACHE: TTLCache[object, list[Table]] = TTLCache(
-    MAX_CELL_COUNT, CACHE_LIFETIME_SECONDS, getsizeof=count_cells
+    MAX_CACHED_CELL_COUNT, CACHE_LIFETIME_SECONDS, getsizeof=count_cells
 )
 CACHE_CONDITION = threading.Condition()
 

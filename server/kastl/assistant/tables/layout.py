@@ -25,18 +25,52 @@ TYPE_SAMPLE_SIZE = 200
 MAX_CAPTION_ROW_COUNT = 2
 DATE_HEADER_PATTERN = re.compile(r"datum|^date|(?<!to) date$", re.IGNORECASE)
 YEARS = {str(year) for year in range(1990, 2051)}
+# These two patterns decide between a header and a data row where the layout fits both.
+COLUMN_NAME_PATTERN = re.compile(
+    r"posten|position|bezeichnung|beschreibung|kategorie|konto|kosten(art|stelle)?|kunde|lieferant"
+    r"|artikel|produkt|projekt|rechnung|monat|quartal|jahr|datum|ausgaben|einnahmen|umsatz|betrag"
+    r"|name|status|budget|item|description|category|account|costs?|customer|supplier|product"
+    r"|project|invoice|month|quarter|year|date|expenses|income|revenue|amount",
+    re.IGNORECASE,
+)
+PLACEHOLDER_PATTERN = re.compile(
+    r"\b(offen|ausstehend|ausständig|folgt|fehlt|entfällt|unbekannt|unklar|storniert|bezahlt|gratis"
+    r"|kostenlos|inklusive|keine?|noch|nicht|k\. ?a|open|pending|missing|unknown|cancell?ed|paid"
+    r"|free|included|none|not|n/a|tb[acd])\b|^[-–—?]+$",
+    re.IGNORECASE,
+)
 
 
 def is_text_row(row: Row) -> bool:
     return all(detect_cell_type(value) is CellType.TEXT for value in row.cells.values())
 
 
+def has_column_name(row: Row) -> bool:
+    return any(COLUMN_NAME_PATTERN.fullmatch(format_cell(value)) for value in row.cells.values())
+
+
+def is_placeholder_row(row: Row) -> bool:
+    """Match a data row with text instead of its number, such as `Gas | offen`."""
+    texts = map(format_cell, row.cells.values())
+    return any(map(PLACEHOLDER_PATTERN.search, texts)) and not has_column_name(row)
+
+
+def list_non_text_values(row: Row) -> list[CellValue]:
+    return [value for value in row.cells.values() if detect_cell_type(value) is not CellType.TEXT]
+
+
+def parse_years(row: Row) -> list[int]:
+    """Return an empty list unless every value other than text can be a year."""
+    texts = list(map(format_cell, list_non_text_values(row)))
+    return list(map(int, texts)) if YEARS.issuperset(texts) else []
+
+
 def is_period_header(row: Row) -> bool:
-    """Match a header such as `Item | 2025 | 2026`, or one with several dates."""
-    values = [value for value in row.cells.values() if detect_cell_type(value) is not CellType.TEXT]
-    return all(format_cell(value) in YEARS for value in values) or (
-        len(values) > 2 and all(detect_cell_type(value) is CellType.DATE for value in values)
-    )
+    """Match `Item | 2026`, consecutive years or several dates, but not `Rent | 2000`."""
+    if years := set(parse_years(row)):
+        return has_column_name(row) or any(year + 1 in years for year in years)
+    values = list_non_text_values(row)
+    return len(values) > 2 and all(detect_cell_type(value) is CellType.DATE for value in values)
 
 
 def split_blocks(rows: list[Row]) -> list[list[Row]]:
@@ -55,7 +89,9 @@ def find_header(rows: list[Row]) -> Row | None:
         if len(row.cells) * 2 <= typical_width or first_value.endswith(":"):
             continue
         if is_text_row(row):
-            candidates.append(row)
+            fits_header = candidates and row.cells.keys() <= candidates[-1].cells.keys()
+            if not (fits_header and is_placeholder_row(row)):
+                candidates.append(row)
         elif not candidates and is_period_header(row):
             return row
         elif len(row.cells) >= typical_width:
@@ -74,6 +110,8 @@ def is_new_table(block: list[Row], previous_rows: list[Row]) -> bool:
             continue
         covers_next_row = header.cells.keys() >= next_row.cells.keys()
         if not (is_text_row(header) and covers_next_row) or is_text_row(next_row):
+            return False
+        if is_placeholder_row(header):
             return False
         previous_header = find_header(previous_rows)
         return previous_header is None or previous_header.cells != header.cells
@@ -126,6 +164,7 @@ def build_table(sheet_name: str, rows: list[Row]) -> Table:
         total_rows=total_rows,
         repeated_header_rows=repeated_header_rows,
         suspected_total_rows=suspected_rows,
+        suspected_header_rows=[] if header else list(filter(parse_years, data_rows[:1])),
     )
 
 

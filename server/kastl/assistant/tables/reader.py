@@ -1,7 +1,7 @@
 """Reading an XLSX workbook within fixed limits.
 
 Formulas are read from their cached values. The document pipeline stores a workbook that has
-them, and converts other spreadsheet formats to XLSX.
+them, converts other spreadsheet formats to XLSX, and limits the size and the cell count.
 """
 
 from collections.abc import Iterable, Iterator
@@ -22,9 +22,6 @@ from kastl.documents.errors import ProcessingError
 from kastl.documents.limits import MAX_CHARACTER_COUNT
 from kastl.documents.parser_process import run_parser
 from kastl.drive.models import SkipReason
-
-MAX_UNPACKED_SIZE_BYTES = 128 * 1024 * 1024
-MAX_CELL_COUNT = 1_000_000
 
 
 def convert_cell(value: object) -> CellValue:
@@ -56,9 +53,9 @@ def read_row(row_number: int, sheet_cells: Iterable[Cell | MergedCell]) -> Row:
     return row
 
 
-def read_sheets(content: bytes, max_cell_count: int) -> Iterator[tuple[str, list[Row]]]:
+def read_sheets(content: bytes) -> Iterator[tuple[str, list[Row]]]:
     """Yield the name and the non-empty rows of each worksheet."""
-    cell_count = character_count = 0
+    character_count = 0
     workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
     with closing(workbook):
         for sheet in workbook.worksheets:
@@ -67,28 +64,26 @@ def read_sheets(content: bytes, max_cell_count: int) -> Iterator[tuple[str, list
             rows = []
             for row_number, sheet_cells in enumerate(sheet.iter_rows(), start=1):
                 row = read_row(row_number, sheet_cells)
-                cell_count += len(row.cells)
                 character_count += sum(
                     len(cell) for cell in row.cells.values() if isinstance(cell, str)
                 )
-                if cell_count > max_cell_count or character_count > MAX_CHARACTER_COUNT:
+                if character_count > MAX_CHARACTER_COUNT:
                     raise ProcessingError(
-                        SkipReason.TOO_LARGE,
-                        f"{cell_count=} or {character_count=} exceeds its limit",
+                        SkipReason.TOO_LARGE, f"{character_count=} exceeds {MAX_CHARACTER_COUNT}"
                     )
                 if row.cells:
                     rows.append(row)
             yield sheet.title, rows
 
 
-def parse_tables(workbook: bytes, max_cell_count: int) -> list[Table]:
-    sheets = read_sheets(workbook, max_cell_count)
+def parse_tables(workbook: bytes) -> list[Table]:
+    sheets = read_sheets(workbook)
     return [table for sheet_name, rows in sheets for table in detect_tables(sheet_name, rows)]
 
 
-def load_tables(workbook: bytes, max_cell_count: int = MAX_CELL_COUNT) -> list[Table]:
+def load_tables(workbook: bytes) -> list[Table]:
     """Parse `workbook` in a child process, under its timeout and memory limit. Blocks."""
     try:
-        return run_parser(parse_tables, workbook, max_cell_count)
+        return run_parser(parse_tables, workbook)
     except ProcessingError as error:
         raise TableError(f"workbook is unreadable ({error.reason}): {error.message}") from error

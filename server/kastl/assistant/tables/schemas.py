@@ -11,7 +11,8 @@ TOOL_NAME = "aggregate_table"
 TOOL_DESCRIPTION = (
     "Compute an exact sum, count, average, minimum or maximum over every row of a spreadsheet "
     "table. Total and subtotal rows are excluded automatically. In the answer, state the sheet, "
-    "the cell range, the excluded rows and the notes of the result."
+    "the cell range, the excluded rows and the notes of the result, and "
+    "value_without_suspected_rows if it is present."
 )
 
 Operation = Literal["sum", "count", "average", "minimum", "maximum"]
@@ -69,6 +70,7 @@ class AggregateResult(BaseModel):
     operation: Operation
     column: str | None
     value: str | None
+    value_without_suspected_rows: str | None = None
     unit: str = ""
     row_count: int
     groups: list[GroupResult] = []

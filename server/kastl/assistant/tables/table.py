@@ -41,6 +41,8 @@ class Table:
     repeated_header_rows: list[Row]
     # Members of `rows` that resemble a total, without enough evidence to exclude them.
     suspected_total_rows: list[Row]
+    # The first of `rows`, if the table has no header and the row's numbers can be years.
+    suspected_header_rows: list[Row]
 
     @property
     def cell_range(self) -> str:

@@ -5,8 +5,11 @@ is excluded when two signals agree, and reported as suspected when there is only
 """
 
 import re
+from collections import defaultdict
+from dataclasses import dataclass
 from decimal import Decimal
 from enum import Enum, auto
+from itertools import takewhile
 from statistics import median_high
 
 from kastl.assistant.tables.cells import (
@@ -18,46 +21,36 @@ from kastl.assistant.tables.cells import (
 )
 from kastl.assistant.tables.table import Column, Row
 
-TOTAL_KEYWORD_PATTERN = re.compile(
-    r"\b((zwischen|gesamt|end|teil|monats|quartals|jahres)?summe|(ins)?gesamt(betrag)?"
+STRONG_KEYWORD_PATTERN = re.compile(
+    r"\b((zwischen|gesamt|end|teil|monats|quartals|jahres)?summen?|(ins)?gesamt(betrag)?"
     r"|(gesamt|teil)?ergebnis|übertrag|durchschnitt|mittelwert"
     r"|(grand |sub-?)?totals?|sum|average)\b:?",
     re.IGNORECASE,
 )
+# The additional keywords also occur in data, as in "Versicherungssumme" and "Gesamtschule".
+KEYWORD_PATTERN = re.compile(
+    rf"{STRONG_KEYWORD_PATTERN.pattern}|(summen?|saldo)\b|\bgesamt|\bbalance\b"
+    r"|^(netto|brutto|(netto|brutto|end|rechnungs)betrag|(net|gross)( amount)?):?$",
+    re.IGNORECASE,
+)
+TAX_LABEL_PATTERN = re.compile(
+    r"(zzgl|inkl|davon|plus|incl)?[\W\d]*(ust|mwst|(umsatz|mehrwert)steuer|vat|tax)[\W\d]*",
+    re.IGNORECASE,
+)
+MAX_ROUNDING_ERROR = Decimal("0.005")
+LINE_NUMBER_PREFIX = [1, 2, 3, 4]
 
 
-class RunningSum:
-    """The sum of one column over the data rows that were added so far."""
+@dataclass(frozen=True, slots=True)
+class ParsedRow:
+    # The numbers by column number, and the text of all other cells.
+    values: dict[int, Decimal]
+    labels: list[str]
+    has_keyword: bool
 
-    def __init__(self, rows: list[Row], column: Column) -> None:
-        self._column_number = column.number
-        self._decimal_separator = infer_notation(
-            interpret_amount(value)
-            for row in rows
-            if isinstance(value := row.cells.get(column.number), str)
-        )
-        self._sum = Decimal(0)
-        self._value_count = 0
-        # The value count at each section start, by the running sum at that point.
-        self._section_starts = {self._sum: 0}
-
-    def read_value(self, row: Row) -> Decimal | None:
-        value = row.cells.get(self._column_number)
-        if value is None or isinstance(value, Decimal):
-            return value
-        amount = select_interpretation(interpret_amount(value), self._decimal_separator)
-        return amount.value if amount else None
-
-    def count_summands(self, total: Decimal) -> int:
-        """Return how many values since a section start add up to `total`, or 0."""
-        return self._value_count - self._section_starts.get(self._sum - total, self._value_count)
-
-    def add_value(self, value: Decimal) -> None:
-        self._sum += value
-        self._value_count += 1
-
-    def start_section(self) -> None:
-        self._section_starts.setdefault(self._sum, self._value_count)
+    @property
+    def has_tax_label(self) -> bool:
+        return any(map(TAX_LABEL_PATTERN.fullmatch, self.labels))
 
 
 class RowRole(Enum):
@@ -66,54 +59,154 @@ class RowRole(Enum):
     TOTAL = auto()
 
 
-def classify_row(labels: list[str], summand_counts: list[int], typical_label_count: int) -> RowRole:
-    """`labels` are the row's non-numeric cells; `summand_counts` has one entry a number."""
-    lacks_labels = len(labels) < min(typical_label_count, 2)
-    if any(map(TOTAL_KEYWORD_PATTERN.search, labels)):
-        is_keyword_only = len(labels) == 1 and TOTAL_KEYWORD_PATTERN.fullmatch(labels[0])
-        is_total = is_keyword_only or lacks_labels or (summand_counts and all(summand_counts))
-        return RowRole.TOTAL if is_total else RowRole.SUSPECTED_TOTAL
+class ColumnSum:
+    """The sum of one column over the data rows that were added so far."""
+
+    def __init__(self) -> None:
+        self._sum = Decimal(0)
+        self._value_count = 0
+        # The sum and the value count at each section start, by that sum in cents.
+        self._section_starts = {0: (self._sum, 0)}
+
+    def count_summands(self, total: Decimal) -> int:
+        """Return how many values since a section start add up to `total` to the cent, or 0."""
+        expected_sum = self._sum - total
+        expected_cents = round(expected_sum * 100)
+        for cents in (expected_cents, expected_cents - 1, expected_cents + 1):
+            if cents in self._section_starts:
+                start_sum, start_count = self._section_starts[cents]
+                if abs(start_sum - expected_sum) <= MAX_ROUNDING_ERROR:
+                    return self._value_count - start_count
+        return 0
+
+    def add_value(self, value: Decimal) -> None:
+        self._sum += value
+        self._value_count += 1
+
+    def start_section(self) -> None:
+        self._section_starts.setdefault(round(self._sum * 100), (self._sum, self._value_count))
+
+
+class RunningSums:
+    def __init__(self) -> None:
+        self._sums_by_column: defaultdict[int, ColumnSum] = defaultdict(ColumnSum)
+
+    def count_summands(self, row: ParsedRow) -> list[int]:
+        """Return one count for each non-zero value of `row`."""
+        return [
+            self._sums_by_column[number].count_summands(value)
+            for number, value in row.values.items()
+            if value
+        ]
+
+    def add_row(self, row: ParsedRow, *, is_total: bool) -> None:
+        if is_total:
+            for column_sum in self._sums_by_column.values():
+                column_sum.start_section()
+        else:
+            for number, value in row.values.items():
+                self._sums_by_column[number].add_value(value)
+
+
+def parse_rows(rows: list[Row], columns: list[Column]) -> list[ParsedRow]:
+    separators_by_column = {
+        column.number: infer_notation(
+            interpret_amount(cell)
+            for row in rows
+            if isinstance(cell := row.cells.get(column.number), str)
+        )
+        for column in columns
+        if column.cell_type is CellType.NUMBER
+    }
+    # Line number 3 is not the sum of the line numbers 1 and 2.
+    line_number_columns = {
+        number
+        for number in separators_by_column
+        if [row.cells.get(number) for row in rows[: len(LINE_NUMBER_PREFIX)]] == LINE_NUMBER_PREFIX
+    }
+
+    def parse_row(row: Row) -> ParsedRow:
+        values, labels = {}, []
+        for number, cell in row.cells.items():
+            amount = None
+            if number in separators_by_column:
+                amount = select_interpretation(interpret_amount(cell), separators_by_column[number])
+            if amount is None:
+                labels.append(format_cell(cell))
+            elif number not in line_number_columns:
+                values[number] = amount.value
+        return ParsedRow(values, labels, any(map(KEYWORD_PATTERN.search, labels)))
+
+    return list(map(parse_row, rows))
+
+
+def find_leading_totals(rows: list[ParsedRow]) -> set[int]:
+    """Return the indexes of the rows with a keyword that equal a sum of the rows below them."""
+    sums = RunningSums()
+    indexes = set()
+    for index, row in reversed(list(enumerate(rows))):
+        if row.has_keyword and any(count > 1 for count in sums.count_summands(row)):
+            indexes.add(index)
+        sums.add_row(row, is_total=row.has_keyword)
+    return indexes
+
+
+def find_tax_footer(rows: list[ParsedRow]) -> list[ParsedRow]:
+    """Return the last rows if they have labels such as "Netto", "USt 20%" and "Brutto"."""
+    footer = list(
+        takewhile(lambda row: row.has_keyword or row.has_tax_label or not row.values, rows[::-1])
+    )
+    return footer[::-1] if any(row.has_tax_label for row in footer) else []
+
+
+def classify_row(row: ParsedRow, summand_counts: list[int], typical_label_count: int) -> RowRole:
+    lacks_labels = len(row.labels) < min(typical_label_count, 2)
+    if any(map(STRONG_KEYWORD_PATTERN.search, row.labels)):
+        label = " ".join(row.labels)
+        # "Total" is also a company name.
+        is_unambiguous = STRONG_KEYWORD_PATTERN.fullmatch(label) and label.lower() != "total"
+        if is_unambiguous or lacks_labels or (summand_counts and all(summand_counts)):
+            return RowRole.TOTAL
     sum_matches = [count > 1 for count in summand_counts]
+    if row.has_keyword:
+        return RowRole.TOTAL if any(sum_matches) else RowRole.SUSPECTED_TOTAL
     if any(sum_matches) and all(sum_matches):
         return RowRole.TOTAL if lacks_labels else RowRole.SUSPECTED_TOTAL
-    if lacks_labels and (any(sum_matches) or not labels):
+    if lacks_labels and (any(sum_matches) or not row.labels):
         return RowRole.SUSPECTED_TOTAL
     return RowRole.DATA
+
+
+def classify_rows(rows: list[ParsedRow], typical_label_count: int) -> list[RowRole]:
+    leading_total_indexes = find_leading_totals(rows)
+    footer = find_tax_footer(rows)
+    sums = RunningSums()
+    roles: list[RowRole] = []
+    for index, row in enumerate(rows):
+        # The items add up to either the net or the gross amount.
+        if index == len(rows) - len(footer) and any(
+            footer_row.has_keyword and any(sums.count_summands(footer_row)) for footer_row in footer
+        ):
+            return roles + [RowRole.TOTAL if row.values else RowRole.DATA for row in footer]
+        if index in leading_total_indexes:
+            role = RowRole.TOTAL
+        else:
+            role = classify_row(row, sums.count_summands(row), typical_label_count)
+        sums.add_row(row, is_total=role is RowRole.TOTAL)
+        roles.append(role)
+    return roles
 
 
 def separate_total_rows(
     rows: list[Row], columns: list[Column]
 ) -> tuple[list[Row], list[Row], list[Row]]:
     """Return the data rows, the total rows, and the data rows that are suspected totals."""
-    running_sums = {
-        column.number: RunningSum(rows, column)
-        for column in columns
-        if column.cell_type is CellType.NUMBER
-    }
-    label_counts = [len(row.cells.keys() - running_sums.keys()) for row in rows]
-    typical_label_count = median_high(label_counts or [0])
-    data_rows: list[Row] = []
-    total_rows: list[Row] = []
-    suspected_rows: list[Row] = []
-    for row in rows:
-        values = {
-            number: value
-            for number in row.cells.keys() & running_sums.keys()
-            if (value := running_sums[number].read_value(row)) is not None
-        }
-        labels = [format_cell(cell) for number, cell in row.cells.items() if number not in values]
-        summand_counts = [
-            running_sums[number].count_summands(value) for number, value in values.items() if value
-        ]
-        role = classify_row(labels, summand_counts, typical_label_count)
-        if role is RowRole.TOTAL:
-            total_rows.append(row)
-            for running_sum in running_sums.values():
-                running_sum.start_section()
-            continue
-        if role is RowRole.SUSPECTED_TOTAL:
-            suspected_rows.append(row)
-        data_rows.append(row)
-        for number, value in values.items():
-            running_sums[number].add_value(value)
-    return data_rows, total_rows, suspected_rows
+    numeric_columns = {column.number for column in columns if column.cell_type is CellType.NUMBER}
+    label_counts = [len(row.cells.keys() - numeric_columns) for row in rows]
+    roles = classify_rows(parse_rows(rows, columns), median_high(label_counts or [0]))
+    classified_rows = list(zip(rows, roles, strict=True))
+    return (
+        [row for row, role in classified_rows if role is not RowRole.TOTAL],
+        [row for row, role in classified_rows if role is RowRole.TOTAL],
+        [row for row, role in classified_rows if role is RowRole.SUSPECTED_TOTAL],
+    )
