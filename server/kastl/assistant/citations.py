@@ -9,10 +9,16 @@ from kastl.assistant.support import Quotation
 from kastl.search.sentences import split_sentences
 
 # Models write `[1]`, `[1][2]`, `[1, 2]`, `[1-3]`, `[^1]`, `[Source 1]`, `[1](URL)` or `【1】`.
-NUMBER_REGEX = r"(?:source |quelle |\^)?[1-9]\d{0,2}"
+# A location can follow each number, as in `[1, p. 2]` and `【1†L1-L2】`.
+PAGE_LABEL_REGEX = r"[,:]? ?(?:pp?\.?|pages?|s\.|seiten?) ?"
+LOCATION_REGEX = (
+    rf"{PAGE_LABEL_REGEX}\d++(?: ?[,–-] ?\d++(?!{PAGE_LABEL_REGEX}))*+|†[^\[\]【】\n]*+"
+)
+NUMBER_REGEX = rf"(?:source:? |quelle:? |\^)?[1-9]\d{{0,2}}(?:{LOCATION_REGEX})?"
 TARGET_REGEX = r"\(http[^\s)]*\)"
 MARKER_REGEX = rf"[\[【]{NUMBER_REGEX}(?: ?[,;–-] ?{NUMBER_REGEX})*[\]】](?:{TARGET_REGEX})?"
 MARKER_GROUP_PATTERN = re.compile(rf"{CODE_REGEX}|(?: ?{MARKER_REGEX})+", re.IGNORECASE)
+MARKER_DETAIL_PATTERN = re.compile(rf"{TARGET_REGEX}|{LOCATION_REGEX}", re.IGNORECASE)
 NUMBER_RANGE_PATTERN = re.compile(r"(\d+)(?: ?[–-] ?(\d+))?")
 SENTENCE_END_PATTERN = re.compile(r"[.!?][\s*_\"'”“»«)]*\Z")
 
@@ -22,7 +28,7 @@ QuotationFinder = Callable[[Source, str], Quotation]
 def parse_source_numbers(marker_group: str) -> list[int]:
     return [
         number
-        for first, last in NUMBER_RANGE_PATTERN.findall(re.sub(TARGET_REGEX, "", marker_group))
+        for first, last in NUMBER_RANGE_PATTERN.findall(MARKER_DETAIL_PATTERN.sub("", marker_group))
         for number in range(int(first), int(last or first) + 1)
     ]
 

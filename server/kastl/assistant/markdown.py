@@ -5,8 +5,8 @@ from collections.abc import Callable
 
 from markdown_it import MarkdownIt
 
-# Patterns start with this alternative to skip code, including code that is not closed yet.
-CODE_REGEX = r"(?P<code>```[\s\S]*?(?:```|\Z)|`[^`\n]*(?:`|\Z))"
+# Patterns start with this alternative to skip code, including a block that is not closed yet.
+CODE_REGEX = r"(?P<code>```[\s\S]*?(?:```|\Z)|`[^`\n]*`)"
 STORED_MARKER_PATTERN = re.compile(rf"{CODE_REGEX}| ?\[\d{{1,3}}\]")
 LINK_PATTERN = re.compile(
     rf"{CODE_REGEX}|(?P<image>!)?\[(?P<label>[^\[\]\n]*)\]"
@@ -26,9 +26,19 @@ def remove_markers(text: str) -> str:
     return STORED_MARKER_PATTERN.sub(r"\g<code>", text)
 
 
+def has_unpaired_backtick(text: str) -> bool:
+    return text.count("`") % 2 == 1
+
+
 def remove_incomplete_suffix(text: str) -> str:
-    match = INCOMPLETE_SUFFIX_PATTERN.search(text, max(len(text) - MAX_INCOMPLETE_SUFFIX_LENGTH, 0))
-    return text[: match.start()] if match else text
+    """Remove the last word, and inline code that is not closed yet."""
+    min_offset = max(len(text) - MAX_INCOMPLETE_SUFFIX_LENGTH, 0)
+    if match := INCOMPLETE_SUFFIX_PATTERN.search(text, min_offset):
+        text = text[: match.start()]
+    backtick_offset = text.rfind("`", min_offset)
+    if backtick_offset >= 0 and has_unpaired_backtick(text.rpartition("\n")[2]):
+        return text[:backtick_offset]
+    return text
 
 
 def has_unsafe_link(text: str, is_trusted_url: Callable[[str], bool]) -> bool:
@@ -42,13 +52,16 @@ def has_unsafe_link(text: str, is_trusted_url: Callable[[str], bool]) -> bool:
 
 def disable_links(text: str, is_trusted_url: Callable[[str], bool]) -> str:
     """Reduce images and untrusted links to their label, and untrusted bare URLs to code."""
+    # A single backtick would pair with the unpaired one and leave the URL outside the code.
+    delimiter = "``" if has_unpaired_backtick(re.sub(CODE_REGEX, "", text)) else "`"
 
     def replace_link(match: re.Match[str]) -> str:
         is_kept = match["code"] or (not match["image"] and is_trusted_url(match["target"]))
         return match[0] if is_kept else match["label"]
 
     def replace_url(match: re.Match[str]) -> str:
-        return match[0] if match["code"] or is_trusted_url(match[0]) else f"`{match[0]}`"
+        is_kept = match["code"] or is_trusted_url(match[0])
+        return match[0] if is_kept else f"{delimiter}{match[0]}{delimiter}"
 
     text = URL_PATTERN.sub(replace_url, LINK_PATTERN.sub(replace_link, text))
     # The patterns cover the usual spellings. The parser finds the rest, such as references.

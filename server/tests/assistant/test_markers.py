@@ -31,6 +31,10 @@ def test_markers_are_numbered_in_order_of_appearance():
         " [^2][^3]",
         " [Source 2; Quelle 3]",
         "【2】【3】",
+        " [2, p. 1][3, pp. 1-2]",
+        " [Source 2, page 1; Quelle 3, Seite 1]",
+        " [2, S. 4, 1, 3, S. 1]",
+        "【2†L1-L2】【3†source】",
         "[2](https://example.com/1)[3]",
     ],
 )
@@ -41,6 +45,10 @@ def test_marker_spellings_are_normalized(markers):
 @pytest.mark.parametrize("text", ["Use `rows[2]`.", "```\nrows[9]\n```", "In [2024] or [0]."])
 def test_brackets_that_are_no_markers_are_unchanged(text):
     assert resolve_text(text) == text
+
+
+def test_marker_after_an_unpaired_backtick_is_resolved():
+    assert resolve_text("The tenant`s rent is due [3].") == "The tenant`s rent is due [1]."
 
 
 def test_numbers_in_brackets_are_kept_without_sources():
@@ -70,6 +78,7 @@ def test_claim_is_the_statement_that_carries_the_marker(text, expected):
     "text",
     [
         "Rent is due [3, 1]. Dogs bark [9]. Keys [Source 2].",
+        "Use `a = rows[3] + 1` for the tenant`s rent [2, p. 3]. Goodbye.",
         "See ![the chart](https://example.com/a.png) and `rows[2]` at https://example.com/b.",
     ],
 )
@@ -106,3 +115,9 @@ def test_unusual_link_spelling_is_disabled(text):
 
     assert "<a " not in html
     assert "<img " not in html
+
+
+def test_untrusted_url_after_an_unpaired_backtick_becomes_code():
+    text = disable_links("The tenant`s page is https://example.com/a", lambda _: False)
+
+    assert "<code>https://example.com/a</code>" in MARKDOWN_PARSER.render(text)
