@@ -17,8 +17,9 @@ from kastl.drive.models import SkipReason
 
 # Images that together cover less of a page with text are taken for logos.
 MIN_IMAGE_AREA_RATIO = 0.04
-# An image under this much text is a background, or a scan that already has a text layer.
 MIN_TEXT_LAYER_LENGTH = 300
+# Visible text covers at least this share of a background image. A stamp on a scan covers less.
+MIN_TEXT_AREA_RATIO = 0.15
 # A filled path with this many segments can be a letter, unlike a rule or a table cell.
 MIN_GLYPH_SEGMENT_COUNT = 10
 MIN_OUTLINE_SEGMENTS_PER_CHARACTER = 10
@@ -59,6 +60,30 @@ def has_only_text(page: pdfium.PdfPage) -> bool:
     )
 
 
+def compute_area(bounds: Bounds) -> float:
+    left, bottom, right, top = bounds
+    return (right - left) * (top - bottom)
+
+
+def has_text_layer(
+    page: pdfium.PdfPage, text_page: pdfium.PdfTextPage, image_bounds: Bounds
+) -> bool:
+    """Return whether the image is a scan with invisible OCR text, or the background of text."""
+    if len(text_page.get_text_bounded(*image_bounds)) < MIN_TEXT_LAYER_LENGTH:
+        return False
+    image_left, image_bottom, image_right, image_top = image_bounds
+    text_area = 0.0
+    for text_object in page.get_objects([pdfium_c.FPDF_PAGEOBJ_TEXT]):
+        left, bottom, right, top = text_bounds = get_page_bounds(text_object)
+        center_x, center_y = (left + right) / 2, (bottom + top) / 2
+        if image_left <= center_x <= image_right and image_bottom <= center_y <= image_top:
+            render_mode = pdfium_c.FPDFTextObj_GetTextRenderMode(text_object)
+            if render_mode == pdfium_c.FPDF_TEXTRENDERMODE_INVISIBLE:
+                return True
+            text_area += compute_area(text_bounds)
+    return text_area >= MIN_TEXT_AREA_RATIO * compute_area(image_bounds)
+
+
 def requires_ocr(page: pdfium.PdfPage, text_page: pdfium.PdfTextPage, text_length: int) -> bool:
     """Return whether images or outlines can hold text that the text layer lacks."""
     if has_only_text(page):
@@ -67,9 +92,9 @@ def requires_ocr(page: pdfium.PdfPage, text_page: pdfium.PdfTextPage, text_lengt
     outline_segment_count = 0
     for page_object in page.get_objects([pdfium_c.FPDF_PAGEOBJ_IMAGE, pdfium_c.FPDF_PAGEOBJ_PATH]):
         if page_object.type == pdfium_c.FPDF_PAGEOBJ_IMAGE:
-            left, bottom, right, top = get_page_bounds(page_object)
-            if len(text_page.get_text_bounded(left, bottom, right, top)) < MIN_TEXT_LAYER_LENGTH:
-                image_area += (right - left) * (top - bottom)
+            image_bounds = get_page_bounds(page_object)
+            if not has_text_layer(page, text_page, image_bounds):
+                image_area += compute_area(image_bounds)
         elif (count := pdfium_c.FPDFPath_CountSegments(page_object)) >= MIN_GLYPH_SEGMENT_COUNT:
             outline_segment_count += count
     min_image_area = MIN_IMAGE_AREA_RATIO * math.prod(page.get_size()) if text_length else 0

@@ -13,10 +13,20 @@ from dev.samples.pdfs import build_image_pdf, build_scanned_pdf
 from kastl.documents import stages
 
 SENTENCE = "Die Kaution beträgt drei Monatsmieten und ist vor der Übergabe der Räume zu bezahlen."
+STAMP_LINE = "Dieses Dokument wurde amtssigniert und hat die Beweiskraft einer Urkunde."
+VISIBLE_MODE, INVISIBLE_MODE = 0, 3
 
 
 def draw_scan(canvas, text):
     canvas.drawImage(ImageReader(BytesIO(build_text_image(text))), 0, 0, *A4)
+
+
+def build_scan_with_text(line_count, render_mode):
+    canvas = Canvas(None)
+    draw_scan(canvas, SENTENCE)
+    for line_index in range(line_count):
+        canvas.drawString(60, 60 + 14 * line_index, STAMP_LINE, mode=render_mode)
+    return canvas.getpdfdata()
 
 
 @pytest.fixture
@@ -40,6 +50,19 @@ async def test_scan_with_digital_stamp_has_both_texts_once(extract_page_texts):
     page_texts = await extract_page_texts("a.pdf", canvas.getpdfdata())
 
     assert page_texts == [f"Eingegangen am Montag\n{SENTENCE}"]
+
+
+async def test_scan_with_long_digital_stamp_is_read(extract_page_texts):
+    [page_text] = await extract_page_texts("a.pdf", build_scan_with_text(5, VISIBLE_MODE))
+
+    assert page_text.endswith(SENTENCE)
+
+
+@pytest.mark.parametrize(("line_count", "render_mode"), [(5, INVISIBLE_MODE), (30, VISIBLE_MODE)])
+async def test_image_with_text_layer_does_not_require_ocr(process_file, line_count, render_mode):
+    file = await process_file("a.pdf", build_scan_with_text(line_count, render_mode))
+
+    assert file["ocrState"] == "none"
 
 
 async def test_text_drawn_as_outlines_is_read(extract_page_texts):
