@@ -8,9 +8,9 @@ from io import BytesIO, StringIO
 from itertools import islice
 from xml.sax.saxutils import escape
 
-from openpyxl import Workbook
 from openpyxl.utils import get_column_letter
 from openpyxl.xml.constants import MAX_COLUMN, MAX_ROW, SHEET_MAIN_NS
+from xlsxwriter import Workbook
 
 from kastl.documents.errors import ProcessingError
 from kastl.documents.limits import MAX_TEXT_SIZE_BYTES
@@ -84,7 +84,8 @@ def convert_csv_to_xlsx(content: bytes) -> bytes:
     """Return a workbook in which each field is a text cell at its original position."""
     rows = "".join(serialize_row(*entry) for entry in enumerate(read_csv_rows(content), 1))
     sheet = f'<worksheet xmlns="{SHEET_MAIN_NS}"><sheetData>{rows}</sheetData></worksheet>'
-    # openpyxl writes only the empty package, because it spools cells to a temporary file.
     package = BytesIO()
-    Workbook().save(package)
+    # A parser process cannot write a temporary file.
+    with Workbook(package, {"in_memory": True}) as workbook:
+        workbook.add_worksheet("Sheet")
     return replace_entries(package.getvalue(), {"xl/worksheets/sheet1.xml": sheet.encode()})

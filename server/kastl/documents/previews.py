@@ -1,8 +1,6 @@
 """Access to a file's preview and thumbnail. The caller has authorized the request."""
 
-import asyncio
 import logging
-from concurrent.futures import ThreadPoolExecutor
 from pathlib import PurePosixPath
 
 from fastapi import Request, Response
@@ -14,7 +12,7 @@ from kastl.documents.derived_blobs import THUMBNAIL_BLOB_NAME, FileBlobs, get_pr
 from kastl.documents.errors import ProcessingError
 from kastl.documents.file_types import MimeType
 from kastl.documents.highlights import highlight_image, highlight_pdf
-from kastl.documents.parser_process import MAX_PROCESS_COUNT, run_parser
+from kastl.documents.parser_process import run_in_parser_executor, run_parser
 from kastl.documents.pdf import render_page_jpeg
 from kastl.drive.blobs import open_file_blob
 from kastl.drive.models import DriveItem, PreviewState
@@ -24,9 +22,6 @@ from kastl.storage.responses import create_blob_response
 logger = logging.getLogger(__name__)
 
 PAGE_IMAGE_SIZE_PIXELS = 1920
-
-# Requests that wait for a parser process must not occupy the threads that decrypt downloads.
-parser_executor = ThreadPoolExecutor(MAX_PROCESS_COUNT)
 
 
 def validate_preview_state(file: DriveItem) -> None:
@@ -97,9 +92,7 @@ async def create_highlighted_preview(
     """
     validate_preview_state(file)
     blobs = FileBlobs(context.blob_store, unwrap_user_key(context, user), file)
-    content = await asyncio.get_running_loop().run_in_executor(
-        parser_executor, highlight_preview, blobs, file, page - 1, snippet
-    )
+    content = await run_in_parser_executor(highlight_preview, blobs, file, page - 1, snippet)
     return content, get_preview_type(file)
 
 
@@ -119,8 +112,6 @@ async def render_page_image(
         return run_parser(render_page_jpeg, preview, page_number - 1, PAGE_IMAGE_SIZE_PIXELS)
 
     try:
-        return await asyncio.get_running_loop().run_in_executor(
-            parser_executor, render_preview_page
-        )
+        return await run_in_parser_executor(render_preview_page)
     except ProcessingError as error:
         raise ApiError(ErrorCode.PREVIEW_UNAVAILABLE, error.message) from error

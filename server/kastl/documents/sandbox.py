@@ -63,21 +63,23 @@ def get_landlock_abi_version() -> int:
         return 0
 
 
-def list_access_rules(program_path: Path) -> dict[Path, int]:
-    readable_paths = [
-        path for pattern in READABLE_PATH_PATTERNS for path in Path("/").glob(pattern)
-    ]
+def list_access_rules(readable_paths: list[Path], writable_paths: list[Path]) -> dict[Path, int]:
+    system_paths = [path for pattern in READABLE_PATH_PATTERNS for path in Path("/").glob(pattern)]
     if "TESSDATA_PREFIX" in os.environ:
-        readable_paths.append(Path(os.environ["TESSDATA_PREFIX"]))
-    read_rules = dict.fromkeys([program_path, *readable_paths], ACCESS_READ_FILE)
-    return read_rules | dict.fromkeys([Path.cwd(), Path(os.devnull)], ACCESS_READ_WRITE)
+        system_paths.append(Path(os.environ["TESSDATA_PREFIX"]))
+    read_rules = dict.fromkeys(system_paths + readable_paths, ACCESS_READ_FILE)
+    return read_rules | dict.fromkeys([*writable_paths, Path(os.devnull)], ACCESS_READ_WRITE)
 
 
-def restrict_access(program_path: Path, abi_version: int) -> None:
+def restrict_access(readable_paths: list[Path], writable_paths: list[Path]) -> None:
+    """Confine this process to the given paths and installed software, if Landlock is available."""
+    abi_version = get_landlock_abi_version()
+    if not abi_version:
+        return
     network_access = ACCESS_BIND_AND_CONNECT_TCP if abi_version >= MIN_NETWORK_ABI_VERSION else 0
     attributes = struct.pack("=QQ", ACCESS_READ_WRITE, network_access)
     ruleset = call_libc("syscall", SYS_LANDLOCK_CREATE_RULESET, attributes, len(attributes), 0)
-    for path, access in list_access_rules(program_path).items():
+    for path, access in list_access_rules(readable_paths, writable_paths).items():
         rule = struct.pack("=Qi", access, os.open(path, os.O_RDONLY))
         call_libc("syscall", SYS_LANDLOCK_ADD_RULE, ruleset, LANDLOCK_RULE_PATH_BENEATH, rule, 0)
     call_libc("prctl", PR_SET_NO_NEW_PRIVS, 1, 0, 0, 0)
@@ -96,8 +98,7 @@ def execute_program(memory_limit_bytes: int, cpu_limit_seconds: int, command: li
     resource.setrlimit(resource.RLIMIT_FSIZE, (memory_limit_bytes,) * 2)
     if sys.platform == "linux":
         resource.setrlimit(resource.RLIMIT_DATA, (memory_limit_bytes,) * 2)
-    if abi_version := get_landlock_abi_version():
-        restrict_access(Path(program_path), abi_version)
+    restrict_access(readable_paths=[Path(program_path)], writable_paths=[Path.cwd()])
     os.execv(program_path, command)
 
 

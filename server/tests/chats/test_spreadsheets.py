@@ -1,3 +1,5 @@
+import threading
+
 import pytest
 
 from dev.chat_client import ask_question
@@ -102,3 +104,18 @@ async def test_endless_tool_calls_fail_the_answer(model, ask_about_rows):
 
     assert answer["errorCode"] == "model_failed"
     assert "tools" not in model.answer_requests[-1]
+
+
+async def test_tables_are_loaded_outside_the_default_executor(ask_about_rows, monkeypatch):
+    thread_names = []
+
+    def record_thread_name(workbook):
+        thread_names.append(threading.current_thread().name)
+        return []
+
+    monkeypatch.setattr("kastl.assistant.tables.cache.load_tables", record_thread_name)
+
+    await ask_about_rows("What is the total?", EXPENSES)
+
+    [thread_name] = thread_names
+    assert thread_name.startswith("parser")

@@ -1,6 +1,8 @@
 import os
+import socket
 import sys
 import time
+from pathlib import Path
 from urllib.parse import urlsplit
 
 import pytest
@@ -57,6 +59,32 @@ def test_crashed_parser_is_replaced():
 def test_parser_error_does_not_quote_content():
     with pytest.raises(ProcessingError, check=lambda error: "Kaution" not in repr(error)):
         run_parser(int, "Kaution")
+
+
+def test_parser_response_of_an_unlisted_type_is_rejected():
+    with pytest.raises(ProcessingError, match="ALLOWED_GLOBALS"):
+        run_parser(Path, "a.txt")
+
+
+@requires_landlock
+def test_parser_cannot_read_the_server_directory(pytestconfig):
+    with pytest.raises(ProcessingError, match="PermissionError"):
+        run_parser(Path.read_text, pytestconfig.rootpath / "pyproject.toml")
+
+
+@requires_landlock
+def test_parser_cannot_write_a_file(tmp_path):
+    with pytest.raises(ProcessingError, match="PermissionError"):
+        run_parser(Path.write_text, tmp_path / "a.txt", "Kaution")
+
+
+@requires_landlock
+def test_parser_cannot_open_tcp_connection():
+    with (
+        serve_in_thread(FastAPI()) as server_url,
+        pytest.raises(ProcessingError, match="PermissionError"),
+    ):
+        run_parser(socket.create_connection, ("127.0.0.1", urlsplit(server_url).port))
 
 
 @requires_linux

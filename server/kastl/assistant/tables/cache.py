@@ -8,6 +8,7 @@ from cachetools import TTLCache, cached
 
 from kastl.assistant.tables.reader import load_tables
 from kastl.assistant.tables.table import Table
+from kastl.documents.parser_process import run_in_parser_executor
 
 CACHE_LIFETIME_SECONDS = 15 * 60
 MAX_CACHED_CELL_COUNT = 1_000_000
@@ -35,7 +36,7 @@ def evict_expired_tables() -> None:
 
 
 async def load_cached_tables(file_id: UUID, workbook: bytes) -> list[Table]:
-    tables = await asyncio.to_thread(load_file_tables, file_id, workbook)
+    tables = await run_in_parser_executor(load_file_tables, file_id, workbook)
     # The cache evicts only when it is written to, so an idle process would keep purged cells.
     asyncio.get_running_loop().call_later(CACHE_LIFETIME_SECONDS + 1, evict_expired_tables)
     return tables
