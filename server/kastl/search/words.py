@@ -16,6 +16,8 @@ TOKEN_PATTERN = re.compile(
     rf"{ALPHANUMERIC_RUN}(?:(?:{HYPHENATION}|[-‐‑/_]|(?<=\d)[.,](?=\d)){ALPHANUMERIC_RUN})*+"
 )
 WORD_PATTERN = re.compile(r"[^\W_]+")
+# The decimal mark of "12,50" or "1,234.5". A repeated mark, as in "31.12.26", is not one.
+DECIMAL_NUMBER_PATTERN = re.compile(r"(?:[^,]*\d,|[^.]*\d\.)\d{1,2}")
 DIACRITIC_PATTERN = re.compile(r"[\u0300-\u036f]")
 UMLAUT_PATTERN = re.compile(r"(?<=[aou])\u0308")
 UMLAUT_DIGRAPHS = {"ae": "a", "oe": "o", "ue": "u"}
@@ -49,10 +51,14 @@ def reduce_digraphs(folded_text: str) -> str:
 
 
 def split_token(token: str) -> list[str]:
-    """Return the folded parts of `token`, followed by their concatenation if there are several."""
+    """Return the folded parts of `token`, followed by their concatenation if there are several.
+
+    The concatenation keeps a decimal mark, as a period, so that "12,50" differs from "1250".
+    """
     words = WORD_PATTERN.findall(fold_text(token))
     if len(words) > 1:
-        words.append("".join(words))
+        decimal_mark = "." if DECIMAL_NUMBER_PATTERN.fullmatch(token) else ""
+        words.append("".join(words[:-1]) + decimal_mark + words[-1])
     return [word[:MAX_WORD_LENGTH] for word in words]
 
 

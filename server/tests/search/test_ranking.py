@@ -48,6 +48,11 @@ def list_pages(page_texts, *queries, limit=10):
         ("re20240815", "Rechnung Nr. RE-2024/0815."),
         ("0815", "Rechnung Nr. RE-2024/0815."),
         ("1234,56", "Summe: 1.234,56 €"),
+        ("12.50", "Summe: 12,50 €"),
+        ("1250", "Summe: 1.250 €"),
+        ("31.12.26", "Fällig am 31.12.26."),
+        ("311226", "Fällig am 31.12.26."),
+        ("re202415", "Rechnung Nr. RE-2024/15."),
     ],
 )
 def test_other_form_of_a_word_is_found(query, text):
@@ -75,6 +80,11 @@ def test_closer_match_ranks_first(query, worse_text, better_text):
 
 def test_similar_number_does_not_match():
     assert list_pages(["Auftrag 20240816"], "20240815") == []
+
+
+@pytest.mark.parametrize("query", ["1250", "125,0"])
+def test_same_digits_with_another_decimal_mark_position_do_not_match(query):
+    assert list_pages(["Die Miete beträgt 12,50 Euro."], query) == []
 
 
 def test_stopword_of_the_other_language_is_a_keyword():
