@@ -8,11 +8,13 @@ from sqlmodel import col, func, or_, select
 from kastl.accounts.service import lock_user
 from kastl.columns import get_current_time
 from kastl.database import DatabaseSession
+from kastl.documents import limits
 from kastl.drive.models import DriveItem, IndexState, ItemKind
 from kastl.drive.queries import match_descendants
 from kastl.events.schemas import EventType
 from kastl.events.service import publish_event
 from kastl.hubs.models import Hub, HubState
+from kastl.search.models import IndexEntry
 
 IS_UNSETTLED = or_(
     col(Hub.state).in_([HubState.INDEXING, HubState.STALE]),
@@ -22,11 +24,16 @@ IS_UNSETTLED = or_(
 
 async def update_counts(session: DatabaseSession, hub: Hub, folder: DriveItem) -> None:
     """Requires `lock_user`, so that the counts belong to the folder's `content_version`."""
+    # A file that was skipped for its page count alone makes the folder too large.
+    has_counted_pages = or_(
+        DriveItem.index_state != IndexState.SKIPPED,
+        col(DriveItem.page_count) > limits.MAX_PAGE_COUNT,
+    )
     statement = select(
         func.count(),
         func.count().filter(col(DriveItem.index_state) == IndexState.DONE),
         func.count().filter(col(DriveItem.index_state) == IndexState.SKIPPED),
-        func.sum(DriveItem.page_count),
+        func.sum(DriveItem.page_count).filter(has_counted_pages),
     ).where(match_descendants(hub.id), DriveItem.kind == ItemKind.FILE)
     counts = (await session.exec(statement)).one()
     hub.total_file_count, hub.indexed_file_count, hub.skipped_file_count, page_count = counts
@@ -57,11 +64,23 @@ async def refresh_hub(session: DatabaseSession, hub: Hub, folder: DriveItem) -> 
         await publish_event(session, hub.user_id, EventType.HUB_READY, hub.id)
 
 
+async def has_reprocessed_file(session: DatabaseSession, user_id: UUID) -> bool:
+    """Return whether a file that was indexed is pending again, or was skipped since."""
+    statement = (
+        select(DriveItem.id)
+        .join(IndexEntry)
+        .where(DriveItem.user_id == user_id, DriveItem.index_state != IndexState.DONE)
+    )
+    return bool(await session.scalar(select(statement.exists())))
+
+
 async def refresh_hubs(session: DatabaseSession, user_id: UUID) -> None:
     await lock_user(session, user_id)
     # A file can be skipped or retried without a change of `content_version`.
     can_change = or_(IS_UNSETTLED, Hub.state == HubState.FAILED, Hub.skipped_file_count > 0)
-    statement = select(Hub, DriveItem).join(DriveItem).where(Hub.user_id == user_id, can_change)
+    statement = select(Hub, DriveItem).join(DriveItem).where(Hub.user_id == user_id)
+    if not await has_reprocessed_file(session, user_id):
+        statement = statement.where(can_change)
     for hub, folder in (await session.exec(statement)).all():
         await refresh_hub(session, hub, folder)
 

@@ -2,8 +2,11 @@ import asyncio
 import json
 
 import pytest
+from sqlmodel import update
 
 from dev.samples.pdfs import build_scanned_pdf, build_text_pdf, encrypt_pdf
+from kastl.drive.models import DriveItem, OcrState
+from kastl.hubs.tasks import refresh_hubs
 from kastl.notifications import publish_notification
 
 
@@ -181,6 +184,46 @@ async def test_failed_hub_recovers_when_it_shrinks(client, upload_pdf, index_hub
 
     hub = await index_hub()
     assert (hub["state"], hub["failureReason"], hub["excessPageCount"]) == ("ready", None, None)
+
+
+async def test_pages_of_a_skipped_file_are_not_counted(
+    client, folder, upload_pdf, index_hub, monkeypatch
+):
+    monkeypatch.setattr("kastl.documents.limits.MAX_OCR_PAGE_COUNT", 0)
+    await client.upload_file("scan.pdf", build_scanned_pdf(["The deposit is due."]), folder["id"])
+    await upload_pdf("a.pdf", page_count=2)
+
+    hub = await index_hub()
+
+    assert (hub["skippedFileCount"], hub["pageCount"]) == (1, 2)
+
+
+@pytest.mark.usefixtures("limit_hubs_to_five_pages")
+async def test_folder_with_a_file_skipped_for_its_page_count_is_refused(
+    client, folder, upload_pdf, run_tasks, monkeypatch
+):
+    monkeypatch.setattr("kastl.documents.limits.MAX_PAGE_COUNT", 5)
+    await upload_pdf("a.pdf", page_count=7)
+    await run_tasks()
+
+    error = (await client.post("/hubs", json={"folderId": folder["id"]})).json()
+
+    assert (error["code"], error["excessPageCount"]) == ("hub_too_large", 2)
+
+
+async def test_hub_is_stale_while_an_indexed_file_is_reprocessed(
+    client, context, session, user, upload_pdf, index_hub, get_hub
+):
+    file = await upload_pdf("a.pdf")
+    await index_hub()
+    await session.exec(update(DriveItem).filter_by(id=file["id"]).values(ocr_state=OcrState.FAILED))
+    await session.commit()
+
+    await client.post_json(f"/files/{file['id']}/reprocess")
+    await refresh_hubs(context, user.id)
+
+    assert (await get_hub())["state"] == "stale"
+    assert (await index_hub())["state"] == "ready"
 
 
 async def test_hub_ready_is_published_once(upload_pdf, index_hub, read_event_types):
