@@ -22,7 +22,7 @@ MAX_QUOTE_LENGTH = 400
 MAX_LIST_LENGTH = 5
 MAX_WEB_RESULT_COUNT = 3
 # A second sentence is quoted if its score reaches this share of the best one.
-RUNNER_UP_SHARE = 0.9
+MIN_RELATIVE_SCORE = 0.9
 
 
 def escape_markdown(text: str) -> str:
@@ -47,7 +47,7 @@ def quote_best_passages(prompt: Prompt, passages: Sequence[Passage]) -> list[str
     for clause in clauses:
         ranking = rank_passages(passages, clause, inherited_keywords)
         for score, passage in ranking[: 2 if len(clauses) == 1 else 1]:
-            if score >= RUNNER_UP_SHARE * ranking[0][0]:
+            if score >= MIN_RELATIVE_SCORE * ranking[0][0]:
                 passages_by_text.setdefault(passage.text, passage)
         inherited_keywords += extract_keywords(clause)
     return list(map(format_passage, passages_by_text.values()))

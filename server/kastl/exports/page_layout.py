@@ -43,9 +43,9 @@ def compute_column_widths(table: TableBlock, available_width: float) -> list[flo
         min(max(measure_cell_text(join_text(cell) or " ") for cell in column), available_width)
         for column in zip(*table.rows, strict=True)
     ]
-    spare_width = available_width - sum(minimum_widths)
+    remaining_width = available_width - sum(minimum_widths)
     wrapped_width = sum(unwrapped_widths) - sum(minimum_widths)
-    ratio = min(spare_width / wrapped_width, 1) if wrapped_width > 0 else 1
+    ratio = min(remaining_width / wrapped_width, 1) if wrapped_width > 0 else 1
     widths = [
         minimum + (unwrapped - minimum) * ratio
         for minimum, unwrapped in zip(minimum_widths, unwrapped_widths, strict=True)

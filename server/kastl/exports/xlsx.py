@@ -145,11 +145,11 @@ class WorkbookWriter:
             self._answer_sheet_name,
             self._document.sources_heading,
         ]
-        taken_names = {name.lower() for name in table_names + fixed_names}
+        used_names = {name.lower() for name in table_names + fixed_names}
         words = SHEET_NAME_WORD_PATTERN.findall(self._last_heading)
         name = " ".join(words)[:MAX_SHEET_NAME_LENGTH].strip()
         number = len(table_names)
-        while name.lower() in taken_names:
+        while name.lower() in used_names:
             number += 1
             name = self._translate("exports.table", number=number)
         return name
