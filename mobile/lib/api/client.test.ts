@@ -26,6 +26,31 @@ test('an error response keeps its code and details', async () => {
   ).rejects.toMatchObject({ code: 'hub_too_large', details: { excessPageCount: 12 } });
 });
 
+test.each(['', '{"items": [{"na'])(
+  'the truncated JSON body %p is a network error',
+  async (body) => {
+    const router = new FakeRouter();
+    router.setHandler('get', '/hubs', () => new Response(body));
+
+    await expect(createApiClient(router).get('/hubs')).rejects.toMatchObject({
+      code: 'network_error',
+    });
+  },
+);
+
+test('a binary body that is shorter than its Content-Length is a network error', async () => {
+  const router = new FakeRouter();
+  const response = new Response(new Uint8Array(10), { headers: { 'Content-Length': '20' } });
+  router.setHandler('get', '/files/{file_id}/thumbnail', () => response);
+
+  const result = createApiClient(router).get('/files/{file_id}/thumbnail', {
+    path: { file_id: 'file' },
+    responseType: 'arraybuffer',
+  });
+
+  await expect(result).rejects.toMatchObject({ code: 'network_error' });
+});
+
 test('a character that is split across stream chunks arrives whole', async () => {
   const router = new FakeRouter();
   const chunks = [...Buffer.from('data: 8.400 €\n\n')].map((byte) => Uint8Array.of(byte));

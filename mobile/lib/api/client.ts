@@ -1,4 +1,4 @@
-import { type AxiosRequestConfig, create as createAxios } from 'axios';
+import { type AxiosRequestConfig, type AxiosResponse, create as createAxios } from 'axios';
 
 import { i18n } from '@/lib/i18n';
 
@@ -44,6 +44,26 @@ interface UntypedUrlOptions {
 
 type UntypedRequestOptions = UntypedUrlOptions & TransportOptions & { body?: unknown };
 
+/** On Android, expo/fetch resolves with the bytes received so far if the connection breaks. */
+function parseResponse({ status, headers, data }: AxiosResponse<string | ArrayBuffer>): unknown {
+  const isText = typeof data === 'string';
+  if (status >= 300) {
+    throw parseErrorResponse(status, isText ? data : new TextDecoder().decode(data));
+  }
+  if (status === 204) return undefined;
+  if (isText) {
+    try {
+      return JSON.parse(data);
+    } catch {
+      throw createNetworkError(`body of length=${data.length} is not complete JSON`);
+    }
+  }
+  if (data.byteLength < Number(headers['content-length'])) {
+    throw createNetworkError(`body ended after byteLength=${data.byteLength}`);
+  }
+  return data;
+}
+
 export function createApiClient(
   { serverUrl, fetch }: ServerConnection,
   authorizeRequest: AuthorizeRequest = (sendRequest) => sendRequest({}),
@@ -73,7 +93,7 @@ export function createApiClient(
     const contentType =
       body instanceof ArrayBuffer ? 'application/octet-stream' : 'application/json';
     return authorizeRequest(async (authorizationHeaders) => {
-      const { status, data } = await http
+      const response = await http
         .request<string | ArrayBuffer>({
           ...config,
           method,
@@ -87,14 +107,7 @@ export function createApiClient(
           },
         })
         .catch((error: unknown) => Promise.reject(createNetworkError(error)));
-      if (status >= 300) {
-        throw parseErrorResponse(
-          status,
-          typeof data === 'string' ? data : new TextDecoder().decode(data),
-        );
-      }
-      if (typeof data !== 'string') return data;
-      return data ? (JSON.parse(data) as unknown) : undefined;
+      return parseResponse(response);
     });
   }
 
