@@ -18,7 +18,12 @@ export function NativeSheetFrame({ size, children }: SheetFrameProps): ReactElem
   const insets = useSafeAreaInsets();
   // iOS presents a modal below the status bar. On Android it covers the whole screen.
   const paddingTop = Platform.OS === 'android' ? insets.top : 0;
-  return <View style={size === 'full' && [styles.fullSheet, { paddingTop }]}>{children}</View>;
+  return (
+    // iOS stretches a scroll view that is a direct child of a form sheet over the whole sheet.
+    <View collapsable={false} style={size === 'full' && [styles.fullSheet, { paddingTop }]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ fullSheet: { flex: 1 } });
