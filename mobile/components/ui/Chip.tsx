@@ -26,7 +26,7 @@ function Chip({ label, icon, isSelected, isUnavailable }: ChipProps): ReactEleme
   const color = isSelected ? 'accent' : 'foreground';
   const backgroundColor = isSelected ? palette.accentContainer : controlFill;
   return (
-    <View collapsable={false} style={styles.touchTarget}>
+    <View style={styles.touchTarget}>
       <View style={[styles.chip, { backgroundColor }, isUnavailable && styles.unavailable]}>
         <Icon name={icon} size={16} color={color} />
         <Text

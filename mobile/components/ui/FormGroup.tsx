@@ -66,7 +66,7 @@ export function FormRow({
   trailingIcon = onPress && 'chevron-forward',
 }: FormRowProps): ReactElement {
   const row = (
-    <View collapsable={false} style={styles.row}>
+    <View style={styles.row}>
       <Icon name={icon} />
       <View style={styles.labels}>
         <Text>{label}</Text>

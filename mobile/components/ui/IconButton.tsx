@@ -46,9 +46,7 @@ function IconCircle({
     );
   }
   return (
-    // A native menu needs a real child view, which view flattening would remove.
     <View
-      collapsable={false}
       style={[styles.circle, isDisabled && styles.disabled, { backgroundColor: fills[variant] }]}
     >
       {content}

@@ -68,7 +68,7 @@ export function AddButton({ folderId }: { folderId: string }): ReactElement {
         label={t('drive.add.label')}
         actions={isOnline ? actions : [...actions, buildOfflineNotice()]}
       >
-        <View collapsable={false} style={styles.button}>
+        <View style={styles.button}>
           <Icon name="add" size={30} color="onAccent" />
         </View>
       </Menu>

@@ -1,14 +1,25 @@
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { type ColorValue, Platform, PlatformColor, View } from 'react-native';
 import ContextMenu, { type ContextMenuAction } from 'react-native-context-menu-view';
 
 import type { MenuAction, MenuProps } from './types';
 
-function convertAction(action: MenuAction): ContextMenuAction {
+function formatTitle({ title, isSelected }: MenuAction): string {
   // The library's Android menu ignores `selected`.
-  const needsCheckMark = Platform.OS === 'android' && action.isSelected;
+  return Platform.OS === 'android' && isSelected ? `${title}  ✓` : title;
+}
+
+/** Without a colour, the library draws every iOS title in black or white. */
+function getTitleColor({ isDisabled, isDestructive }: MenuAction): ColorValue | undefined {
+  if (Platform.OS !== 'ios') return undefined;
+  if (isDisabled) return PlatformColor('tertiaryLabel');
+  return PlatformColor(isDestructive ? 'systemRed' : 'label');
+}
+
+function convertAction(action: MenuAction): ContextMenuAction {
   return {
-    title: needsCheckMark ? `${action.title}  ✓` : action.title,
+    title: formatTitle(action),
+    titleColor: getTitleColor(action) as string | undefined,
     systemIcon: action.icon?.symbol,
     destructive: action.isDestructive ?? false,
     disabled: action.isDisabled ?? false,
@@ -18,6 +29,9 @@ function convertAction(action: MenuAction): ContextMenuAction {
 
 export function NativeMenu({ trigger, label, actions, style, children }: MenuProps): ReactElement {
   const isDropdown = trigger === 'press';
+  // An open menu keeps its entries when `actions` changes, so an index could mean another action.
+  const selectAction = (title: string): void =>
+    actions.find((action) => formatTitle(action) === title)?.onSelect();
   return (
     <ContextMenu
       accessible={isDropdown}
@@ -26,10 +40,11 @@ export function NativeMenu({ trigger, label, actions, style, children }: MenuPro
       dropdownMenuMode={isDropdown}
       disabled={actions.length === 0}
       actions={actions.map(convertAction)}
-      onPress={(event) => actions[event.nativeEvent.index]?.onSelect()}
+      onPress={(event) => selectAction(event.nativeEvent.name)}
       style={style}
     >
-      {children}
+      {/* iOS previews only the first native child, so the content must not be flattened. */}
+      <View collapsable={false}>{children}</View>
     </ContextMenu>
   );
 }

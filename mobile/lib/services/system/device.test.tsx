@@ -52,7 +52,7 @@ test('a link is shared in the field that the platform reads', async () => {
   expect(share).toHaveBeenCalledWith(Platform.select({ ios: { url }, android: { message: url } }));
 });
 
-test('a native menu event runs the action at its index', () => {
+test('a native menu runs the selected action although its index has changed', () => {
   const actions = ['Rename', 'Delete'].map((title) => ({ title, onSelect: jest.fn() }));
   render(
     <services.Menu trigger="press" label="More" actions={actions}>
@@ -60,7 +60,7 @@ test('a native menu event runs the action at its index', () => {
     </services.Menu>,
   );
 
-  fireEvent.press(screen.getByLabelText('More'), { nativeEvent: { index: 1, name: 'Delete' } });
+  fireEvent.press(screen.getByLabelText('More'), { nativeEvent: { index: 0, name: 'Delete' } });
 
   expect(actions.map(({ onSelect }) => onSelect.mock.calls.length)).toEqual([0, 1]);
 });

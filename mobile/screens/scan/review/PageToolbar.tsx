@@ -16,7 +16,7 @@ interface ToolLabelProps {
 
 function ToolLabel({ icon, label }: ToolLabelProps): ReactElement {
   return (
-    <View collapsable={false} style={styles.label}>
+    <View style={styles.label}>
       <Icon name={icon} size={24} />
       <Text
         weight="medium"
