@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { deleteIfExists } from '@/lib/services/uploads/localCopies';
+import { deleteIfExists } from '@/lib/services/files';
 
 import type { ScanImageStore } from './types';
 

@@ -2,7 +2,9 @@ import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-import { deleteIfExists, discardPickedFile, openLocalCopies } from './localCopies';
+import { deleteIfExists } from '@/lib/services/files';
+
+import { discardPickedFile, openLocalCopies } from './localCopies';
 import { pickDocuments, pickPhotos } from './pickers';
 import type { PartRequest, PartResponse, UploadServices } from './types';
 

@@ -2,11 +2,9 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
-import type { LocalCopyStore } from './types';
+import { deleteIfExists } from '@/lib/services/files';
 
-export function deleteIfExists(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
-}
+import type { LocalCopyStore } from './types';
 
 /** A picker returns its own copy as a file URI, and the user's original as a content URI. */
 function isTemporaryCopy(uri: string): boolean {

@@ -8,21 +8,24 @@ jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 const services = createDeviceViewerServices();
-const downloadFileAsync = jest.spyOn(File, 'downloadFileAsync');
+const runNativeDownload = jest.fn();
 
-function downloadFile(fileName = 'Lease.pdf') {
+function downloadFile(fileName = 'Lease.pdf', signal = new AbortController().signal) {
   return services.downloadFile({
     url: 'https://kastl.test/file',
     headers: {},
     fileName,
-    signal: new AbortController().signal,
+    signal,
     onProgress: jest.fn(),
   });
 }
 
 beforeEach(() => {
   services.deleteAllDownloads();
-  downloadFileAsync.mockImplementation(async (_url, file) => {
+  jest
+    .spyOn(File, 'createDownloadTask')
+    .mockImplementation((_url, file) => ({ downloadAsync: () => runNativeDownload(file) }));
+  runNativeDownload.mockImplementation(async (file) => {
     file.create();
     return file;
   });
@@ -38,12 +41,26 @@ test('a name is truncated to the 255 bytes of the file system', async () => {
   expect(decodeURIComponent(uri).split('/').at(-1)).toBe(`${'ü'.repeat(125)}.pdf`);
 });
 
+test('a backslash in a name is replaced', async () => {
+  expect(await downloadFile('2026\\Lease.pdf')).toMatch(/\/2026-Lease\.pdf$/);
+});
+
+test('a cancelled download ends although the native task never settles', async () => {
+  runNativeDownload.mockReturnValue(new Promise(() => {}));
+  const controller = new AbortController();
+  const result = downloadFile('Lease.pdf', controller.signal);
+
+  controller.abort();
+
+  await expect(result).rejects.toMatchObject({ code: 'network_error' });
+});
+
 test.each([
-  ['Unable to download a file: response has status 401', 'invalid_token'],
-  ['Unable to download a file: response has status: 404', 'not_found'],
+  ['Unable to download a file: server returned HTTP 401', 'invalid_token'],
+  ['Unable to download a file: HTTP 404', 'not_found'],
   ['The network connection was lost.', 'network_error'],
 ])('the native error %p becomes %s', async (message, code) => {
-  downloadFileAsync.mockRejectedValue(new Error(message));
+  runNativeDownload.mockRejectedValue(new Error(message));
 
   await expect(downloadFile()).rejects.toMatchObject({ code });
 });

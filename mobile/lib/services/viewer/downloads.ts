@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { ApiError, createNetworkError, type ErrorCode } from '@/lib/api/errors';
+import { deleteIfExists } from '@/lib/services/files';
 
 import type { DownloadRequest } from './types';
 
@@ -13,14 +14,10 @@ function getDownloadsDirectory(): Directory {
   return new Directory(Paths.cache, 'downloads');
 }
 
-function deleteDirectory(directory: Directory): void {
-  if (directory.exists) directory.delete();
-}
-
-/** A Drive name has up to 255 characters, but the file systems count bytes. */
-function truncateFileName(fileName: string): string {
+/** The file systems limit a name in bytes, not in characters, and Android refuses a backslash. */
+function sanitizeFileName(fileName: string): string {
   const extension = /\.\w{1,10}$/.exec(fileName)?.[0] ?? '';
-  const stem = [...fileName.slice(0, fileName.length - extension.length)];
+  const stem = [...fileName.slice(0, fileName.length - extension.length).replaceAll('\\', '-')];
   const encoder = new TextEncoder();
   while (encoder.encode(stem.join('') + extension).length > MAX_FILE_NAME_BYTES) stem.pop();
   return stem.join('') + extension;
@@ -28,9 +25,13 @@ function truncateFileName(fileName: string): string {
 
 /** The native module reports an HTTP status only in the text of its error. */
 function convertDownloadError(error: unknown): ApiError {
-  const status = Number(/response has status:? (\d+)/.exec(String(error))?.[1]);
+  const status = Number(/HTTP (\d{3})/.exec(String(error))?.[1]);
   if (!status) return createNetworkError(error);
   return new ApiError(ERROR_CODES_BY_STATUS[status] ?? 'internal_error', status);
+}
+
+function waitForAbort(signal: AbortSignal): Promise<null> {
+  return new Promise((resolve) => signal.addEventListener('abort', () => resolve(null)));
 }
 
 export async function downloadFile({
@@ -43,25 +44,31 @@ export async function downloadFile({
   const directory = new Directory(getDownloadsDirectory(), randomUUID());
   directory.create({ intermediates: true });
   try {
-    const file = await File.downloadFileAsync(url, new File(directory, randomUUID()), {
+    // `File.downloadFileAsync` has a fixed read timeout of 10 seconds on Android. A task has 60.
+    const task = File.createDownloadTask(url, new File(directory, randomUUID()), {
       headers,
+      // An iOS background session waits for an unreachable server instead of failing.
+      sessionType: 'foreground',
       signal,
       onProgress: ({ bytesWritten, totalBytes }) =>
         onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
     });
+    // On Android, a task that is cancelled between two reads never settles.
+    const file = await Promise.race([task.downloadAsync(), waitForAbort(signal)]);
+    if (!file) throw new Error('download was aborted');
     // `rename` takes the name literally, whereas the constructor parses it as part of a URI.
-    file.rename(truncateFileName(fileName));
+    file.rename(sanitizeFileName(fileName));
     return file.uri;
   } catch (error) {
-    deleteDirectory(directory);
+    deleteIfExists(directory);
     throw convertDownloadError(error);
   }
 }
 
 export function deleteDownload(uri: string): void {
-  deleteDirectory(new File(uri).parentDirectory);
+  deleteIfExists(new File(uri).parentDirectory);
 }
 
 export function deleteAllDownloads(): void {
-  deleteDirectory(getDownloadsDirectory());
+  deleteIfExists(getDownloadsDirectory());
 }
