@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApiServer } from '@dev/fakes/api/FakeApiServer';
+import { FakeChats } from '@dev/fakes/api/FakeChats';
 import { createErrorResponse } from '@dev/fakes/api/FakeRouter';
 import { createFakeServices } from '@dev/fakes/services';
 import { pressButton, renderApp } from '@dev/testing/renderApp';
+import { SEND_ROUTE, sendQuestion, waitForStream } from '@dev/testing/renderChat';
 
 const HUB_EVENT = { type: 'hub_ready', id: 'hub' } as const;
 
@@ -25,15 +27,26 @@ test('only events that are worth a notification are shown', async () => {
   expect(pushService.shownEvents).toEqual([HUB_EVENT]);
 });
 
-test.each([
-  ['the open chat', { chatId: 'chat' }],
-  ['a new chat', {}],
-])('an answer in %s causes no notification', async (_, params) => {
+test('an answer in the open chat causes no notification', async () => {
   const { server, pushService } = await renderWithPush({
-    route: { name: 'Chat', params },
+    route: { name: 'Chat', params: { chatId: 'chat' } },
   });
 
   server.events.sendEvent({ type: 'answer_ready', id: 'chat' });
+  server.events.sendEvent(HUB_EVENT);
+
+  await screen.findByText('Your hub is ready');
+  expect(pushService.shownEvents).toEqual([HUB_EVENT]);
+});
+
+test('a chat that was started on the screen causes no notification', async () => {
+  const { server, pushService } = await renderWithPush({ route: { name: 'Chat', params: {} } });
+  const chats = new FakeChats(server);
+  await sendQuestion('When can we leave?');
+  await waitForStream(chats);
+  const chatId = server.listRequests(SEND_ROUTE)[0].path.chat_id;
+
+  server.events.sendEvent({ type: 'answer_ready', id: chatId });
   server.events.sendEvent(HUB_EVENT);
 
   await screen.findByText('Your hub is ready');

@@ -37,24 +37,20 @@ export function usePushNotifications(): void {
   const hasPermission = usePushPermission().data;
   const isEnabled = useProfile().data?.pushEnabled && hasPermission;
 
-  /** Returns `null` unless the screen that `type` leads to is open. */
-  const findOpenTarget = (type: PushEvent['type']): { id: unknown } | null => {
+  const isTargetOpen = ({ type, id }: PushEvent): boolean => {
     const { name, idParam } = TARGET_ROUTES[type];
     const route = navigation?.getCurrentRoute();
     const params: Record<string, unknown> = { ...route?.params };
-    return route?.name === name ? { id: params[idParam] } : null;
+    return route?.name === name && params[idParam] === id;
   };
 
   const handleLiveEvent = useEffectEvent((event: LiveEvent) => {
-    if (!isPushEvent(event)) return;
-    const target = findOpenTarget(event.type);
-    // The route of a chat that was started on the open screen has no id.
-    const isTargetOpen = target && (target.id === event.id || target.id === undefined);
-    if (!isForeground || !isTargetOpen) void pushService.onEvent(event.type, event.id);
+    if (!isPushEvent(event) || (isForeground && isTargetOpen(event))) return;
+    void pushService.onEvent(event.type, event.id);
   });
 
   const handleTap = useEffectEvent((event: PushEvent) => {
-    if (findOpenTarget(event.type)?.id === event.id) return;
+    if (isTargetOpen(event)) return;
     const { name, idParam } = TARGET_ROUTES[event.type];
     navigation?.dispatch(StackActions.push(name, { [idParam]: event.id }));
   });

@@ -1,4 +1,4 @@
-import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -17,7 +17,7 @@ import { useQuestionSender } from '@/hooks/questions';
 import { hasErrorCode } from '@/lib/api/errors';
 import { isDraftSendable } from '@/lib/chat/drafts';
 import { playLightHaptic } from '@/lib/haptics';
-import type { RootScreenProps, RootStackParams } from '@/lib/routes';
+import type { RootScreenProps } from '@/lib/routes';
 
 import { ChatHeader } from './ChatHeader';
 import { Composer } from './composer/Composer';
@@ -40,18 +40,24 @@ function DeletedChat(): ReactElement {
   );
 }
 
-function Conversation({ attachmentFileIds, ...params }: RootStackParams['Chat']): ReactElement {
+export function ChatScreen({ navigation, route }: RootScreenProps<'Chat'>): ReactElement {
   const { t } = useTranslation();
   const bottomInset = useSafeAreaInsets().bottom;
   const isOnline = useIsOnline();
-  const [chatId, setChatId] = useState(params.chatId);
+  const { chatId, attachmentFileIds } = route.params;
   const { data: chat, error: chatError } = useChat(chatId);
-  const hubId = chat?.hubId ?? params.hubId;
+  const hubId = chat?.hubId ?? route.params.hubId;
   const hubQuery = useHub(hubId);
   const messagesQuery = useMessages(chatId);
   const messages = messagesQuery.data ?? [];
   const draftKey = useDraftKey({ chatId, hubId, attachmentFileIds });
-  const sender = useQuestionSender({ chatId, hubId, draftKey, messages, onChatCreated: setChatId });
+  const sender = useQuestionSender({
+    chatId,
+    hubId,
+    draftKey,
+    messages,
+    onChatCreated: (newChatId) => navigation.setParams({ chatId: newChatId }),
+  });
 
   useLayoutEffect(() => {
     if (chatId || !attachmentFileIds) return;
@@ -118,11 +124,6 @@ function Conversation({ attachmentFileIds, ...params }: RootStackParams['Chat'])
       </KeyboardAvoidingView>
     </Screen>
   );
-}
-
-export function ChatScreen({ route: { params } }: RootScreenProps<'Chat'>): ReactElement {
-  // A notification for another chat replaces the parameters of the open screen.
-  return <Conversation key={JSON.stringify(params)} {...params} />;
 }
 
 const styles = StyleSheet.create({ body: { flex: 1 } });
