@@ -1,5 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,13 +6,14 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ListCell } from '@/components/ui/ListCell';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { RecyclingList, type RecyclingListProps } from '@/components/ui/RecyclingList';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/connectivity';
 import type { ItemListing } from '@/hooks/driveListing';
+import { useNextPageRequest } from '@/hooks/pagination';
 
 const PREFETCH_SCREEN_COUNT = 3;
 
@@ -61,30 +61,11 @@ function NextPageStatus({ query }: Pick<ItemListing, 'query'>): ReactElement {
   );
 }
 
-/** A request for the next page waits for a running reload, and is repeated if one cancels it. */
-function useNextPageRequest({
-  data,
-  hasNextPage,
-  fetchStatus,
-  isError,
-  fetchNextPage,
-}: ItemListing['query']): () => void {
-  const pageCount = data?.pages.length ?? 0;
-  const [requestedPageCount, setRequestedPageCount] = useState(0);
-  const shouldFetch =
-    pageCount < requestedPageCount && hasNextPage && fetchStatus === 'idle' && !isError;
-  useEffect(() => {
-    if (shouldFetch) void fetchNextPage();
-  }, [shouldFetch, fetchNextPage]);
-  return () => setRequestedPageCount(pageCount + 1);
-}
-
-interface PaginatedItemListProps<Entry> extends FlashListProps<Entry> {
+interface PaginatedItemListProps<Entry> extends RecyclingListProps<Entry> {
   listing: ItemListing;
   emptyState: ReactElement;
   skeleton?: ReactElement;
   paddingBottom?: number;
-  ref?: Ref<FlashListRef<Entry>>;
 }
 
 export function PaginatedItemList<Entry>({
@@ -96,9 +77,8 @@ export function PaginatedItemList<Entry>({
 }: PaginatedItemListProps<Entry>): ReactElement {
   const requestNextPage = useNextPageRequest(query);
   return (
-    <FlashList
+    <RecyclingList
       {...props}
-      CellRendererComponent={ListCell}
       ListEmptyComponent={
         items ? (
           query.hasNextPage ? null : (
@@ -113,8 +93,6 @@ export function PaginatedItemList<Entry>({
       refreshControl={<PullToRefresh reloadData={query.refetch} />}
       onEndReached={requestNextPage}
       onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
-      // Otherwise a new first row is inserted above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ flexGrow: 1, paddingBottom }}
     />
   );

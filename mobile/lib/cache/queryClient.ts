@@ -1,4 +1,4 @@
-import { type InfiniteData, type InfiniteQueryObserverResult, QueryClient, type QueryOptions } from '@tanstack/react-query';
+import { type InfiniteData, QueryClient, type QueryOptions } from '@tanstack/react-query';
 
 import { isTransientError } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
@@ -41,11 +41,6 @@ export function flattenPages<Item>(
   data: InfiniteData<{ items: Item[]; nextCursor: string | null }>,
 ): Item[] {
   return data.pages.flatMap((page) => page.items);
-}
-
-/** Does nothing during a reload, which `fetchNextPage` would cancel. */
-export function loadNextPage(query: InfiniteQueryObserverResult): void {
-  if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
 }
 
 export function createQueryClient(): QueryClient {

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +7,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FloatingBar } from '@/components/ui/FloatingBar';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListCell } from '@/components/ui/ListCell';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import { GUTTER } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/connectivity';
+import { useNextPageRequest } from '@/hooks/pagination';
 import type { PendingQuestion } from '@/hooks/questions';
 import { createStyles } from '@/hooks/theme';
-import { loadNextPage } from '@/lib/cache/queryClient';
 import type { Message } from '@/lib/chat/types';
 
 import { Answer } from './answer/Answer';
@@ -26,7 +26,7 @@ const MIN_MESSAGE_COUNT_TO_START_AT_END = 10;
 
 interface ThreadProps {
   messages: Message[];
-  query: UseInfiniteQueryResult;
+  query: UseInfiniteQueryResult<Message[]>;
   pendingQuestion: PendingQuestion | null;
   chatTitle: string;
   canRegenerate: boolean;
@@ -44,7 +44,7 @@ export function Thread({
   const isOnline = useIsOnline();
   const listRef = useRef<FlashListRef<Message>>(null);
   const { scrollProps, isFarFromEnd, pauseAutoScroll, resumeAutoScroll } = useAutoScroll(listRef);
-  const loadOlderMessages = (): void => loadNextPage(query);
+  const loadOlderMessages = useNextPageRequest(query);
 
   useEffect(() => {
     if (pendingQuestion) resumeAutoScroll();
@@ -69,13 +69,12 @@ export function Thread({
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <RecyclingList
         {...scrollProps}
         ref={listRef}
 
         data={messages}
         renderItem={renderMessage}
-        CellRendererComponent={ListCell}
         keyExtractor={(message) => message.id}
         getItemType={(message) => message.role}
         maintainVisibleContentPosition={{

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,14 +10,14 @@ import { SettingsButton } from '@/components/SettingsButton';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LargeHeader } from '@/components/ui/Header';
-import { ListCell } from '@/components/ui/ListCell';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { FLOATING_SHADOW, GUTTER } from '@/constants/theme';
 import { useChats } from '@/hooks/chats';
 import { useThreadPrefetch } from '@/hooks/messages';
-import { loadNextPage } from '@/lib/cache/queryClient';
+import { useNextPageRequest } from '@/hooks/pagination';
 import { insertSectionTitles } from '@/lib/chat/chatList';
 import type { Chat } from '@/lib/chat/types';
 
@@ -43,6 +42,7 @@ function ChatList(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useChats();
+  const requestNextPage = useNextPageRequest(query);
   useThreadPrefetch(query.data);
   const newChatButton: ButtonProps = {
     label: t('chat.newChat'),
@@ -64,15 +64,12 @@ function ChatList(): ReactElement {
   }
   return (
     <>
-      <FlashList
+      <RecyclingList
         data={insertSectionTitles(query.data)}
         renderItem={renderItem}
-        CellRendererComponent={ListCell}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
         getItemType={(item) => typeof item}
-        // Otherwise a chat that moves to the top would appear above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() => loadNextPage(query)}
+        onEndReached={requestNextPage}
         refreshControl={<PullToRefresh reloadData={query.refetch} />}
         contentContainerStyle={styles.listContent}
       />

@@ -17,7 +17,7 @@ import { GUTTER } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/connectivity';
 import { useDrivePicker } from '@/hooks/drivePicker';
 import { useCreateHub, useHubs } from '@/hooks/hubs';
-import { loadNextPage } from '@/lib/cache/queryClient';
+import { useNextPageRequest } from '@/hooks/pagination';
 
 import { HubCard } from './HubCard';
 import { HubSkeleton } from './HubSkeleton';
@@ -26,6 +26,7 @@ export function HubsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hubs = useHubs();
+  const requestNextPage = useNextPageRequest(hubs);
   const createHub = useCreateHub();
   const { pickFolder } = useDrivePicker();
   const isOnline = useIsOnline();
@@ -75,7 +76,7 @@ export function HubsScreen(): ReactElement {
           hubs.data ? emptyState : <QueryFallback query={hubs} skeleton={<HubSkeleton />} />
         }
         refreshControl={<PullToRefresh reloadData={hubs.refetch} />}
-        onEndReached={() => loadNextPage(hubs)}
+        onEndReached={requestNextPage}
         contentContainerStyle={styles.list}
       />
     </Screen>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -12,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { BackButton, HeaderBar } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListCell } from '@/components/ui/ListCell';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { PlainInput } from '@/components/ui/TextField';
@@ -118,12 +117,10 @@ export function SearchScreen({ route }: RootScreenProps<'Search'>): ReactElement
         </View>
       )}
       {hits?.length ? (
-        <FlashList
-          CellRendererComponent={ListCell}
+        <RecyclingList
           data={hits}
           keyExtractor={(hit) => `${hit.fileId}:${hit.page}`}
           renderItem={({ item }) => <SearchHitRow hit={item} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom }}

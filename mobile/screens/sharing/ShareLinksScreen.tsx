@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,13 +7,13 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { CompactHeader } from '@/components/ui/Header';
 import { MenuButton } from '@/components/ui/IconButton';
-import { ListCell } from '@/components/ui/ListCell';
 import { ListRow } from '@/components/ui/ListRow';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import { Screen } from '@/components/ui/Screen';
+import { useNextPageRequest } from '@/hooks/pagination';
 import { useServices } from '@/hooks/services';
 import { type ShareLink, useShareLinks } from '@/hooks/shareLinks';
-import { loadNextPage } from '@/lib/cache/queryClient';
 import { formatDate, joinDetails } from '@/lib/formatting';
 import type { RootScreenProps } from '@/lib/routes';
 import type { MenuAction } from '@/lib/services/system/types';
@@ -71,6 +70,7 @@ export function ShareLinksScreen({ navigation }: RootScreenProps<'ShareLinks'>):
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom;
   const links = useShareLinks();
+  const requestNextPage = useNextPageRequest(links);
   return (
     <Screen>
       <CompactHeader title={t('sharing.listTitle')} />
@@ -88,13 +88,12 @@ export function ShareLinksScreen({ navigation }: RootScreenProps<'ShareLinks'>):
         />
       )}
       {Boolean(links.data?.length) && (
-        <FlashList
-          CellRendererComponent={ListCell}
+        <RecyclingList
           data={links.data}
           keyExtractor={(link) => link.id}
           renderItem={({ item }) => <ShareLinkRow key={item.id} link={item} />}
           refreshControl={<PullToRefresh reloadData={links.refetch} />}
-          onEndReached={() => loadNextPage(links)}
+          onEndReached={requestNextPage}
           contentContainerStyle={{ paddingBottom }}
         />
       )}

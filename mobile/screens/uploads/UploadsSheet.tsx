@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +6,7 @@ import { getFileTypeTile } from '@/components/FileTypeTile';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SheetHeader } from '@/components/ui/Header';
 import { MenuButton } from '@/components/ui/IconButton';
-import { ListCell } from '@/components/ui/ListCell';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import { UploadRow } from '@/components/UploadRow';
 import { GUTTER } from '@/constants/theme';
 import { useBulkUploadActions } from '@/hooks/uploadActions';
@@ -61,9 +60,8 @@ export function UploadsSheet({ navigation }: RootScreenProps<'UploadsSheet'>): R
           action={{ label: t('uploads.backToDrive'), onPress: () => navigation.goBack() }}
         />
       ) : (
-        <FlashList
+        <RecyclingList
           data={items}
-          CellRendererComponent={ListCell}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.title)}
           getItemType={(item) => typeof item}
           renderItem={({ item }) =>
@@ -73,8 +71,6 @@ export function UploadsSheet({ navigation }: RootScreenProps<'UploadsSheet'>): R
               <UploadSectionHeader {...item} />
             )
           }
-          // The list would otherwise follow a finished row to the last section.
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={UploadOverview}
           contentContainerStyle={{ paddingBottom }}
         />
