@@ -39,3 +39,7 @@ export function useThumbnailUri(fileId: string): string | undefined {
     thumbnailClient,
   ).data;
 }
+
+export function clearThumbnails(): void {
+  thumbnailClient.clear();
+}

@@ -18,6 +18,7 @@ import { usePushNotifications } from '@/hooks/push';
 import { useScanCleanup } from '@/hooks/scans';
 import { type Account, AccountContext, useSessionEnd, useSessionManager } from '@/hooks/session';
 import { usePalette } from '@/hooks/theme';
+import { clearThumbnails } from '@/hooks/thumbnails';
 import { dismissToast } from '@/hooks/toasts';
 import { createOfflineCache } from '@/lib/cache/persistence';
 import { createQueryClient } from '@/lib/cache/queryClient';
@@ -74,6 +75,7 @@ export function AccountRoot({
   useSessionEnd(() => {
     dismissDialogs();
     dismissToast();
+    clearThumbnails();
     void offlineCache.deleteCache();
   });
 
