@@ -15,7 +15,7 @@ import { showErrorToast } from './toasts';
 export type Profile = Schemas['UserResponse'];
 export type StorageUsage = Schemas['StorageUsageResponse'];
 
-export const PROFILE_KEY = ['profile'];
+const PROFILE_KEY = ['profile'];
 
 export function useProfile(): UseQueryResult<Profile> {
   const api = useApi();

@@ -31,10 +31,6 @@ export function useUpload(uploadId: string): Upload | undefined {
   return useQueueSelector((state) => findUpload(state, uploadId));
 }
 
-export function useUploads(uploadIds: string[]): (Upload | undefined)[] {
-  return useQueueSelector((state) => uploadIds.map((id) => findUpload(state, id)));
-}
-
 /** Returns the ids of the current batch's uploads that match `predicate`. */
 export function useUploadIds(predicate: (upload: Upload) => boolean): string[] {
   return useQueueSelector((state) =>

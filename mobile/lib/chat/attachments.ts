@@ -4,7 +4,7 @@ import { i18n } from '@/lib/i18n';
 import { LANGUAGES } from '@/locales';
 
 export const MAX_ATTACHMENT_COUNT = 5;
-export const MAX_ATTACHMENT_SIZE_BYTES = 100_000_000;
+const MAX_ATTACHMENT_SIZE_BYTES = 100_000_000;
 export const ATTACHMENT_MIME_TYPES = [
   'application/pdf',
   'application/vnd.openxmlformats-officedocument.wordprocessingml.document',

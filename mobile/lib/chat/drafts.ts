@@ -1,4 +1,4 @@
-export const MAX_QUESTION_LENGTH = 8000;
+const MAX_QUESTION_LENGTH = 8000;
 
 export interface DraftAttachment {
   /** Whether `id` identifies a Drive file or an unfinished upload. */

@@ -24,7 +24,6 @@ function buildRectangle(left: number, top: number, right: number, bottom: number
 export const WHOLE_PHOTO = buildRectangle(0, 0, 1, 1);
 
 export function clampValue(value: number, minimum: number, maximum: number): number {
-  'worklet';
   return Math.min(Math.max(value, minimum), maximum);
 }
 

@@ -29,7 +29,7 @@ export const GRID_COLUMN_COUNT = 2;
 const COLUMN_GAP = 12;
 const SKELETON_TITLE_WIDTHS = ['70%', '50%', '60%', '80%', '45%', '65%'] as const;
 
-function CellPicture({ item }: { item: DriveItem }): ReactElement {
+function CellPreview({ item }: { item: DriveItem }): ReactElement {
   const styles = useStyles();
   const fileType = getItemType(item);
   const tint = fileTypeColors[fileType];
@@ -41,7 +41,7 @@ function CellPicture({ item }: { item: DriveItem }): ReactElement {
     />
   );
   return (
-    <View style={[styles.picture, { backgroundColor: `${tint}22` }]}>
+    <View style={[styles.preview, { backgroundColor: `${tint}22` }]}>
       {item.kind === 'file' && item.hasThumbnail ? (
         <ThumbnailImage
           fileId={item.id}
@@ -93,7 +93,7 @@ export function ItemCell({
           onLongPress={menuActions && playLightHaptic}
           delayLongPress={LONG_PRESS_DELAY_MILLISECONDS}
         >
-          <CellPicture item={item} />
+          <CellPreview item={item} />
           <View style={styles.labels}>
             <Text variant="label" weight="medium" numberOfLines={1} ellipsizeMode="middle">
               {item.name}
@@ -134,7 +134,7 @@ export function SkeletonCells(): ReactElement {
     <Skeleton style={styles.skeleton}>
       {SKELETON_TITLE_WIDTHS.map((width) => (
         <View key={width} style={styles.skeletonCell}>
-          <View style={styles.picture}>
+          <View style={styles.preview}>
             <SkeletonBlock width="100%" height="100%" />
           </View>
           <SkeletonBlock width={width} height={12} />
@@ -148,7 +148,7 @@ export function SkeletonCells(): ReactElement {
 const useStyles = createStyles((palette) => ({
   leftCell: { marginTop: 4, marginLeft: GUTTER, marginRight: COLUMN_GAP / 2 },
   rightCell: { marginTop: 4, marginLeft: COLUMN_GAP / 2, marginRight: GUTTER },
-  picture: {
+  preview: {
     aspectRatio: 4 / 3,
     alignItems: 'center',
     justifyContent: 'center',
