@@ -15,15 +15,9 @@ interface ChatOptions {
   answer?: Partial<Message>;
 }
 
-export function createFakeChats(server: FakeApiServer) {
-  // The previous test can still write its offline cache, which is keyed by the user's id.
-  server.auth.user.id = crypto.randomUUID();
-  return new FakeChats(server);
-}
-
 /** Opens a stored chat titled "Lease". A streaming answer is connected when this resolves. */
 export async function renderChat({ server = new FakeApiServer(), chat, answer }: ChatOptions = {}) {
-  const chats = createFakeChats(server);
+  const chats = new FakeChats(server);
   chats.addChat({ id: 'chat', title: 'Lease', ...chat });
   if (answer) {
     chats.addMessage({ role: 'user', text: 'When can we leave?' });

@@ -16,7 +16,8 @@ const AUTHORIZATION_CODE = 'fake-authorization-code';
 
 export class FakeAuth {
   readonly user: Schemas['UserResponse'] = {
-    id: 'user',
+    // The previous test can still write its offline cache, which is keyed by this id.
+    id: crypto.randomUUID(),
     email: FAKE_CREDENTIALS.email,
     displayName: 'Office',
     storageUsedBytes: 0,

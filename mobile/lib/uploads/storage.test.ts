@@ -8,6 +8,10 @@ let harness: UploadQueueHarness;
 beforeEach(async () => {
   jest.useFakeTimers();
   harness = await UploadQueueHarness.startHarness();
+  // The keys of the stored sample contain this id.
+  harness.server.auth.user.id = 'user';
+  await harness.sessionManager.startSession(harness.server.auth.issueTokens());
+  await harness.restartApp();
 });
 
 afterEach(() => jest.clearAllTimers());

@@ -3,18 +3,14 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import type { Chat } from '@/lib/chat/types';
 import { waitForDelay } from '@/lib/timing';
 import { FakeApiServer } from '@dev/fakes/api/FakeApiServer';
+import { FakeChats } from '@dev/fakes/api/FakeChats';
 import { createErrorResponse } from '@dev/fakes/api/FakeRouter';
 import { pressButton, renderApp, selectMenuItem } from '@dev/testing/renderApp';
-import {
-  createFakeChats,
-  getQuestionInput,
-  sendQuestion,
-  typeQuestion,
-} from '@dev/testing/renderChat';
+import { getQuestionInput, sendQuestion, typeQuestion } from '@dev/testing/renderChat';
 
 async function renderChats(...records: Partial<Chat>[]) {
   const server = new FakeApiServer();
-  const chats = createFakeChats(server);
+  const chats = new FakeChats(server);
   records.forEach((fields) => chats.addChat(fields));
   const { services } = await renderApp({ server });
   await fireEventAsync.press(await screen.findByLabelText('Chats'));
