@@ -67,7 +67,7 @@ function UnfinishedRow({ upload }: { upload: Upload }): ReactElement {
       longPressActions={[...stateActions, cancelAction]}
       controls={
         <>
-          {!isUploading && <ActionButton action={cancelAction} />}
+          <ActionButton action={cancelAction} />
           {primaryAction && <ActionButton action={primaryAction} />}
         </>
       }
