@@ -21,3 +21,7 @@ test('an opening bold delimiter is hidden while streaming', () => {
 test('asterisks in streaming code stay unchanged', () => {
   expect(splitBlocks('```\n2 ** 8', true)).toEqual(['```\n2 ** 8']);
 });
+
+test('a task list keeps the state of its checkboxes', () => {
+  expect(splitBlocks('- [x] Sign\n- [ ] Pay', false)).toEqual(['- ☑\uFE0E Sign\n- ☐ Pay']);
+});
