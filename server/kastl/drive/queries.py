@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, CTE, ColumnElement, Uuid, any_, literal, union_all
 from sqlalchemy.orm import Mapped
-from sqlmodel import col, select
+from sqlmodel import col, func, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from kastl.database import DatabaseSession
@@ -80,7 +80,9 @@ def build_folder_tree_cte(root_ids: Collection[UUID]) -> CTE:
 
 def match_descendants(*folder_ids: UUID) -> ColumnElement[bool]:
     """Return the condition for the files and folders at any depth below `folder_ids`."""
-    return col(DriveItem.parent_id).in_(select(build_folder_tree_cte(folder_ids).c.id))
+    tree_ids = select(build_folder_tree_cte(folder_ids).c.id).scalar_subquery()
+    # With IN, the planner scans the tree once for each row if it underestimates a name filter.
+    return col(DriveItem.parent_id) == any_(func.array(tree_ids))
 
 
 def match_subtrees(*item_ids: UUID) -> ColumnElement[bool]:
