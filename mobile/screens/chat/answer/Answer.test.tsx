@@ -183,6 +183,12 @@ describe('untrusted Markdown', () => {
     expect(screen.UNSAFE_queryByType(Image)).toBeNull();
   });
 
+  test('an HTML entity shows its character', async () => {
+    await renderChat({ answer: { text: 'M&uuml;ller &amp; Sons' } });
+
+    expect(screen.getByText('Müller & Sons')).toBeOnTheScreen();
+  });
+
   test('a link that is not a source shows its URL before it opens', async () => {
     await renderChat({ answer: { text: '[Details](https://example.com/?q=secret)' } });
 

@@ -1,3 +1,4 @@
+import { decode as decodeEntities } from 'html-entities';
 import { Fragment, type ReactNode } from 'react';
 import { Text as Span, StyleSheet } from 'react-native';
 import type { RendererInterface } from 'react-native-marked';
@@ -14,7 +15,10 @@ const LINE_BREAK_TAG_PATTERN = /^<br\s*\/?>$/i;
 
 /** Keys by index, so that a block which is still streaming keeps its native views. */
 export function renderChildren(children: string | ReactNode[]): ReactNode {
-  if (typeof children === 'string') return <TextWithMarkers>{children}</TextWithMarkers>;
+  if (typeof children === 'string') {
+    // The strict scope requires a semicolon, so `&copy=1` in a URL stays as it is.
+    return <TextWithMarkers>{decodeEntities(children, { scope: 'strict' })}</TextWithMarkers>;
+  }
   return children.map((child, index) => <Fragment key={index}>{child}</Fragment>);
 }
 
