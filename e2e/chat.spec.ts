@@ -56,7 +56,7 @@ test('a spreadsheet total with Deep Think is streamed and saved', async ({
 
   await expect(getButton(page, 'Stop')).toBeVisible();
   await expect(getButton(page, /^Costs\.xlsx · .*B2:B4/)).toBeVisible();
-  await expect(page.getByText('1,690.75').first()).toBeVisible();
+  await expect(page.getByText('1,690.75', { exact: true })).toBeVisible();
   const [answer] = await listLatestMessages(account);
   expect(answer).toMatchObject({ state: 'complete', deepThink: true });
 });

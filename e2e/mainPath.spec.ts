@@ -27,7 +27,7 @@ test('a new user signs in, uploads a PDF, asks about it and opens the cited page
   await page.getByRole('checkbox', { name: 'Warranty.pdf' }).click();
   await getButton(page.getByRole('dialog'), /^Attach/).click();
   await sendQuestion(page, 'When does the compressor warranty end?');
-  await getButton(page, /^Source 1.*Warranty\.pdf/).click();
+  await getButton(page, /Warranty\.pdf.*Page 3/).click();
 
   await expect(page.getByText('3 of 4')).toBeVisible();
   await expect(page.locator('[data-page="3"] canvas')).toBeInViewport();
