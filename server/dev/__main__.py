@@ -27,7 +27,8 @@ cli.command()(check_schema)
 def handle_stop_signal(_signal_number: int, _frame: FrameType | None) -> NoReturn:
     """Unwind the stack. Further signals are ignored, so that they cannot interrupt the cleanup."""
     for stop_signal in STOP_SIGNALS:
-        signal.signal(stop_signal, signal.SIG_IGN)
+        # With SIG_IGN, Python reports a signal that is already pending as an error.
+        signal.signal(stop_signal, lambda *_: None)
     raise SystemExit
 
 
