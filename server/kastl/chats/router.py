@@ -46,9 +46,9 @@ async def create_chat(
     context: ContextDependency,
     session: SessionDependency,
 ) -> ChatResponse:
-    chat = await service.create_chat(context, session, user, body.hub_id)
+    await service.create_chat(context, session, user, body.id, body.hub_id)
     await session.commit()
-    return await service.load_chat(context, session, user, chat.id)
+    return await service.load_chat(context, session, user, body.id)
 
 
 @router.get("/chats/{chat_id}")

@@ -1,6 +1,6 @@
 from datetime import datetime
 from typing import Annotated, Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field, RootModel, StringConstraints
 
@@ -14,6 +14,10 @@ MAX_TITLE_LENGTH = 120
 
 
 class CreateChatRequest(ApiModel):
+    id: UUID = Field(
+        default_factory=uuid4,
+        description="Becomes the id of the chat, and makes a retry idempotent",
+    )
     hub_id: UUID | None = None
 
 

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select, true
 
@@ -106,16 +107,16 @@ async def list_chats(
 
 
 async def create_chat(
-    context: AppContext, session: DatabaseSession, user: User, hub_id: UUID | None
-) -> Chat:
+    context: AppContext, session: DatabaseSession, user: User, chat_id: UUID, hub_id: UUID | None
+) -> None:
+    """Do nothing if `chat_id` exists, whoever owns that chat."""
     await lock_user(session, user.id)
     if hub_id and not (await get_folder(session, user.id, hub_id)).is_hub:
         raise NotFoundError("hub", hub_id)
-    chat = Chat(user_id=user.id, hub_id=hub_id)
+    chat = Chat(id=chat_id, user_id=user.id, hub_id=hub_id)
     chat.encrypted_title = encrypt_title(unwrap_user_key(context, user), chat, "")
-    session.add(chat)
+    await session.exec(insert(Chat).values(chat.model_dump()).on_conflict_do_nothing())
     await publish_event(session, user.id, EventType.CHAT_CHANGED, chat.id)
-    return chat
 
 
 async def rename_chat(

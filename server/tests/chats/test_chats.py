@@ -28,6 +28,20 @@ async def test_chats_can_be_filtered_by_hub(client, chat_id, hub_chat):
     ]
 
 
+async def test_repeated_creation_returns_the_existing_chat(client):
+    chat_id = str(uuid4())
+    await client.post_json("/chats", id=chat_id)
+    renamed_chat = await client.patch_json(f"/chats/{chat_id}", title="Office")
+
+    assert await client.post_json("/chats", id=chat_id) == renamed_chat
+
+
+async def test_creation_with_the_chat_id_of_another_user_is_not_found(other_client, chat_id):
+    response = await other_client.post("/chats", json={"id": chat_id})
+
+    assert_error(response, 404, "not_found")
+
+
 async def test_first_question_becomes_the_title(client, chat_id):
     await ask_question(client, chat_id, "When is\nthe rent due?")
     await ask_question(client, chat_id, "And the deposit?")
