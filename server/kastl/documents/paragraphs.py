@@ -32,8 +32,18 @@ def is_same_line(line: TextLine, next_line: TextLine) -> bool:
     return abs(next_line.left - line.right) < height and abs(next_line.top - line.top) < height / 2
 
 
-def is_wrapped(line: TextLine, next_line: TextLine, right_margin: float) -> bool:
-    """Return whether `next_line` continues the paragraph of `line`."""
+def find_right_margin(lines: Sequence[TextLine], index: int) -> float:
+    """Return the right edge of the longest line near `index` in the same column."""
+    right_margin = line_right = lines[index].right
+    for neighbor in lines[max(index - 2, 0) : index + 3]:
+        if neighbor.right > right_margin and neighbor.left < line_right:
+            right_margin = neighbor.right
+    return right_margin
+
+
+def is_wrapped(lines: Sequence[TextLine], index: int) -> bool:
+    """Return whether the line after `index` continues its paragraph."""
+    line, next_line = lines[index], lines[index + 1]
     if len(line.text) < MIN_WRAPPED_LINE_LENGTH or LIST_MARKER_PATTERN.match(next_line.text):
         return False
     character_width = (line.right - line.left) / len(line.text)
@@ -48,7 +58,7 @@ def is_wrapped(line: TextLine, next_line: TextLine, right_margin: float) -> bool
     return (
         0 < next_line.top - line.top < MAX_LINE_PITCH * line.height
         and abs(next_line.height - line.height) < MAX_HEIGHT_DIFFERENCE * line.height
-        and line.right + next_word_width > right_margin
+        and line.right + next_word_width > find_right_margin(lines, index)
     )
 
 
@@ -67,13 +77,10 @@ def join_lines(lines: Sequence[TextLine]) -> str:
         next_line = lines[index + 1]
         if line.text[-1] == "-" and line.text[-2:-1].isalpha():
             parts.append(resolve_hyphen(line.text, next_line.text))
-            continue
-        right_margin = line.right
-        for neighbor in lines[max(index - 2, 0) : index + 3]:
-            if neighbor.right > right_margin and neighbor.left < line.right:
-                right_margin = neighbor.right
-        is_continued = is_wrapped(line, next_line, right_margin) or is_same_line(line, next_line)
-        parts.append(line.text + (" " if is_continued else "\n"))
+        elif is_wrapped(lines, index) or is_same_line(line, next_line):
+            parts.append(f"{line.text} ")
+        else:
+            parts.append(f"{line.text}\n")
     return "".join(parts) + lines[-1].text if lines else ""
 
 

@@ -88,6 +88,19 @@ async def test_logo_does_not_require_ocr(process_file):
     assert (await process_file("a.pdf", canvas.getpdfdata()))["ocrState"] == "none"
 
 
+async def test_scan_in_an_enlarged_form_object_is_read(extract_page_texts):
+    canvas = Canvas(None)
+    canvas.beginForm("scan")
+    canvas.scale(0.1, 0.1)
+    draw_scan(canvas, SENTENCE)
+    canvas.endForm()
+    canvas.drawString(60, 400, "Beilage")
+    canvas.scale(10, 10)
+    canvas.doForm("scan")
+
+    assert await extract_page_texts("a.pdf", canvas.getpdfdata()) == [f"Beilage\n{SENTENCE}"]
+
+
 @pytest.mark.parametrize("rotation_degrees", [6, 90, 180, 267])
 async def test_rotated_scan_has_same_text(extract_page_texts, rotation_degrees):
     image = draw_text_page(SENTENCE).rotate(
