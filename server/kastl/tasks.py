@@ -4,6 +4,7 @@ from collections.abc import Callable, Coroutine
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import Any, Concatenate, TypeVar
+from uuid import UUID
 
 from kastl.context import AppContext
 
@@ -30,3 +31,8 @@ def register_task(
         return handler
 
     return register_handler
+
+
+async def run_task(context: AppContext, task_name: str, *ids: UUID) -> None:
+    """Run a registered task in this process."""
+    await TASK_DEFINITIONS[task_name].handler(context, *ids)

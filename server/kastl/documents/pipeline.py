@@ -2,7 +2,10 @@
 
 import asyncio
 import logging
+from functools import partial
 from uuid import UUID
+
+from sqlmodel import select
 
 from kastl.context import AppContext
 from kastl.database import DatabaseSession
@@ -20,6 +23,7 @@ from kastl.drive.models import DriveItem, IndexState, OcrState, PreviewState, Sk
 from kastl.events.schemas import EventType
 from kastl.events.service import publish_event
 from kastl.settings import Settings
+from kastl.tasks import run_task
 
 logger = logging.getLogger(__name__)
 
@@ -72,7 +76,16 @@ def advance_stage(document: Document, file: DriveItem, text: DocumentText) -> No
         mark_skipped(document, file, SkipReason.OCR_FAILED)
 
 
-async def enqueue_next_task(
+async def has_extraction_backlog(session: DatabaseSession, user_id: UUID) -> bool:
+    statement = select(DriveItem.id).where(
+        DriveItem.user_id == user_id,
+        DriveItem.index_state == IndexState.PENDING,
+        DriveItem.preview_state == PreviewState.PENDING,
+    )
+    return bool(await session.scalar(select(statement.exists())))
+
+
+async def schedule_next_task(
     context: AppContext, session: DatabaseSession, document: Document, file: DriveItem
 ) -> None:
     if document.stage is ProcessingStage.OCR:
@@ -81,7 +94,11 @@ async def enqueue_next_task(
     document.claim_id = document.stalls_at = None
     is_done = document.stage is ProcessingStage.DONE
     task_name = "search.update_index" if is_done else "hubs.refresh_hubs"
-    context.task_queue.enqueue_task(session, task_name, file.user_id)
+    if not document.is_prioritized and await has_extraction_backlog(session, file.user_id):
+        # Behind the backlog, one run of the task covers many files.
+        context.task_queue.enqueue_task(session, task_name, file.user_id)
+    else:
+        session.add_commit_callback(partial(run_task, context, task_name, file.user_id))
 
 
 async def store_outcome(
@@ -102,7 +119,7 @@ async def store_outcome(
             advance_stage(document, file, outcome.text)
             if outcome.text.is_scan and file.ocr_state is OcrState.DONE:
                 await publish_event(session, file.user_id, EventType.OCR_DONE, file.id)
-        await enqueue_next_task(context, session, document, file)
+        await schedule_next_task(context, session, document, file)
         await publish_item_change(session, file)
         await session.commit()
 

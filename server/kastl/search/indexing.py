@@ -22,6 +22,7 @@ from kastl.search.shard_store import get_shard_blob_id
 from kastl.storage.encryption import DecryptionError
 from kastl.storage.models import BlobDeletion
 from kastl.storage.service import schedule_blob_deletion
+from kastl.tasks import run_task
 
 logger = logging.getLogger(__name__)
 
@@ -83,12 +84,13 @@ async def insert_entries(session: DatabaseSession, shard_id: UUID, file_ids: lis
 async def update_index_states(
     session: DatabaseSession, job: IndexJob, readable_ids: set[UUID]
 ) -> None:
-    job_file_ids = {file.id for file in job.files}
-    if job.replaced_shard_ids:
-        is_changed = match_any_id(col(DriveItem.id), job_file_ids - readable_ids)
-    else:
-        is_changed = match_any_id(col(DriveItem.id), job_file_ids) & IS_READY_TO_INDEX
-    for file in (await session.exec(select(DriveItem).where(is_changed))).all():
+    new_ids = {file.id for file in job.new_files}
+    unreadable_ids = {file.id for file in job.indexed_files} - readable_ids
+    statement = select(DriveItem).where(
+        match_any_id(col(DriveItem.id), new_ids | unreadable_ids),
+        match_any_id(col(DriveItem.id), unreadable_ids) | IS_READY_TO_INDEX,
+    )
+    for file in (await session.exec(statement)).all():
         if file.id in readable_ids:
             file.index_state = IndexState.DONE
         else:
@@ -97,7 +99,8 @@ async def update_index_states(
 
 
 async def run_job(context: AppContext, user: User, job: IndexJob) -> None:
-    texts = await asyncio.to_thread(read_available_texts, context, user, job.files)
+    files = [*job.indexed_files, *job.new_files]
+    texts = await asyncio.to_thread(read_available_texts, context, user, files)
     data = serialize_shard(await asyncio.to_thread(build_shard, texts))
     shard_id = uuid4()
     async with context.create_session() as session:
@@ -117,8 +120,8 @@ async def run_job(context: AppContext, user: User, job: IndexJob) -> None:
             await insert_shard(context, session, locked_user, shard_id, data)
             await insert_entries(session, shard_id, list(texts))
         await update_index_states(session, job, set(texts))
-        context.task_queue.enqueue_task(session, "hubs.refresh_hubs", user.id)
         await session.commit()
+    await run_task(context, "hubs.refresh_hubs", user.id)
 
 
 async def update_index(context: AppContext, user_id: UUID) -> None:
@@ -127,10 +130,12 @@ async def update_index(context: AppContext, user_id: UUID) -> None:
     The lock holder looks for a job again after releasing the lock, so none is missed.
     """
     lock_key = func.hashtextextended(f"search-index:{user_id}", 0)
-    while await find_next_job(context, user_id):
+    while True:
         async with context.create_session() as lock_session:
             if not await lock_session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
                 return
             user = await lock_session.get(User, user_id)
             if user and (job := await find_next_job(context, user_id)):
                 await run_job(context, user, job)
+        if await find_next_job(context, user_id) is None:
+            return

@@ -12,7 +12,7 @@ from kastl.database import DatabaseSession
 from kastl.documents.models import Document, ProcessingStage
 from kastl.drive.models import DriveItem, IndexState
 from kastl.drive.queries import match_any_id
-from kastl.search.merge_policy import select_shards_to_merge
+from kastl.search.merge_policy import select_shards_to_extend, select_shards_to_merge
 from kastl.search.models import IndexEntry, IndexShard
 from kastl.search.shard import FORMAT_VERSION
 
@@ -33,10 +33,11 @@ NEEDS_REBUILD = or_(
 
 @dataclass(frozen=True)
 class IndexJob:
-    """Write one shard of `files`, which replaces the shards `replaced_shard_ids`."""
+    """Write one shard of `new_files` and of the `indexed_files` of `replaced_shard_ids`."""
 
-    files: Sequence[DriveItem]
-    replaced_shard_ids: Sequence[UUID] = ()
+    new_files: Sequence[DriveItem]
+    indexed_files: Sequence[DriveItem]
+    replaced_shard_ids: Sequence[UUID]
 
 
 async def list_new_files(session: DatabaseSession, user_id: UUID) -> Sequence[DriveItem]:
@@ -52,29 +53,31 @@ async def list_new_files(session: DatabaseSession, user_id: UUID) -> Sequence[Dr
     return files[: max(1, sum(total <= BATCH_PAGE_COUNT for total in page_totals))]
 
 
-async def list_shards_to_replace(session: DatabaseSession, user_id: UUID) -> list[IndexShard]:
-    statement = select(IndexShard).where(IndexShard.user_id == user_id)
-    if outdated_shard := (await session.exec(statement.where(NEEDS_REBUILD))).first():
-        return [outdated_shard]
-    has_backlog = await session.scalar(
-        select(exists().where(col(DriveItem.user_id) == user_id, IS_PENDING))
+async def create_job(
+    session: DatabaseSession, new_files: Sequence[DriveItem], replaced_shards: Sequence[IndexShard]
+) -> IndexJob:
+    shard_ids = [shard.id for shard in replaced_shards]
+    statement = (
+        select(DriveItem).join(IndexEntry).where(match_any_id(col(IndexEntry.shard_id), shard_ids))
     )
-    shards = (await session.exec(statement)).all()
-    return select_shards_to_merge(shards, has_backlog=bool(has_backlog))
+    indexed_files = (await session.exec(statement)).all() if shard_ids else []
+    return IndexJob(new_files, indexed_files, shard_ids)
 
 
 async def find_next_job(context: AppContext, user_id: UUID) -> IndexJob | None:
+    has_backlog = exists().where(col(DriveItem.user_id) == user_id, IS_PENDING)
+    statement = select(IndexShard, NEEDS_REBUILD, has_backlog).where(IndexShard.user_id == user_id)
     async with context.create_session() as session:
-        shard_ids = [shard.id for shard in await list_shards_to_replace(session, user_id)]
-        if not shard_ids:
-            new_files = await list_new_files(session, user_id)
-            return IndexJob(new_files) if new_files else None
-        statement = (
-            select(DriveItem)
-            .join(IndexEntry)
-            .where(match_any_id(col(IndexEntry.shard_id), shard_ids))
-        )
-        return IndexJob((await session.exec(statement)).all(), shard_ids)
+        rows = (await session.exec(statement)).all()
+        shards = [shard for shard, _, _ in rows]
+        has_pending_files = any(is_pending for _, _, is_pending in rows)
+        if outdated_shards := [shard for shard, needs_rebuild, _ in rows if needs_rebuild]:
+            return await create_job(session, [], outdated_shards[:1])
+        if merged_shards := select_shards_to_merge(shards, has_backlog=has_pending_files):
+            return await create_job(session, [], merged_shards)
+        if new_files := await list_new_files(session, user_id):
+            return await create_job(session, new_files, select_shards_to_extend(shards))
+    return None
 
 
 async def list_users_with_jobs(session: DatabaseSession) -> set[UUID]:

@@ -1,4 +1,5 @@
 import asyncio
+from unittest.mock import AsyncMock
 from uuid import UUID
 
 import pytest
@@ -34,9 +35,10 @@ async def purge_file(client, file):
 
 
 @pytest.fixture
-async def unindexed_file(client, context):
+async def unindexed_file(client, context, monkeypatch):
     """A file whose text is stored and whose indexing task is lost."""
     file = await client.upload_file("lease.pdf", build_text_pdf(["The deposit is 900."]))
+    monkeypatch.setattr(pipeline, "run_task", AsyncMock())
     await pipeline.run_job(context, UUID(file["id"]))
     context.task_queue.pending_tasks.clear()
     return file
