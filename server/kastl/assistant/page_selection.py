@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Callable, Iterable, Sequence
-from itertools import chain, zip_longest
+from itertools import accumulate, chain, zip_longest
 from uuid import UUID
 
 from kastl.assistant.retrieval import Retrieval
@@ -43,7 +43,8 @@ class PageSelection:
 
     def add_file_or_first_page(self, file: DriveItem) -> None:
         pages = self._read_pages(file)
-        fits = estimate_source_token_count(*filter(self._is_new, pages)) <= self._free_token_count
+        token_counts = map(estimate_source_token_count, filter(self._is_new, pages))
+        fits = all(total <= self._free_token_count for total in accumulate(token_counts))
         self.add_pages(pages if fits else pages[:1])
 
     def add_files_evenly(self, files: Sequence[DriveItem]) -> None:

@@ -39,5 +39,5 @@ def format_source(source: Source, number: int) -> str:
     return json.dumps({"source": number, **origin, "text": text}, ensure_ascii=False)
 
 
-def estimate_source_token_count(*sources: Source) -> int:
-    return sum(estimate_token_count(format_source(source, 999)) + 1 for source in sources)
+def estimate_source_token_count(source: Source) -> int:
+    return estimate_token_count(format_source(source, 999)) + 1

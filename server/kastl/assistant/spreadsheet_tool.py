@@ -4,6 +4,7 @@ import asyncio
 import json
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import islice
 
 from pydantic import Field, ValidationError
 
@@ -11,10 +12,10 @@ from kastl.accounts.models import User
 from kastl.assistant.completion import ToolCall
 from kastl.assistant.page_selection import PageTextReader
 from kastl.assistant.sources import Source
-from kastl.assistant.support import compute_support
-from kastl.assistant.tables.aggregation import aggregate_table
+from kastl.assistant.tables.aggregation import aggregate_table, get_table
 from kastl.assistant.tables.cache import load_cached_tables
 from kastl.assistant.tables.description import describe_tables
+from kastl.assistant.tables.excerpt import quote_rows
 from kastl.assistant.tables.schemas import (
     TOOL_DESCRIPTION,
     TOOL_NAME,
@@ -25,9 +26,8 @@ from kastl.assistant.tables.schemas import (
 from kastl.assistant.tables.table import Table
 from kastl.assistant.tokens import estimate_token_count, take_within_budget
 from kastl.context import AppContext
-from kastl.documents.service import read_workbook
+from kastl.documents.derived_blobs import has_workbook
 from kastl.drive.models import DriveItem
-from kastl.search.snippets import select_snippet
 
 MAX_SPREADSHEET_COUNT = 5
 
@@ -63,15 +63,11 @@ async def load_spreadsheets(
     token_budget: int,
 ) -> list[Spreadsheet]:
     spreadsheets: list[Spreadsheet] = []
-    for file in {file.id: file for file in files}.values():
-        if len(spreadsheets) == MAX_SPREADSHEET_COUNT:
-            break
-        workbook = await read_workbook(context, user, file)
-        if workbook is None:
-            continue
+    files_by_id = {file.id: file for file in files if has_workbook(file)}
+    for file in islice(files_by_id.values(), MAX_SPREADSHEET_COUNT):
         fields: dict[str, object] = {"spreadsheet": len(spreadsheets) + 1, "file": file.name}
         try:
-            tables = await load_cached_tables(file.id, workbook)
+            tables = await load_cached_tables(context, user, file)
         except TableError as error:
             tables = []
             fields["error"] = str(error)
@@ -85,23 +81,14 @@ async def load_spreadsheets(
     return spreadsheets
 
 
-def create_result_source(spreadsheet: Spreadsheet, result: AggregateResult) -> Source:
-    """Cite the cell range, and quote the header row from the first preview page that shows it."""
-    column_names = [
-        column.name
-        for table in spreadsheet.tables
-        if table.sheet_name == result.sheet
-        for column in table.columns
-    ]
-    header = " ".join(column_names)
-    page_text = max(
-        spreadsheet.page_texts, key=lambda text: compute_support(text, f"{result.sheet} {header}")
-    )
+def create_result_source(spreadsheet: Spreadsheet, table: Table, result: AggregateResult) -> Source:
+    """Cite the cell range, and quote rows that went into the result."""
+    page, text = quote_rows(spreadsheet.page_texts, spreadsheet.tables, table, result.quoted_rows)
     return Source(
         title=spreadsheet.file.name,
-        text=select_snippet(page_text, header),
+        text=text,
         file=spreadsheet.file,
-        page=spreadsheet.page_texts.index(page_text) + 1,
+        page=page,
         sheet_range=f"{result.sheet}!{result.cell_range}",
     )
 
@@ -121,4 +108,5 @@ def run_tool_call(
     except (TableError, ValidationError) as error:
         return json.dumps({"error": str(error)}, ensure_ascii=False), None
     fields = {"source": source_number, **result.model_dump(exclude_defaults=True)}
-    return json.dumps(fields, ensure_ascii=False), create_result_source(spreadsheet, result)
+    source = create_result_source(spreadsheet, get_table(spreadsheet.tables, arguments), result)
+    return json.dumps(fields, ensure_ascii=False), source

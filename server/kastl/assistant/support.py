@@ -28,7 +28,7 @@ def compute_support(text: str, claim: str) -> float:
 
 
 def is_adjacent_page(source: Source, other: Source) -> bool:
-    if source.page is None or other.page is None or source.sheet_range or other.sheet_range:
+    if source.page is None or other.page is None or other.sheet_range:
         return False
     return source.file_id == other.file_id and abs(source.page - other.page) == 1
 
@@ -41,6 +41,8 @@ def find_quotation(
     cited_source: Source, claim: str, sources: Sequence[Source], queries: Sequence[str]
 ) -> Quotation:
     """Search adjacent pages too: a model often cites the page on which a table or clause starts."""
+    if cited_source.sheet_range:
+        return Quotation(cited_source, cited_source.text[:MAX_SNIPPET_LENGTH])
     adjacent_pages = [source for source in sources if is_adjacent_page(cited_source, source)]
     quotation = max(
         (quote_source(source, claim) for source in (cited_source, *adjacent_pages)),

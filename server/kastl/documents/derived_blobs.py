@@ -3,9 +3,9 @@
 from pydantic import TypeAdapter
 
 from kastl.documents.content import DocumentText, TextBox
-from kastl.documents.file_types import MimeType
+from kastl.documents.file_types import SPREADSHEET_TYPES, MimeType
 from kastl.drive.blobs import CONTENT_BLOB_NAME, unwrap_file_key
-from kastl.drive.models import DriveItem
+from kastl.drive.models import DriveItem, PreviewState
 from kastl.storage.blob_store import BlobId, BlobStore
 
 PREVIEW_BLOB_NAME = "preview"
@@ -19,6 +19,11 @@ WORD_BOXES_ADAPTER = TypeAdapter(list[TextBox])
 
 def get_preview_blob_name(file: DriveItem) -> str:
     return CONTENT_BLOB_NAME if file.mime_type == MimeType.PDF else PREVIEW_BLOB_NAME
+
+
+def has_workbook(file: DriveItem) -> bool:
+    """Return whether `file` is a spreadsheet that is stored as XLSX with computed formulas."""
+    return file.mime_type in SPREADSHEET_TYPES and file.preview_state is PreviewState.PDF
 
 
 def get_word_boxes_blob_name(page_index: int) -> str:

@@ -6,6 +6,7 @@ are reused, because starting Python takes longer than parsing a typical file.
 
 import asyncio
 import atexit
+import gc
 import mimetypes
 import os
 import resource
@@ -31,6 +32,8 @@ from kastl.documents.sandbox import restrict_access
 from kastl.drive.models import SkipReason
 
 MAX_PROCESS_COUNT = 2
+# With the default thresholds, full collections take half the time of parsing a large spreadsheet.
+GC_THRESHOLDS = (2_000, 10, 100)
 
 Parameters = ParamSpec("Parameters")
 ResultT = TypeVar("ResultT")
@@ -149,6 +152,7 @@ def serve_requests() -> None:
     if sys.platform == "linux":
         resource.setrlimit(resource.RLIMIT_DATA, (limits.PARSER_MEMORY_LIMIT_BYTES,) * 2)
     restrict_access(readable_paths=list_python_paths(), writable_paths=[])
+    gc.set_threshold(*GC_THRESHOLDS)
     connection = Connection(sys.stdin.fileno())
     with suppress(EOFError):
         while True:

@@ -56,10 +56,26 @@ async def test_grouped_total_is_a_table(ask_about_rows):
     assert "| Travel | 200.50 |" in answer["text"]
 
 
-async def test_calculation_quotes_the_header_row(ask_about_rows):
-    [citation] = (await ask_about_rows("What is the total?", EXPENSES))["citations"]
+@pytest.mark.parametrize(
+    ("question", "expected_snippet"),
+    [
+        ("What is the total?", "Category Amount\nRent 900\nTravel 120.5\nTravel 80"),
+        ("What is the total for travel?", "Travel 120.5\nTravel 80"),
+        ("What is the minimum?", "Travel 80"),
+    ],
+)
+async def test_calculation_quotes_rows_of_its_result(ask_about_rows, question, expected_snippet):
+    [citation] = (await ask_about_rows(question, EXPENSES))["citations"]
 
-    assert (citation["page"], citation["snippet"].split()) == (1, ["Category", "Amount"])
+    assert citation["snippet"] == expected_snippet
+
+
+async def test_maximum_cites_the_page_of_its_row(ask_about_rows):
+    rows = [*EXPENSES, *[["Rent", 900]] * 60, ["Rent", 9_000]]
+
+    [citation] = (await ask_about_rows("What is the maximum?", rows))["citations"]
+
+    assert (citation["page"], citation["snippet"]) == (2, "Rent 9000")
 
 
 async def test_calculation_covers_pages_that_did_not_fit(context, ask_about_rows):

@@ -5,15 +5,17 @@ from openpyxl import load_workbook
 from openpyxl.styles import PatternFill
 
 from dev.samples.office import build_xlsx, create_workbook, serialize_office_file
+from kastl.accounts.service import unwrap_user_key
+from kastl.documents.derived_blobs import WORKBOOK_BLOB_NAME, FileBlobs
 from kastl.documents.plain_text import read_csv_rows
-from kastl.documents.service import read_workbook
 
 
 @pytest.fixture
 def extract_rows(context, user, process_file, load_item):
     async def extract_rows(name, content):
         file = await load_item(await process_file(name, content))
-        workbook = load_workbook(BytesIO(await read_workbook(context, user, file)), data_only=True)
+        blobs = FileBlobs(context.blob_store, unwrap_user_key(context, user), file)
+        workbook = load_workbook(BytesIO(blobs.read_blob(WORKBOOK_BLOB_NAME)), data_only=True)
         return list(workbook.active.values)
 
     return extract_rows

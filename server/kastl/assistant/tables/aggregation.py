@@ -25,6 +25,7 @@ from kastl.assistant.tables.selection import (
 from kastl.assistant.tables.table import Column, Row, Table
 
 MAX_GROUP_COUNT = 60
+MAX_QUOTED_ROW_COUNT = 3
 AVERAGE_DECIMAL_PLACES = 6
 EMPTY_GROUP_KEY = "(empty)"
 
@@ -127,22 +128,20 @@ def compute_groups(
     ]
 
 
-def list_row_notes(
-    table: Table, rows: list[Row], reduce_rows: Reducer, operation: Operation
-) -> list[str]:
+def list_suspected_row_notes(table: Table, rows: list[Row]) -> list[str]:
     row_numbers = {row.number for row in rows}
     rows_by_role = {"header": table.suspected_header_rows, "subtotal": table.suspected_total_rows}
-    notes = [
+    return [
         f"included, but could be a {role}: {describe_row(row)}"
         for role, suspected_rows in rows_by_role.items()
         for row in suspected_rows
         if row.number in row_numbers
     ][:MAX_EXAMPLE_COUNT]
-    if rows and operation in ("minimum", "maximum"):
-        extremum = reduce_rows(rows)
-        row = next(row for row in rows if reduce_rows([row]) == extremum)
-        notes.append(f"first {operation} in {describe_row(row)}")
-    return notes
+
+
+def find_extremum_row(rows: list[Row], reduce_rows: Reducer) -> Row:
+    extremum = reduce_rows(rows)
+    return next(row for row in rows if reduce_rows([row]) == extremum)
 
 
 def reduce_unsuspected_rows(table: Table, rows: list[Row], reduce_rows: Reducer) -> str | None:
@@ -156,7 +155,8 @@ def reduce_unsuspected_rows(table: Table, rows: list[Row], reduce_rows: Reducer)
 def list_currency_notes(table: Table, rows: list[Row]) -> list[str]:
     notes = []
     for column in table.columns:
-        currencies = sorted(CURRENCIES & {row.cells.get(column.number) for row in rows})
+        cells = (row.cells.get(column.number) for row in rows)
+        currencies = sorted(CURRENCIES & {cell for cell in cells if isinstance(cell, str)})
         if len(currencies) > 1:
             notes.append(f"the overall value mixes {currencies}: filter or group by {column.name}")
     return notes
@@ -177,7 +177,11 @@ def aggregate_table(tables: list[Table], arguments: AggregateArguments) -> Aggre
     reduce_rows, unit = create_reducer(selection, arguments.operation, column)
 
     rows = selection.rows
-    notes = selection.notes + list_row_notes(table, rows, reduce_rows, arguments.operation)
+    notes = selection.notes + list_suspected_row_notes(table, rows)
+    quoted_rows = rows[:MAX_QUOTED_ROW_COUNT]
+    if rows and arguments.operation in ("minimum", "maximum"):
+        quoted_rows = [find_extremum_row(rows, reduce_rows)]
+        notes.append(f"first {arguments.operation} in {describe_row(quoted_rows[0])}")
     groups = (
         compute_groups(rows, group_keys, reduce_rows, arguments.operation) if group_keys else []
     )
@@ -201,4 +205,5 @@ def aggregate_table(tables: list[Table], arguments: AggregateArguments) -> Aggre
         groups=groups[:MAX_GROUP_COUNT],
         excluded_rows=selection.excluded_rows,
         notes=notes,
+        quoted_rows=quoted_rows,
     )

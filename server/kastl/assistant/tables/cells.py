@@ -4,6 +4,7 @@ Text such as `1.234` or `01/02/2026` has one interpretation per notation. The ot
 column select the notation; without such evidence the value is ambiguous.
 """
 
+import operator
 import unicodedata
 from collections.abc import Iterable, Mapping
 from datetime import date
@@ -28,7 +29,8 @@ class CellType(StrEnum):
 
 def interpret_amount(value: CellValue) -> dict[DecimalSeparator, Amount]:
     if isinstance(value, Decimal):
-        return {",": Amount(value), ".": Amount(value)}
+        amount = Amount(value)
+        return {",": amount, ".": amount}
     return parse_amounts(value) if isinstance(value, str) else {}
 
 
@@ -52,7 +54,7 @@ def infer_notation(column: Iterable[Mapping[NotationT, object]]) -> NotationT | 
 
 
 def is_ambiguous(interpretations: Mapping[NotationT, object]) -> bool:
-    return len(set(interpretations.values())) > 1
+    return len(interpretations) == 2 and operator.ne(*interpretations.values())
 
 
 def select_interpretation(

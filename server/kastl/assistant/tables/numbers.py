@@ -1,10 +1,9 @@
 """Numbers that are stored as text, in German or English notation."""
 
 import re
-from dataclasses import dataclass
 from decimal import Decimal
 from functools import lru_cache
-from typing import Literal
+from typing import Literal, NamedTuple
 
 DecimalSeparator = Literal[",", "."]
 
@@ -24,14 +23,14 @@ AMOUNT_PATTERN = re.compile(
     r"(?P<digits>[0-9.,' ]*[0-9](?:[.,]--?)?)(?P<exponent>E[+-]?[0-9]{1,2}|e[+-][0-9]{1,2})?"
     rf"(?P<trailing_sign>-)? ?(?P<suffix>{CURRENCY_REGEX}|%)?"
 )
+GROUP_SEPARATOR_PATTERN = re.compile(r"[^0-9]")
 DIGIT_PATTERNS: dict[DecimalSeparator, re.Pattern[str]] = {
     ",": re.compile(r"([0-9]*|[1-9][0-9]{0,2}(?:[.' ][0-9]{3})+)(?:,([0-9]+)|,--?)?"),
     ".": re.compile(r"([0-9]*|[1-9][0-9]{0,2}(?:[,' ][0-9]{3})+)(?:\.([0-9]+)|\.--?)?"),
 }
 
 
-@dataclass(frozen=True)
-class Amount:
+class Amount(NamedTuple):
     """`20 %` has the value 0.20 and the unit `%`."""
 
     value: Decimal
@@ -55,7 +54,7 @@ def parse_amounts(text: str) -> dict[DecimalSeparator, Amount]:
     for separator, pattern in DIGIT_PATTERNS.items():
         if digits_match := pattern.fullmatch(match["digits"]):
             grouped_integer, fraction = digits_match.groups("")
-            integer = re.sub("[^0-9]", "", grouped_integer)
+            integer = GROUP_SEPARATOR_PATTERN.sub("", grouped_integer)
             value = Decimal(f"{sign}{integer}.{fraction}{match['exponent'] or ''}")
             amounts[separator] = Amount(
                 value.scaleb(-2) if unit == "%" else value,

@@ -73,8 +73,9 @@ class RowSelection:
             )
 
     def _exclude_rows(self, reason: str, predicate: Callable[[Row], bool]) -> None:
-        self._record_exclusion(reason, [row for row in self.rows if predicate(row)])
-        self.rows = [row for row in self.rows if not predicate(row)]
+        if excluded_rows := list(filter(predicate, self.rows)):
+            self._record_exclusion(reason, excluded_rows)
+            self.rows = [row for row in self.rows if not predicate(row)]
 
     def exclude_caption_rows(self) -> None:
         """Drop section titles, units and footnotes, which a row count would otherwise include."""
@@ -97,15 +98,18 @@ class RowSelection:
         interpret: Callable[[CellValue], Mapping[NotationT, ValueT]],
         argument_name: str,
     ) -> dict[int, ValueT]:
-        inferred_notation = infer_notation(
-            interpret(row.cells.get(column.number, "")) for row in self._table.rows
-        )
+        cells = (row.cells.get(column.number) for row in self._table.rows)
+        # Only text depends on the notation.
+        texts: set[CellValue] = {cell for cell in cells if isinstance(cell, str)}
+        interpretations_by_text = {text: interpret(text) for text in texts}
+        inferred_notation = infer_notation(interpretations_by_text.values())
         notation = inferred_notation or getattr(self._arguments, argument_name)
         values = {}
         ambiguous_cells = []
         for row_number, cell in self.read_cells(column).items():
-            interpretations = interpret(cell)
-            if inferred_notation is None and is_ambiguous(interpretations):
+            is_text = isinstance(cell, str)
+            interpretations = interpretations_by_text[cell] if is_text else interpret(cell)
+            if is_text and inferred_notation is None and is_ambiguous(interpretations):
                 ambiguous_cells.append(f"{column.format_address(row_number)}={cell!r}")
             if (value := select_interpretation(interpretations, notation)) is not None:
                 values[row_number] = value

@@ -1,14 +1,14 @@
 """The in-memory form of a table."""
 
 from dataclasses import dataclass
+from typing import NamedTuple
 
 from openpyxl.utils import get_column_letter
 
 from kastl.assistant.tables.cells import CellType, CellValue, format_cell
 
 
-@dataclass(frozen=True, slots=True)
-class Row:
+class Row(NamedTuple):
     """The non-empty cells by column number. Row and column numbers start at 1, as in the sheet."""
 
     number: int

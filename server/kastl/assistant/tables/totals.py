@@ -6,11 +6,12 @@ is excluded when two signals agree, and reported as suspected when there is only
 
 import re
 from collections import defaultdict
-from dataclasses import dataclass
 from decimal import Decimal
 from enum import Enum, auto
+from functools import cache
 from itertools import takewhile
 from statistics import median_high
+from typing import NamedTuple
 
 from kastl.assistant.tables.cells import (
     CellType,
@@ -41,8 +42,7 @@ MAX_ROUNDING_ERROR = Decimal("0.005")
 LINE_NUMBER_PREFIX = [1, 2, 3, 4]
 
 
-@dataclass(frozen=True, slots=True)
-class ParsedRow:
+class ParsedRow(NamedTuple):
     # The numbers by column number, and the text of all other cells.
     values: dict[int, Decimal]
     labels: list[str]
@@ -108,43 +108,55 @@ class RunningSums:
                 self._sums_by_column[number].add_value(value)
 
 
+def read_numbers(rows: list[Row], column_number: int) -> dict[int, Decimal]:
+    """Return the numbers of a column by row number."""
+    numbers, text_amounts = {}, {}
+    for row in rows:
+        cell = row.cells.get(column_number)
+        if isinstance(cell, Decimal):
+            numbers[row.number] = cell
+        elif isinstance(cell, str):
+            text_amounts[row.number] = interpret_amount(cell)
+    separator = infer_notation(text_amounts.values())
+    for row_number, interpretations in text_amounts.items():
+        if amount := select_interpretation(interpretations, separator):
+            numbers[row_number] = amount.value
+    return numbers
+
+
 def parse_rows(rows: list[Row], columns: list[Column]) -> list[ParsedRow]:
-    separators_by_column = {
-        column.number: infer_notation(
-            interpret_amount(cell)
-            for row in rows
-            if isinstance(cell := row.cells.get(column.number), str)
-        )
+    numbers_by_column = {
+        column.number: read_numbers(rows, column.number)
         for column in columns
         if column.cell_type is CellType.NUMBER
     }
     # Line number 3 is not the sum of the line numbers 1 and 2.
     line_number_columns = {
         number
-        for number in separators_by_column
+        for number in numbers_by_column
         if [row.cells.get(number) for row in rows[: len(LINE_NUMBER_PREFIX)]] == LINE_NUMBER_PREFIX
     }
+    search_keyword = cache(KEYWORD_PATTERN.search)
 
     def parse_row(row: Row) -> ParsedRow:
         values, labels = {}, []
         for number, cell in row.cells.items():
-            amount = None
-            if number in separators_by_column:
-                amount = select_interpretation(interpret_amount(cell), separators_by_column[number])
-            if amount is None:
+            if row.number not in numbers_by_column.get(number, ()):
                 labels.append(format_cell(cell))
             elif number not in line_number_columns:
-                values[number] = amount.value
-        return ParsedRow(values, labels, any(map(KEYWORD_PATTERN.search, labels)))
+                values[number] = numbers_by_column[number][row.number]
+        return ParsedRow(values, labels, any(map(search_keyword, labels)))
 
     return list(map(parse_row, rows))
 
 
 def find_leading_totals(rows: list[ParsedRow]) -> set[int]:
     """Return the indexes of the rows with a keyword that equal a sum of the rows below them."""
+    first_index = next((index for index, row in enumerate(rows) if row.has_keyword), len(rows))
     sums = RunningSums()
     indexes = set()
-    for index, row in reversed(list(enumerate(rows))):
+    for index in reversed(range(first_index, len(rows))):
+        row = rows[index]
         if row.has_keyword and any(count > 1 for count in sums.count_summands(row)):
             indexes.add(index)
         sums.add_row(row, is_total=row.has_keyword)
@@ -161,7 +173,7 @@ def find_tax_footer(rows: list[ParsedRow]) -> list[ParsedRow]:
 
 def classify_row(row: ParsedRow, summand_counts: list[int], typical_label_count: int) -> RowRole:
     lacks_labels = len(row.labels) < min(typical_label_count, 2)
-    if any(map(STRONG_KEYWORD_PATTERN.search, row.labels)):
+    if row.has_keyword and any(map(STRONG_KEYWORD_PATTERN.search, row.labels)):
         label = " ".join(row.labels)
         # "Total" is also a company name.
         is_unambiguous = STRONG_KEYWORD_PATTERN.fullmatch(label) and label.lower() != "total"

@@ -3,22 +3,36 @@ from uuid import UUID
 import pytest
 
 from kastl.assistant.tables.aggregation import aggregate_table
-from kastl.assistant.tables.reader import load_tables
+from kastl.assistant.tables.cache import load_cached_tables
 from kastl.assistant.tables.schemas import AggregateArguments
-from kastl.documents.service import read_workbook
 from kastl.drive.queries import get_file
 
 
 @pytest.fixture
-def sum_uploaded_file(context, session, user, client, run_tasks):
-    async def sum_uploaded_file(name, content):
+def process_file(session, user, client, run_tasks):
+    async def process_file(name, content):
         file_id = UUID((await client.upload_file(name, content))["id"])
         await run_tasks()
-        workbook = await read_workbook(context, user, await get_file(session, user.id, file_id))
-        arguments = AggregateArguments(operation="sum", column="Betrag")
-        return aggregate_table(load_tables(workbook), arguments).value
+        return await get_file(session, user.id, file_id)
+
+    return process_file
+
+
+@pytest.fixture
+def sum_uploaded_file(context, user, process_file):
+    async def sum_uploaded_file(name, content):
+        tables = await load_cached_tables(context, user, await process_file(name, content))
+        return aggregate_table(tables, AggregateArguments(operation="sum", column="Betrag")).value
 
     return sum_uploaded_file
+
+
+async def test_workbook_of_a_file_is_parsed_once(context, user, process_file):
+    file = await process_file("Belege.csv", b"Betrag\n5")
+
+    tables = await load_cached_tables(context, user, file)
+
+    assert await load_cached_tables(context, user, file) is tables
 
 
 async def test_formulas_without_cached_values_are_computed(build_workbook, sum_uploaded_file):
