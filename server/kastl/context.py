@@ -20,6 +20,7 @@ from kastl.task_queue import TaskQueue
 class AppContext:
     settings: Settings
     engine: AsyncEngine
+    read_engine: AsyncEngine
     keyring: Keyring
     blob_store: BlobStore
     task_queue: TaskQueue
@@ -28,6 +29,10 @@ class AppContext:
 
     def create_session(self) -> DatabaseSession:
         return DatabaseSession(self.engine)
+
+    def create_read_session(self) -> DatabaseSession:
+        """Return a session without BEGIN and ROLLBACK, for queries that neither write nor lock."""
+        return DatabaseSession(self.read_engine)
 
     def start_background_task(self, coroutine: Coroutine[Any, Any, None]) -> None:
         """Run `coroutine` beyond the current request, until the process shuts down."""
@@ -43,13 +48,15 @@ class AppContext:
     async def aclose(self) -> None:
         await self.cancel_background_tasks()
         await self.engine.dispose()
+        await self.read_engine.dispose()
 
 
 def create_context(settings: Settings) -> AppContext:
     previous_master_keys = [decode_secret(key) for key in settings.previous_master_keys]
     return AppContext(
         settings=settings,
-        engine=create_database_engine(settings.database_url),
+        engine=create_database_engine(settings.database_url, "READ COMMITTED", pool_size=10),
+        read_engine=create_database_engine(settings.database_url, "AUTOCOMMIT", pool_size=5),
         keyring=Keyring(decode_secret(settings.master_key), previous_master_keys),
         blob_store=BlobStore(settings.storage_directory),
         task_queue=TaskQueue(settings.broker_url),
@@ -70,5 +77,11 @@ async def open_session(context: ContextDependency) -> AsyncIterator[DatabaseSess
         yield session
 
 
+async def open_read_session(context: ContextDependency) -> AsyncIterator[DatabaseSession]:
+    async with context.create_read_session() as session:
+        yield session
+
+
 # scope="function" closes the session before a streamed response starts. A route commits itself.
 SessionDependency = Annotated[DatabaseSession, Depends(open_session, scope="function")]
+ReadSessionDependency = Annotated[DatabaseSession, Depends(open_read_session, scope="function")]

@@ -8,13 +8,11 @@ from contextlib import asynccontextmanager, contextmanager, suppress
 from uuid import UUID
 
 import psycopg
-from sqlmodel import func, select
 
-from kastl.database import DatabaseSession
+from kastl.database import NOTIFICATION_CHANNEL, DatabaseSession
 
 logger = logging.getLogger(__name__)
 
-CHANNEL_NAME = "kastl"
 RECONNECT_DELAY_SECONDS = 1
 MAX_QUEUE_SIZE = 1_000
 
@@ -24,7 +22,7 @@ PayloadQueue = asyncio.Queue[str | None]
 
 async def publish_notification(session: DatabaseSession, topic_id: UUID, payload: str = "") -> None:
     """Deliver `payload` to the subscribers of `topic_id` when `session` commits."""
-    await session.exec(select(func.pg_notify(CHANNEL_NAME, f"{topic_id} {payload}")))
+    session.add_notification(f"{topic_id} {payload}")
 
 
 def deliver_payload(queue: PayloadQueue, payload: str | None) -> None:
@@ -69,13 +67,15 @@ class NotificationListener:
             try:
                 await self._receive_notifications()
             except Exception:
-                logger.warning("LISTEN connection lost: channel=%s", CHANNEL_NAME, exc_info=True)
+                logger.warning(
+                    "LISTEN connection lost: channel=%s", NOTIFICATION_CHANNEL, exc_info=True
+                )
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _receive_notifications(self) -> None:
         connection = await psycopg.AsyncConnection.connect(self._database_url, autocommit=True)
         async with connection:
-            await connection.execute(f"LISTEN {CHANNEL_NAME}")
+            await connection.execute(f"LISTEN {NOTIFICATION_CHANNEL}")
             for queues in self._queues_by_topic.values():
                 for queue in queues:
                     deliver_payload(queue, None)

@@ -1,6 +1,7 @@
 from uuid import UUID, uuid4
 
 from email_validator import EmailNotValidError, ValidatedEmail, validate_email
+from sqlalchemy import bindparam
 from sqlmodel import select
 
 from kastl.accounts.models import User
@@ -10,6 +11,12 @@ from kastl.errors import NotFoundError
 from kastl.storage.encryption import generate_key
 
 MAX_EMAIL_LENGTH = 254
+LOCK_USER_QUERY = (
+    select(User)
+    .where(User.id == bindparam("user_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def parse_email(email: str) -> ValidatedEmail:
@@ -68,9 +75,7 @@ async def find_user_by_email(session: DatabaseSession, email: str) -> User | Non
 
 async def lock_user(session: DatabaseSession, user_id: UUID) -> User:
     """Serialize changes to one user's tree and quota. Take this lock before any other."""
-    user = await session.get(
-        User, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    user = (await session.exec(LOCK_USER_QUERY, params={"user_id": user_id})).first()
     if user is None:
         raise NotFoundError("user", user_id)
     return user

@@ -25,7 +25,7 @@ DeviceSessionId = Annotated[UUID, Depends(get_device_session_id)]
 
 async def get_current_user(context: ContextDependency, device_session_id: DeviceSessionId) -> User:
     """Return a detached row, so that no connection is held while a request body arrives."""
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         user = await find_session_user(session, device_session_id)
     if user is None:
         raise ApiError(ErrorCode.INVALID_TOKEN, f"device session id={device_session_id} has ended")

@@ -24,7 +24,7 @@ from kastl.auth.schemas import (
     SessionResponse,
     TwoFactorRequest,
 )
-from kastl.context import ContextDependency, SessionDependency
+from kastl.context import ContextDependency, ReadSessionDependency, SessionDependency
 from kastl.errors import ApiError, ErrorCode
 
 router = APIRouter(tags=["auth"])
@@ -126,7 +126,7 @@ async def get_hosting(context: ContextDependency) -> HostingResponse:
 
 @router.get("/me")
 async def get_profile(
-    user: CurrentUser, context: ContextDependency, session: SessionDependency
+    user: CurrentUser, context: ContextDependency, session: ReadSessionDependency
 ) -> UserResponse:
     passkey_count = len(await passkeys.list_passkeys(session, user.id))
     return build_user_response(context.settings, user, passkey_count)

@@ -7,7 +7,7 @@ from typing import Literal
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, bindparam
 from sqlmodel import col, delete, select
 
 from kastl.accounts.models import User
@@ -25,6 +25,9 @@ JWT_ALGORITHM = "HS256"
 REFRESH_RETRY_WINDOW = timedelta(minutes=1)
 BROWSER_SESSION_LIFETIME = timedelta(hours=2)
 DELETED_ACCOUNT_TOKEN_LIFETIME = timedelta(days=14)
+SESSION_USER_QUERY = (
+    select(User).join(DeviceSession).where(DeviceSession.id == bindparam("device_session_id"))
+)
 
 Audience = Literal["access", "refresh"]
 
@@ -123,8 +126,8 @@ async def refresh_app_session(
 
 
 async def find_session_user(session: DatabaseSession, device_session_id: UUID) -> User | None:
-    statement = select(User).join(DeviceSession).where(DeviceSession.id == device_session_id)
-    return (await session.exec(statement)).first()
+    params = {"device_session_id": device_session_id}
+    return (await session.exec(SESSION_USER_QUERY, params=params)).first()
 
 
 async def find_browser_session(

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Request, Response
 
 from kastl.accounts.service import lock_user
 from kastl.auth.dependencies import CurrentUser
-from kastl.context import ContextDependency, SessionDependency
+from kastl.context import ContextDependency, ReadSessionDependency, SessionDependency
 from kastl.documents.previews import create_preview_response, create_thumbnail_response
 from kastl.documents.service import prioritize_processing, retry_processing
 from kastl.drive.queries import get_file
@@ -20,7 +20,7 @@ async def get_file_preview(
     request: Request,
     user: CurrentUser,
     context: ContextDependency,
-    session: SessionDependency,
+    session: ReadSessionDependency,
 ) -> Response:
     """Return a PDF or an upright JPEG, as the file's `previewState` says."""
     file = await get_file(session, user.id, file_id)
@@ -33,7 +33,7 @@ async def get_file_thumbnail(
     request: Request,
     user: CurrentUser,
     context: ContextDependency,
-    session: SessionDependency,
+    session: ReadSessionDependency,
 ) -> Response:
     """Return the first page or the photo as a small JPEG."""
     file = await get_file(session, user.id, file_id)

@@ -24,16 +24,17 @@ from kastl.documents.jobs import enqueue_job
 from kastl.documents.models import Document, ProcessingStage
 from kastl.drive.blobs import open_file_blob
 from kastl.drive.changes import publish_item_change
-from kastl.drive.models import DriveItem, IndexState, OcrState, PreviewState, SkipReason
+from kastl.drive.models import (
+    TRANSIENT_SKIP_REASONS,
+    DriveItem,
+    IndexState,
+    OcrState,
+    PreviewState,
+    SkipReason,
+)
 from kastl.drive.queries import match_any_id
 
 HEADER_SIZE_BYTES = 64 * 1024
-TRANSIENT_SKIP_REASONS = (
-    SkipReason.TIMEOUT,
-    SkipReason.CONVERSION_FAILED,
-    SkipReason.OCR_FAILED,
-    SkipReason.PROCESSING_FAILED,
-)
 
 
 def find_skip_reason(file: DriveItem) -> SkipReason | None:
@@ -46,10 +47,8 @@ def find_skip_reason(file: DriveItem) -> SkipReason | None:
     return SkipReason.TOO_LARGE if file.size_bytes > max_size_bytes else None
 
 
-async def schedule_processing(
-    context: AppContext, session: DatabaseSession, user: User, file: DriveItem
-) -> None:
-    """Set the type and the initial states of a new file, in the transaction that inserts it."""
+async def classify_file(context: AppContext, user: User, file: DriveItem) -> None:
+    """Set the type and the initial states of a new file."""
     with closing(await open_file_blob(context, user, file)) as reader:
         end_offset = min(HEADER_SIZE_BYTES, reader.size_bytes)
         header = bytes(await asyncio.to_thread(reader.read_range, 0, end_offset))
@@ -60,6 +59,13 @@ async def schedule_processing(
         file.preview_state = PreviewState.PENDING
         if is_ocr_likely(file.mime_type, header):
             file.ocr_state = OcrState.PENDING
+
+
+async def schedule_processing(
+    context: AppContext, session: DatabaseSession, file: DriveItem
+) -> None:
+    """Create the job of a classified file, in the transaction that inserts the file."""
+    if file.index_state is IndexState.PENDING:
         await enqueue_job(context, session, Document(file_id=file.id), file)
 
 

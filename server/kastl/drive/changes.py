@@ -1,7 +1,9 @@
 """Propagation of a change to ancestor folders, hubs and connected apps."""
 
+from functools import cache
 from uuid import UUID
 
+from sqlalchemy import Integer, Update, bindparam
 from sqlmodel import case, col, update
 
 from kastl.columns import get_current_time
@@ -22,25 +24,30 @@ async def publish_item_change(session: DatabaseSession, item: DriveItem) -> None
         await publish_event(session, item.user_id, EventType.FOLDER_CHANGED, item.parent_id)
 
 
-async def record_folder_change(
-    context: AppContext, session: DatabaseSession, folder_id: UUID, *, child_count_delta: int = 0
-) -> None:
-    """Advance `content_version` from `folder_id` up to the root. Requires `lock_user`."""
-    path = build_path_cte(folder_id)
+@cache
+def build_path_update() -> Update:
+    path = build_path_cte(bindparam("folder_id"))
     is_changed_folder = path.c.distance == 0
-    statement = (
+    child_count_delta = case((is_changed_folder, bindparam("delta", type_=Integer)), else_=0)
+    return (
         update(DriveItem)
         .where(col(DriveItem.id) == path.c.id)
         .values(
             content_version=DriveItem.content_version + 1,
-            child_count=DriveItem.child_count
-            + case((is_changed_folder, child_count_delta), else_=0),
-            modified_at=case((is_changed_folder, get_current_time()), else_=DriveItem.modified_at),
+            child_count=DriveItem.child_count + child_count_delta,
+            modified_at=case((is_changed_folder, bindparam("time")), else_=DriveItem.modified_at),
         )
         .returning(DriveItem)
         .execution_options(synchronize_session=False, populate_existing=True)
     )
-    for folder in (await session.exec(statement)).scalars().all():
+
+
+async def record_folder_change(
+    context: AppContext, session: DatabaseSession, folder_id: UUID, *, child_count_delta: int = 0
+) -> None:
+    """Advance `content_version` from `folder_id` up to the root. Requires `lock_user`."""
+    params = {"folder_id": folder_id, "delta": child_count_delta, "time": get_current_time()}
+    for folder in (await session.exec(build_path_update(), params=params)).scalars().all():
         if folder.id == folder_id:
             await publish_item_change(session, folder)
         if folder.is_hub:

@@ -1,6 +1,6 @@
 """Sorted, keyset-paginated lists in which folders precede files."""
 
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter
@@ -10,7 +10,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 from kastl.database import DatabaseSession
 from kastl.drive.models import DriveItem, ItemKind
 from kastl.drive.queries import get_folder, select_live_items
-from kastl.drive.schemas import ItemPage, SortField, SortOrder, build_item_response
+from kastl.drive.schemas import ItemPage, SortField, SortOrder
 from kastl.pagination import DEFAULT_PAGE_SIZE, PageSize, decode_cursor, encode_cursor
 from kastl.schemas import StorableText
 
@@ -29,7 +29,7 @@ class ListOptions(BaseModel):
     limit: PageSize = DEFAULT_PAGE_SIZE
 
 
-class ItemCursor(BaseModel, from_attributes=True):
+class ItemCursor(BaseModel):
     """The sort attributes of the last item of a page."""
 
     id: UUID
@@ -62,14 +62,18 @@ async def paginate_items(
     kinds = [options.kind] if options.kind else [ItemKind.FOLDER, ItemKind.FILE]
     if cursor is not None and cursor.kind in kinds:
         kinds = kinds[kinds.index(cursor.kind) :]
-    items: list[DriveItem] = []
+    # Plain rows take a third of the time of ORM instances.
+    rows: list[dict[str, Any]] = []
+    connection = await session.connection()
     for kind in kinds:
         kind_cursor = cursor if cursor is not None and cursor.kind is kind else None
         ordered = apply_order(statement.where(DriveItem.kind == kind), options, kind_cursor)
-        items += await session.exec(ordered.limit(options.limit + 1 - len(items)))
-    page = ItemPage(items=[build_item_response(item) for item in items[: options.limit]])
-    if len(items) > options.limit:
-        page.next_cursor = encode_cursor(ItemCursor.model_validate(items[options.limit - 1]))
+        result = await connection.execute(ordered.limit(options.limit + 1 - len(rows)))
+        column_names = list(result.keys())
+        rows += [dict(zip(column_names, row, strict=True)) for row in result.all()]
+    page = ItemPage.model_validate({"items": rows[: options.limit]})
+    if len(rows) > options.limit:
+        page.next_cursor = encode_cursor(ItemCursor.model_validate(rows[options.limit - 1]))
     return page
 
 

@@ -49,6 +49,15 @@ class SkipReason(StrEnum):
     PROCESSING_FAILED = "processing_failed"
 
 
+# Another attempt can succeed after these.
+TRANSIENT_SKIP_REASONS = (
+    SkipReason.TIMEOUT,
+    SkipReason.CONVERSION_FAILED,
+    SkipReason.OCR_FAILED,
+    SkipReason.PROCESSING_FAILED,
+)
+
+
 class DriveItem(SQLModel, table=True):
     """A file or a folder. They share a table because they share a namespace.
 

@@ -3,7 +3,17 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CTE, ColumnElement, Uuid, any_, literal, union_all
+from sqlalchemy import (
+    ARRAY,
+    CTE,
+    BindParameter,
+    ColumnElement,
+    Uuid,
+    any_,
+    bindparam,
+    literal,
+    union_all,
+)
 from sqlalchemy.orm import Mapped
 from sqlmodel import col, func, select
 from sqlmodel.sql.expression import SelectOfScalar
@@ -18,19 +28,25 @@ def match_any_id(column: Mapped[UUID], ids: Collection[UUID]) -> ColumnElement[b
     return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
-def select_live_items(user_id: UUID) -> SelectOfScalar[DriveItem]:
+def select_live_items(user_id: UUID | BindParameter[UUID]) -> SelectOfScalar[DriveItem]:
     return select(DriveItem).where(
         DriveItem.user_id == user_id, col(DriveItem.trashed_at).is_(None)
     )
 
 
+LIVE_ITEM_QUERY = select_live_items(bindparam("user_id")).where(DriveItem.id == bindparam("id"))
+
+
+async def find_item(session: DatabaseSession, user_id: UUID, item_id: UUID) -> DriveItem | None:
+    """Return None unless the item belongs to `user_id` and is not in the trash."""
+    return (await session.exec(LIVE_ITEM_QUERY, params={"user_id": user_id, "id": item_id})).first()
+
+
 async def get_item(
     session: DatabaseSession, user_id: UUID, item_id: UUID, kind: ItemKind
 ) -> DriveItem:
-    """Raise NotFoundError unless the item belongs to `user_id` and is not in the trash."""
-    statement = select_live_items(user_id).where(DriveItem.id == item_id, DriveItem.kind == kind)
-    item = (await session.exec(statement)).first()
-    if item is None:
+    item = await find_item(session, user_id, item_id)
+    if item is None or item.kind is not kind:
         raise NotFoundError(kind, item_id)
     return item
 
@@ -43,7 +59,7 @@ async def get_folder(session: DatabaseSession, user_id: UUID, folder_id: UUID) -
     return await get_item(session, user_id, folder_id, ItemKind.FOLDER)
 
 
-def build_path_cte(item_id: UUID) -> CTE:
+def build_path_cte(item_id: UUID | BindParameter[UUID]) -> CTE:
     """Return `(id, parent_id, distance)` for the item and each of its ancestors."""
     path = (
         select(DriveItem.id, DriveItem.parent_id, literal(0).label("distance"))

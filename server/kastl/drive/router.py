@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query, Request, Response
 
 from kastl.auth.dependencies import CurrentUser
 from kastl.columns import get_current_time
-from kastl.context import ContextDependency, SessionDependency
+from kastl.context import ContextDependency, ReadSessionDependency, SessionDependency
 from kastl.drive import listing, queries, service, trash
 from kastl.drive.blobs import open_file_blob
 from kastl.drive.models import ItemKind
@@ -45,7 +45,7 @@ async def create_folder(
 
 @router.get("/folders/{folder_id}")
 async def get_folder(
-    folder_id: UUID, user: CurrentUser, session: SessionDependency
+    folder_id: UUID, user: CurrentUser, session: ReadSessionDependency
 ) -> FolderDetailResponse:
     folder = FolderDetailResponse.model_validate(
         await queries.get_folder(session, user.id, folder_id)
@@ -57,7 +57,7 @@ async def get_folder(
 
 @router.get("/folders/{folder_id}/items")
 async def list_folder_items(
-    folder_id: UUID, options: ListQuery, user: CurrentUser, session: SessionDependency
+    folder_id: UUID, options: ListQuery, user: CurrentUser, session: ReadSessionDependency
 ) -> ItemPage:
     return await listing.list_folder_items(session, user.id, folder_id, options)
 
@@ -86,7 +86,9 @@ async def trash_folder(
 
 
 @router.get("/files/{file_id}")
-async def get_file(file_id: UUID, user: CurrentUser, session: SessionDependency) -> FileResponse:
+async def get_file(
+    file_id: UUID, user: CurrentUser, session: ReadSessionDependency
+) -> FileResponse:
     return FileResponse.model_validate(await queries.get_file(session, user.id, file_id))
 
 
@@ -96,7 +98,7 @@ async def download_file(
     request: Request,
     user: CurrentUser,
     context: ContextDependency,
-    session: SessionDependency,
+    session: ReadSessionDependency,
 ) -> Response:
     file = await queries.get_file(session, user.id, file_id)
     reader = await open_file_blob(context, user, file)
@@ -130,20 +132,22 @@ async def trash_file(
 
 @router.get("/starred")
 async def list_starred_items(
-    options: ListQuery, user: CurrentUser, session: SessionDependency
+    options: ListQuery, user: CurrentUser, session: ReadSessionDependency
 ) -> ItemPage:
     return await listing.list_starred_items(session, user.id, options)
 
 
 @router.get("/storage")
-async def get_storage_usage(user: CurrentUser, session: SessionDependency) -> StorageUsageResponse:
+async def get_storage_usage(
+    user: CurrentUser, session: ReadSessionDependency
+) -> StorageUsageResponse:
     return await compute_storage_usage(session, user.id)
 
 
 @router.get("/trash")
 async def list_trash(
     user: CurrentUser,
-    session: SessionDependency,
+    session: ReadSessionDependency,
     cursor: str | None = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> ItemPage:

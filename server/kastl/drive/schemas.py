@@ -3,9 +3,17 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
-from kastl.drive.models import DriveItem, IndexState, ItemKind, OcrState, PreviewState, SkipReason
+from kastl.drive.models import (
+    TRANSIENT_SKIP_REASONS,
+    DriveItem,
+    IndexState,
+    ItemKind,
+    OcrState,
+    PreviewState,
+    SkipReason,
+)
 from kastl.schemas import ApiModel, CursorPage
 
 
@@ -53,6 +61,11 @@ class FileResponse(ItemFields):
     index_state: IndexState
     preview_state: PreviewState
     skip_reason: SkipReason | None
+
+    @computed_field
+    def can_reprocess(self) -> bool:
+        """Whether processing failed in a way that `POST /files/{id}/reprocess` retries."""
+        return self.skip_reason in TRANSIENT_SKIP_REASONS or self.ocr_state is OcrState.FAILED
 
 
 ItemResponse = Annotated[FolderResponse | FileResponse, Field(discriminator="kind")]

@@ -3,7 +3,8 @@
 from itertools import count
 from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlalchemy import ARRAY, Text, any_, bindparam
+from sqlmodel import func, select
 
 from kastl.accounts.models import User
 from kastl.accounts.service import lock_user
@@ -14,16 +15,21 @@ from kastl.drive.models import DriveItem, ItemKind
 from kastl.drive.names import add_copy_number, compute_name_key, compute_sort_key, normalize_name
 from kastl.drive.queries import (
     build_folder_tree_cte,
+    find_item,
     get_folder,
     get_item,
     list_path,
-    select_live_items,
 )
 from kastl.drive.schemas import ConflictStrategy, CreateFolderRequest, UpdateItemRequest
 from kastl.errors import ApiError, ErrorCode
 
 MAX_FOLDER_DEPTH = 64
 CANDIDATE_BATCH_SIZE = 100
+USED_NAME_KEYS_QUERY = select(DriveItem.name_key).where(
+    DriveItem.parent_id == bindparam("parent_id"),
+    DriveItem.id != bindparam("item_id"),
+    DriveItem.name_key == any_(bindparam("name_keys", type_=ARRAY(Text))),
+)
 
 
 async def resolve_name(
@@ -39,12 +45,9 @@ async def resolve_name(
     candidates = [name]
     copy_numbers = count(1)
     while True:
-        statement = select(DriveItem.name_key).where(
-            DriveItem.parent_id == parent_id,
-            DriveItem.id != item_id,
-            col(DriveItem.name_key).in_([compute_name_key(candidate) for candidate in candidates]),
-        )
-        used_keys = set(await session.exec(statement))
+        name_keys = [compute_name_key(candidate) for candidate in candidates]
+        params = {"parent_id": parent_id, "item_id": item_id, "name_keys": name_keys}
+        used_keys = set(await session.exec(USED_NAME_KEYS_QUERY, params=params))
         for candidate in candidates:
             if compute_name_key(candidate) not in used_keys:
                 return candidate
@@ -58,9 +61,7 @@ async def resolve_name(
 
 async def resolve_destination(session: DatabaseSession, user: User, folder_id: UUID | None) -> UUID:
     """Return `folder_id`, or the root folder's id if that folder is trashed or purged."""
-    folder = (
-        await session.exec(select_live_items(user.id).where(DriveItem.id == folder_id))
-    ).first()
+    folder = await find_item(session, user.id, folder_id) if folder_id else None
     return folder.id if folder else user.root_folder_id
 
 

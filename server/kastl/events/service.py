@@ -25,7 +25,7 @@ async def stream_events(
         yield connected_payload
         while True:
             payloads = [await queue.get(), *(queue.get_nowait() for _ in range(queue.qsize()))]
-            async with context.create_session() as session:
+            async with context.create_read_session() as session:
                 if await find_session_user(session, device_session_id) is None:
                     return
             for payload in dict.fromkeys(payloads):

@@ -99,7 +99,7 @@ async def store_part(
     expected_digest: bytes,
     chunks: AsyncIterator[bytes],
 ) -> None:
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         upload = await get_upload(session, user.id, upload_id)
     data = await read_part(chunks, compute_part_size(upload, part_index))
     if (await asyncio.to_thread(hashlib.sha256, data)).digest() != expected_digest:

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Header, Request
 
 from kastl.auth.dependencies import CurrentUser
-from kastl.context import ContextDependency, SessionDependency
+from kastl.context import ContextDependency, ReadSessionDependency, SessionDependency
 from kastl.drive.schemas import FileResponse
 from kastl.errors import NotFoundError
 from kastl.storage.responses import BINARY_REQUEST
@@ -28,7 +28,7 @@ async def create_upload(
 
 @router.get("/{upload_id}")
 async def get_upload(
-    upload_id: UUID, user: CurrentUser, session: SessionDependency
+    upload_id: UUID, user: CurrentUser, session: ReadSessionDependency
 ) -> UploadResponse:
     state = await service.find_upload_state(session, user.id, upload_id)
     if state is None:

@@ -5,6 +5,7 @@ from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID, uuid4
 
+from sqlalchemy import bindparam
 from sqlmodel import col, exists, func, select
 
 from kastl.accounts.models import User
@@ -12,7 +13,7 @@ from kastl.accounts.service import lock_user, unwrap_user_key
 from kastl.columns import get_current_time
 from kastl.context import AppContext
 from kastl.database import DatabaseSession
-from kastl.documents.service import schedule_processing
+from kastl.documents.service import classify_file, schedule_processing
 from kastl.drive.blobs import CONTENT_BLOB_NAME, generate_wrapped_file_key, unwrap_file_key
 from kastl.drive.models import DriveItem, ItemKind
 from kastl.drive.names import normalize_name
@@ -31,23 +32,25 @@ MAX_FILE_SIZE_BYTES = 5 * 1024**3
 MAX_OPEN_UPLOAD_COUNT = 2_000
 UPLOAD_IDLE_TIMEOUT = timedelta(days=7)
 
+UPLOAD_QUERY = select(Upload).filter_by(user_id=bindparam("user_id"), client_id=bindparam("id"))
+UPLOADED_FILE_QUERY = select(DriveItem).filter_by(
+    user_id=bindparam("user_id"), upload_id=bindparam("id")
+)
+
 
 def count_parts(size_bytes: int) -> int:
     return (size_bytes + PART_SIZE_BYTES - 1) // PART_SIZE_BYTES
 
 
 async def find_upload(session: DatabaseSession, user_id: UUID, upload_id: UUID) -> Upload | None:
-    statement = select(Upload).where(Upload.user_id == user_id, Upload.client_id == upload_id)
-    return (await session.exec(statement)).first()
+    return (await session.exec(UPLOAD_QUERY, params={"user_id": user_id, "id": upload_id})).first()
 
 
 async def find_uploaded_file(
     session: DatabaseSession, user_id: UUID, upload_id: UUID
 ) -> DriveItem | None:
-    statement = select(DriveItem).where(
-        DriveItem.user_id == user_id, DriveItem.upload_id == upload_id
-    )
-    return (await session.exec(statement)).first()
+    params = {"user_id": user_id, "id": upload_id}
+    return (await session.exec(UPLOADED_FILE_QUERY, params=params)).first()
 
 
 async def get_upload(session: DatabaseSession, user_id: UUID, upload_id: UUID) -> Upload:
@@ -141,9 +144,11 @@ async def complete_upload(
     context: AppContext, session: DatabaseSession, user_id: UUID, upload_id: UUID
 ) -> DriveItem:
     user = await lock_user(session, user_id)
-    if file := await find_uploaded_file(session, user_id, upload_id):
-        return file
-    upload = await get_upload(session, user_id, upload_id)
+    upload = await find_upload(session, user_id, upload_id)
+    if upload is None:
+        if file := await find_uploaded_file(session, user_id, upload_id):
+            return file
+        raise NotFoundError("upload", upload_id)
     missing_count = count_parts(upload.size_bytes) - len(await list_part_indexes(session, upload))
     if missing_count:
         raise ApiError(
@@ -161,14 +166,16 @@ async def complete_upload(
         user_id=user_id,
         parent_id=None,
         kind=ItemKind.FILE,
+        name=upload.name,
         upload_id=upload_id,
         wrapped_key=upload.wrapped_key,
         size_bytes=upload.size_bytes,
     )
+    await classify_file(context, user, file)
     folder_id = await resolve_destination(session, user, upload.folder_id)
     # A name that was taken during the transfer must not discard the received bytes.
     await attach_item(context, session, file, folder_id, upload.name, ConflictStrategy.RENAME)
-    await schedule_processing(context, session, user, file)
+    await schedule_processing(context, session, file)
     await session.delete(upload)
     user.storage_used_bytes += file.size_bytes
     await publish_event(session, user_id, EventType.ACCOUNT_CHANGED, user_id)

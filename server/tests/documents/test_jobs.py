@@ -142,6 +142,14 @@ async def test_job_fails_after_last_attempt(client, failed_file_id):
     assert file["skipReason"] == "processing_failed"
 
 
+async def test_transient_failure_can_be_reprocessed(client, failed_file_id):
+    assert (await client.get_json(f"/files/{failed_file_id}"))["canReprocess"] is True
+
+
+async def test_permanent_failure_cannot_be_reprocessed(process_file):
+    assert (await process_file("a.pdf", b"%PDF-"))["canReprocess"] is False
+
+
 async def test_reprocessing_recovers_from_transient_failure(client, failed_file_id, run_tasks):
     await client.post_json(f"/files/{failed_file_id}/reprocess")
     await run_tasks()

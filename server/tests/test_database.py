@@ -1,0 +1,28 @@
+import asyncio
+from uuid import uuid4
+
+import psycopg
+
+from kastl.notifications import publish_notification
+
+
+async def test_request_succeeds_after_database_closed_idle_connections(context, client):
+    await client.create_folder("Before")
+    with psycopg.connect(context.settings.database_url, autocommit=True) as connection:
+        connection.execute(
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
+            "WHERE datname = current_database() AND state = 'idle' AND query NOT LIKE 'LISTEN%'"
+        )
+
+    assert (await client.create_folder("After"))["name"] == "After"
+
+
+async def test_rollback_discards_notifications(context, session):
+    topic_id = uuid4()
+    with context.notification_listener.subscribe(topic_id) as queue:
+        await publish_notification(session, topic_id, "rolled back")
+        await session.rollback()
+        await publish_notification(session, topic_id, "committed")
+        await session.commit()
+
+        assert await asyncio.wait_for(queue.get(), 30) == "committed"
