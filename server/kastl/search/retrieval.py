@@ -8,26 +8,16 @@ from contextlib import suppress
 from dataclasses import dataclass
 from uuid import UUID
 
-import numpy as np
-from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlmodel import col, func, select, update
-
 from kastl.accounts.models import User
 from kastl.accounts.service import unwrap_user_key
 from kastl.context import AppContext
 from kastl.documents.derived_blobs import read_page_texts
 from kastl.drive.models import DriveItem
-from kastl.errors import ApiError, ErrorCode
-from kastl.search.models import IndexEntry, IndexShard
 from kastl.search.ranking import PageScore, ScopedShard, score_pages
-from kastl.search.scope import SearchScope, list_scope_files, match_searchable_files
-from kastl.search.shard import ShardFormatError
-from kastl.search.shard_store import get_shard_blob_id, load_shard
+from kastl.search.scope import SearchScope, list_scope_files
+from kastl.search.scoped_shards import load_scoped_shards
 from kastl.search.terms import parse_query
 from kastl.storage.encryption import DecryptionError
-
-LOAD_ATTEMPT_COUNT = 3
-REBUILD_RETRY_AFTER_SECONDS = 10
 
 
 @dataclass(frozen=True)
@@ -38,52 +28,6 @@ class RankedPage:
     score: float
     # Whether the page covers enough of a query to be a source for an answer.
     is_relevant: bool
-
-
-async def request_rebuild(context: AppContext, user_id: UUID, shard_id: UUID) -> None:
-    async with context.create_session() as session:
-        await session.exec(
-            update(IndexShard).where(col(IndexShard.id) == shard_id).values(format_version=None)
-        )
-        context.task_queue.enqueue_task(session, "search.update_index", user_id)
-        await session.commit()
-
-
-async def load_scoped_shards(
-    context: AppContext, user: User, scope: SearchScope
-) -> list[ScopedShard]:
-    file_index = col(IndexEntry.file_index)
-    statement = (
-        select(
-            IndexEntry.shard_id,
-            func.array_agg(aggregate_order_by(file_index, file_index)),
-            func.array_agg(aggregate_order_by(col(DriveItem.name), file_index)),
-        )
-        .join(DriveItem)
-        .where(match_searchable_files(user.id, scope))
-        .group_by(col(IndexEntry.shard_id))
-        .order_by(col(IndexEntry.shard_id))
-    )
-    user_key = unwrap_user_key(context, user)
-    # A merge can delete a blob after the statement has run. The next attempt sees its successor.
-    for _ in range(LOAD_ATTEMPT_COUNT):
-        async with context.create_session() as session:
-            rows = (await session.exec(statement)).all()
-        shards = []
-        try:
-            for shard_id, file_indexes, file_names in rows:
-                blob_id = get_shard_blob_id(user.id, shard_id)
-                shard = await load_shard(context.blob_store, user_key, blob_id)
-                shards.append(ScopedShard(shard, np.array(file_indexes), file_names))
-        except (FileNotFoundError, DecryptionError, ShardFormatError):
-            await request_rebuild(context, user.id, shard_id)
-        else:
-            return shards
-    raise ApiError(
-        ErrorCode.SERVICE_UNAVAILABLE,
-        f"index shard id={shard_id} is being rebuilt",
-        retry_after_seconds=REBUILD_RETRY_AFTER_SECONDS,
-    )
 
 
 def score_queries(

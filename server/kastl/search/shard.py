@@ -6,9 +6,11 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, fields
 from functools import cache
 from itertools import chain
+from typing import BinaryIO
 from uuid import UUID
 
 import numpy as np
+from numpy.lib.format import read_array
 from numpy.typing import NDArray
 
 from kastl.search.arrays import IntegerArray, compute_offsets, count_pairs
@@ -91,10 +93,9 @@ def serialize_shard(shard: Shard) -> memoryview:
     return stream.getbuffer()
 
 
-def deserialize_shard(data: bytes) -> Shard:
-    stream = io.BytesIO(data)
-    format_version = np.load(stream)
+def deserialize_shard(stream: BinaryIO) -> Shard:
+    format_version = read_array(stream)
     if format_version != FORMAT_VERSION:
         raise ShardFormatError(f"format_version={format_version}, expected {FORMAT_VERSION}")
-    vocabulary = Vocabulary(*(np.load(stream) for _ in fields(Vocabulary)))
-    return Shard(vocabulary, *(np.load(stream) for _ in fields(Shard)[1:]))
+    vocabulary = Vocabulary(*(read_array(stream) for _ in fields(Vocabulary)))
+    return Shard(vocabulary, *(read_array(stream) for _ in fields(Shard)[1:]))

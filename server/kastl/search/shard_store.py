@@ -1,6 +1,10 @@
 """Encrypted shard blobs, and the cache of decrypted shards."""
 
 import asyncio
+import io
+from collections.abc import Iterator
+from contextlib import closing
+from typing import Any
 from uuid import UUID
 
 from kastl.expiring_cache import ExpiringCache
@@ -9,6 +13,21 @@ from kastl.storage.blob_store import BlobId, BlobStore
 
 SHARD_BLOB_NAME = "index"
 CACHE_SIZE_BYTES = 384 * 2**20
+
+
+class ChunkStream(io.RawIOBase):
+    def __init__(self, chunks: Iterator[memoryview]) -> None:
+        self._chunks = chunks
+        self._unread_data = memoryview(b"")
+
+    def readable(self) -> bool:
+        return True
+
+    def readinto(self, buffer: Any) -> int:  # noqa: ANN401
+        data = self._unread_data or next(self._chunks, memoryview(b""))
+        size_bytes = min(len(data), len(buffer))
+        buffer[:size_bytes], self._unread_data = data[:size_bytes], data[size_bytes:]
+        return size_bytes
 
 
 def compute_shard_size(shard: Shard) -> int:
@@ -24,7 +43,10 @@ def get_shard_blob_id(user_id: UUID, shard_id: UUID) -> BlobId:
 
 
 def read_shard(blob_store: BlobStore, user_key: bytes, blob_id: BlobId) -> Shard:
-    return deserialize_shard(blob_store.read_blob(blob_id, user_key))
+    """Decrypt chunk by chunk, because each copy of a whole shard costs as much as decrypting it."""
+    with closing(blob_store.open_blob(blob_id, user_key)) as reader:
+        chunks = reader.read_chunks(range(reader.size_bytes))
+        return deserialize_shard(io.BufferedReader(ChunkStream(chunks)))
 
 
 async def load_shard(blob_store: BlobStore, user_key: bytes, blob_id: BlobId) -> Shard:

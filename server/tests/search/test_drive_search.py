@@ -1,5 +1,6 @@
 import pytest
 
+from dev.samples.pdfs import build_text_pdf
 from tests.assertions import assert_error
 
 
@@ -116,6 +117,7 @@ async def test_folder_id_restricts_hits_to_the_subtree(client, index_pdf, search
 async def test_moved_file_leaves_the_scope_at_once(client, index_pdf, search_pages):
     folder = await client.create_folder("A")
     file = await index_pdf("lease.pdf", "The deposit is 900.", folder_id=folder["id"])
+    assert await search_pages("deposit", folderId=folder["id"])
 
     await client.patch_json(f"/files/{file['id']}", folderId=client.root_folder_id)
 
@@ -134,10 +136,30 @@ async def test_restored_file_is_found_at_once(client, index_pdf, search_pages, r
     file = await index_pdf("lease.pdf", "The deposit is 900.")
     await client.delete(f"/files/{file['id']}")
     await run_tasks()
+    assert not await search_pages("deposit")
 
     await client.post_json(f"/trash/{file['id']}/restore")
 
     assert await search_pages("deposit") == [("lease.pdf", 1)]
+
+
+async def test_file_that_was_pending_in_an_earlier_search_is_found(client, run_tasks, search_pages):
+    await client.upload_file("lease.pdf", build_text_pdf(["The deposit is 900."]))
+    assert not await search_pages("deposit")
+
+    await run_tasks()
+
+    assert await search_pages("deposit") == [("lease.pdf", 1)]
+
+
+async def test_new_file_name_affects_the_ranking_at_once(client, index_pdf, search_pages):
+    await index_pdf("a.pdf", "The deposit is 900.")
+    file = await index_pdf("b.pdf", "The deposit is 900.")
+    assert (await search_pages("deposit Huber"))[0] == ("a.pdf", 1)
+
+    await client.patch_json(f"/files/{file['id']}", name="huber.pdf")
+
+    assert (await search_pages("deposit Huber"))[0] == ("huber.pdf", 1)
 
 
 async def test_files_of_other_users_are_not_found(other_client, index_pdf):

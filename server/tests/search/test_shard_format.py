@@ -1,3 +1,4 @@
+from io import BytesIO
 from pathlib import Path
 from uuid import UUID
 
@@ -20,7 +21,7 @@ SAMPLE_TEXTS = {
 
 
 def test_stored_sample_equals_a_fresh_build():
-    stored_shard = deserialize_shard(SAMPLE_PATH.read_bytes())
+    stored_shard = deserialize_shard(BytesIO(SAMPLE_PATH.read_bytes()))
 
     np.testing.assert_equal(list_arrays(stored_shard), list_arrays(build_shard(SAMPLE_TEXTS)))
 
@@ -29,4 +30,4 @@ def test_other_format_version_is_rejected(monkeypatch):
     monkeypatch.setattr("kastl.search.shard.FORMAT_VERSION", FORMAT_VERSION + 1)
 
     with pytest.raises(ShardFormatError):
-        deserialize_shard(SAMPLE_PATH.read_bytes())
+        deserialize_shard(BytesIO(SAMPLE_PATH.read_bytes()))
