@@ -1,5 +1,6 @@
 """The shards that hold the files of a scope, with the positions of those files."""
 
+from collections.abc import Sequence
 from functools import partial
 from typing import NamedTuple
 from uuid import UUID
@@ -37,7 +38,7 @@ SELECT_DRIVE_VERSION = (
 class ShardEntries(NamedTuple):
     shard_id: UUID
     file_indexes: IntegerArray
-    file_names: list[str]
+    file_names: Sequence[str]
 
 
 def count_files(scope_entries: list[ShardEntries]) -> int:
