@@ -1,26 +1,66 @@
-import { useEffect, useState } from 'react';
+import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
+import { use, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { i18n } from '@/lib/i18n';
+import type { RootStackParams } from '@/lib/routes';
 import { ScanDraft } from '@/lib/scan/draft';
 import type { ScanPage } from '@/lib/scan/pages';
+import { ScanStorage } from '@/lib/scan/storage';
 
 import { useIsForeground } from './connectivity';
 import { useServices } from './services';
-import { useApi } from './session';
+import { useAccount, useApi, useSessionEnd } from './session';
+import { showErrorToast, showToast } from './toasts';
 
-/** Starts an empty scan, whose photos are deleted when the component unmounts. */
-export function useScanDraft(): { draft: ScanDraft; pages: ScanPage[] } {
+function useScanStorage(): ScanStorage {
+  const { userId } = useAccount();
+  const { openLocalCopies, scanImages } = useServices();
+  const [storage] = useState(() => new ScanStorage(userId, openLocalCopies(userId), scanImages));
+  return storage;
+}
+
+/**
+ * Holds a scan and stores each change. Unmounting deletes the scan, but like a queued upload it
+ * outlasts an expired session.
+ */
+export function useScanDraft({ folderId, pages }: RootStackParams['Scan']): {
+  draft: ScanDraft;
+  pages: ScanPage[];
+} {
   const api = useApi();
   const { scanImages } = useServices();
-  const [draft] = useState(() => new ScanDraft({ api, images: scanImages }));
-  useEffect(() => () => draft.discardPages(), [draft]);
+  const storage = useScanStorage();
+  const [draft] = useState(() => new ScanDraft({ api, images: scanImages }, pages));
+  const isSessionExpired = useRef(false);
+  useSessionEnd((reason) => {
+    isSessionExpired.current = reason === 'expired';
+  });
+  useEffect(() => {
+    const unsubscribe = draft.store.subscribe(() => {
+      if (!isSessionExpired.current) void storage.storeScan({ folderId, pages: draft.pages });
+    });
+    return () => {
+      draft.discardPages();
+      unsubscribe();
+    };
+  }, [draft, folderId, storage]);
   return { draft, pages: useStore(draft.store).pages };
 }
 
-/** Deletes the photos that remain if the app was killed during a scan. */
-export function useScanCleanup(): void {
+/** Deletes the temporary photos of a scan during which the app was killed, and reopens the scan. */
+export function useScanRecovery(): void {
   const { scanImages } = useServices();
-  useEffect(() => scanImages.deleteAllImages(), [scanImages]);
+  const storage = useScanStorage();
+  const navigation = use(NavigationContainerRefContext);
+  useEffect(() => {
+    scanImages.deleteAllImages();
+    storage.restoreScan().then((scan) => {
+      if (!scan) return;
+      navigation?.dispatch(StackActions.push('Scan', scan));
+      showToast({ message: i18n.t('scan.restored') });
+    }, showErrorToast);
+  }, [navigation, scanImages, storage]);
 }
 
 /** Requests access on mount. Returns `undefined` until the user has decided. */

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ScanPage } from '@/lib/scan/pages';
+
 export type DriveStackParams = {
   /** Without `folderId` the screen shows the root folder. `name` is shown while it loads. */
   Folder: { folderId: string; name?: string } | undefined;
@@ -22,7 +24,8 @@ export type RootStackParams = {
   Chat: { chatId?: string; hubId?: string; attachmentFileIds?: string[] };
   WebPage: { url: string; title: string };
   HubDetail: { hubId: string };
-  Scan: { folderId: string };
+  /** With `pages`, an unsaved scan continues. */
+  Scan: { folderId: string; pages?: ScanPage[] };
   Settings: undefined;
   Hosting: undefined;
   DataDeletion: undefined;

@@ -15,7 +15,7 @@ import { useDownloadCleanup } from '@/hooks/downloads';
 import { useLiveUpdates } from '@/hooks/liveEvents';
 import { useProfile } from '@/hooks/profile';
 import { usePushNotifications } from '@/hooks/push';
-import { useScanCleanup } from '@/hooks/scans';
+import { useScanRecovery } from '@/hooks/scans';
 import { type Account, AccountContext, useSessionEnd, useSessionManager } from '@/hooks/session';
 import { usePalette } from '@/hooks/theme';
 import { clearThumbnails } from '@/hooks/thumbnails';
@@ -49,7 +49,7 @@ function AccountEffects(): null {
   usePushNotifications();
   useDownloadCleanup();
   useDraftCleanup();
-  useScanCleanup();
+  useScanRecovery();
   return null;
 }
 

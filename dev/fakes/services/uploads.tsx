@@ -20,7 +20,7 @@ export interface FakeUploadServices extends UploadServices {
   setPickedFiles: (files: FakeFile[]) => PickedFile[];
   /** The pickers' temporary files by URI. Clearing it simulates a purge by the system. */
   pickerCache: Map<string, Uint8Array>;
-  /** By upload id. */
+  /** By the id of the upload or the scan page. */
   localCopies: Map<string, FakeCopy>;
   hasWakeLock: () => boolean;
 }
@@ -29,29 +29,29 @@ function createLocalCopyStore(
   userId: string,
   { pickerCache, localCopies }: Pick<FakeUploadServices, 'pickerCache' | 'localCopies'>,
 ): LocalCopyStore {
-  const writeBytes = async (uploadId: string, content: Uint8Array): Promise<void> =>
-    void localCopies.set(uploadId, { userId, content, modifiedAt: Date.now() });
+  const writeBytes = async (copyId: string, content: Uint8Array): Promise<void> =>
+    void localCopies.set(copyId, { userId, content, modifiedAt: Date.now() });
   return {
     writeBytes,
-    importFile: async (uploadId, sourceUri) => {
+    importFile: async (copyId, sourceUri) => {
       const content = pickerCache.get(sourceUri);
       if (!content) throw new Error(`sourceUri=${sourceUri} does not exist`);
       pickerCache.delete(sourceUri);
-      await writeBytes(uploadId, content);
+      await writeBytes(copyId, content);
     },
-    getInfo: async (uploadId) => {
-      const copy = localCopies.get(uploadId);
+    getInfo: async (copyId) => {
+      const copy = localCopies.get(copyId);
       return copy ? { sizeBytes: copy.content.length, modifiedAt: copy.modifiedAt } : null;
     },
-    readRange: async (uploadId, offset, length) => {
-      const copy = localCopies.get(uploadId);
-      if (!copy) throw new Error(`copy of uploadId=${uploadId} does not exist`);
+    readRange: async (copyId, offset, length) => {
+      const copy = localCopies.get(copyId);
+      if (!copy) throw new Error(`copyId=${copyId} does not exist`);
       return new Uint8Array(copy.content.subarray(offset, offset + length));
     },
-    deleteCopy: async (uploadId) => void localCopies.delete(uploadId),
+    deleteCopy: async (copyId) => void localCopies.delete(copyId),
     deleteAllCopies: async () => {
-      for (const [uploadId, copy] of localCopies) {
-        if (copy.userId === userId) localCopies.delete(uploadId);
+      for (const [copyId, copy] of localCopies) {
+        if (copy.userId === userId) localCopies.delete(copyId);
       }
     },
   };

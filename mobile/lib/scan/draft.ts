@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 
 import type { ScanImage } from '@/lib/services/scan/types';
@@ -10,22 +11,27 @@ import { detectPage, importPhoto, renderPage, type ScanContext } from './process
 /** The pages of an unsaved scan. It processes them in the background and owns their files. */
 export class ScanDraft {
   readonly store = createStore<{ pages: ScanPage[] }>(() => ({ pages: [] }));
-  private nextPageId = 0;
   private discardCount = 0;
   // Pages are rendered one at a time, which bounds memory.
   private renderQueue = Promise.resolve();
 
-  constructor(private readonly context: ScanContext) {}
+  constructor(
+    private readonly context: ScanContext,
+    restoredPages: ScanPage[] = [],
+  ) {
+    this.store.setState({ pages: restoredPages });
+    restoredPages.forEach((page) => this.processPage(page));
+  }
 
   get pages(): ScanPage[] {
     return this.store.getState().pages;
   }
 
   /** Resolves before the page's edges are detected, so that the next capture can start. */
-  async capturePage(takePhoto: () => Promise<ScanImage>, replacedPageId?: number): Promise<void> {
+  async capturePage(takePhoto: () => Promise<ScanImage>, replacedPageId?: string): Promise<void> {
     const { discardCount } = this;
     const page: ScanPage = {
-      id: this.nextPageId++,
+      id: randomUUID(),
       photo: await importPhoto(this.context.images, await takePhoto()),
       corners: WHOLE_PHOTO,
       detectionState: 'pending',
@@ -35,13 +41,13 @@ export class ScanDraft {
     };
     if (discardCount === this.discardCount) {
       this.insertPage(page, replacedPageId);
-      this.scheduleRender(page.id, this.detectCorners(page));
+      this.processPage(page);
     } else {
       this.deleteFiles(page.photo);
     }
   }
 
-  cropPage(pageId: number, corners: Corners): void {
+  cropPage(pageId: string, corners: Corners): void {
     this.updatePage(pageId, { corners, detectionState: 'manual' });
     this.scheduleRender(pageId);
   }
@@ -56,7 +62,7 @@ export class ScanDraft {
     this.store.setState({ pages });
   }
 
-  deletePage(pageId: number): void {
+  deletePage(pageId: string): void {
     const page = this.findPage(pageId);
     this.store.setState({ pages: this.pages.filter(({ id }) => id !== pageId) });
     this.deleteFiles(page?.photo, page?.image);
@@ -70,10 +76,7 @@ export class ScanDraft {
 
   /** Processes again the pages that the server has not corrected. */
   retryPages(): void {
-    for (const page of this.pages.filter(needsRetry)) {
-      const needsDetection = page.detectionState === 'unavailable';
-      this.scheduleRender(page.id, needsDetection ? this.detectCorners(page) : undefined);
-    }
+    this.pages.filter(needsRetry).forEach((page) => this.processPage(page));
   }
 
   async exportPdf(): Promise<Uint8Array> {
@@ -83,11 +86,11 @@ export class ScanDraft {
     return buildPdf(this.pages, this.context.images);
   }
 
-  private findPage(pageId?: number): ScanPage | undefined {
+  private findPage(pageId?: string): ScanPage | undefined {
     return this.pages.find(({ id }) => id === pageId);
   }
 
-  private insertPage(page: ScanPage, replacedPageId?: number): void {
+  private insertPage(page: ScanPage, replacedPageId?: string): void {
     const replacedPage = this.findPage(replacedPageId);
     if (replacedPage) {
       this.updatePage(replacedPage.id, page);
@@ -97,7 +100,7 @@ export class ScanDraft {
     }
   }
 
-  private updatePage(pageId: number, fields: Partial<ScanPage>): void {
+  private updatePage(pageId: string, fields: Partial<ScanPage>): void {
     const pages = this.pages.map((page) => (page.id === pageId ? { ...page, ...fields } : page));
     this.store.setState({ pages });
   }
@@ -106,19 +109,24 @@ export class ScanDraft {
     for (const image of images) if (image) this.context.images.deleteImage(image.uri);
   }
 
+  private processPage(page: ScanPage): void {
+    const needsDetection = ['pending', 'unavailable'].includes(page.detectionState);
+    this.scheduleRender(page.id, needsDetection ? this.detectCorners(page) : undefined);
+  }
+
   private async detectCorners({ id, photo }: ScanPage): Promise<void> {
     const detection = await detectPage(this.context, photo);
     if (this.findPage(id)?.detectionState !== 'manual') this.updatePage(id, detection);
   }
 
-  private scheduleRender(pageId: number, detection?: Promise<void>): void {
+  private scheduleRender(pageId: string, detection?: Promise<void>): void {
     this.updatePage(pageId, { renderState: 'pending' });
     this.renderQueue = Promise.all([this.renderQueue, detection])
       .then(() => this.renderPendingPage(pageId))
       .catch(() => this.updatePage(pageId, { image: null, renderState: 'failed' }));
   }
 
-  private async renderPendingPage(pageId: number): Promise<void> {
+  private async renderPendingPage(pageId: string): Promise<void> {
     const page = this.findPage(pageId);
     if (page?.renderState !== 'pending') return;
     const result = await renderPage(this.context, page);

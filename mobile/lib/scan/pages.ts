@@ -12,7 +12,7 @@ export type DetectionState = 'pending' | 'found' | 'notFound' | 'unavailable' | 
 export type RenderState = 'pending' | 'corrected' | 'cropped' | 'failed';
 
 export interface ScanPage {
-  id: number;
+  id: string;
   photo: ScanImage;
   corners: Corners;
   detectionState: DetectionState;
@@ -21,6 +21,12 @@ export interface ScanPage {
   renderState: RenderState;
   /** Clockwise, and a multiple of 90. */
   rotationDegrees: number;
+}
+
+export interface UnsavedScan {
+  /** The folder in which the scan was started. */
+  folderId: string;
+  pages: ScanPage[];
 }
 
 export function needsRetry({ renderState }: ScanPage): boolean {

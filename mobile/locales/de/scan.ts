@@ -69,6 +69,7 @@ export const scan: typeof english = {
     failed:
       'Der Scan konnte nicht gespeichert werden. Geben Sie Speicher auf Ihrem Telefon frei und versuchen Sie es erneut.',
   },
+  restored: 'Ihr ungespeicherter Scan wurde wiederhergestellt.',
   discard: {
     title: 'Scan verwerfen?',
     message_one: 'Die Seite wurde noch nicht gespeichert.',

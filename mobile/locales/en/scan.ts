@@ -65,6 +65,7 @@ export const scan = {
     progress: 'Preparing {{page}} of {{pageCount}}…',
     failed: 'The scan couldn’t be saved. Free up space on your phone and try again.',
   },
+  restored: 'Your unsaved scan was restored.',
   discard: {
     title: 'Discard this scan?',
     message_one: 'Its page hasn’t been saved.',

@@ -20,9 +20,9 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const { draft, pages } = useScanDraft();
+  const { draft, pages } = useScanDraft(route.params);
   const form = useSaveForm(draft, route.params.folderId);
-  const [step, setStep] = useState<Step>('camera');
+  const [step, setStep] = useState<Step>(route.params.pages ? 'review' : 'camera');
   const [selectedIndex, setSelectedIndex] = useState(0);
   const pageIndex = Math.min(selectedIndex, pages.length - 1);
   const page = pages[pageIndex];

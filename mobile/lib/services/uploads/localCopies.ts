@@ -28,8 +28,8 @@ async function copyOriginal(contentUri: string, destination: File): Promise<void
 export function openLocalCopies(userId: string): LocalCopyStore {
   // No absolute path is stored, because iOS moves the app's container on an update.
   const directory = new Directory(Paths.document, 'uploads', userId);
-  const getCopy = (uploadId: string): File => new File(directory, uploadId);
-  const getPartialCopy = (uploadId: string): File => new File(directory, `${uploadId}.partial`);
+  const getCopy = (copyId: string): File => new File(directory, copyId);
+  const getPartialCopy = (copyId: string): File => new File(directory, `${copyId}.partial`);
 
   async function createDirectory(): Promise<void> {
     directory.create({ intermediates: true, idempotent: true });
@@ -40,27 +40,27 @@ export function openLocalCopies(userId: string): LocalCopyStore {
   }
 
   return {
-    importFile: async (uploadId, sourceUri) => {
+    importFile: async (copyId, sourceUri) => {
       await createDirectory();
-      if (isTemporaryCopy(sourceUri)) return new File(sourceUri).move(getCopy(uploadId));
+      if (isTemporaryCopy(sourceUri)) return new File(sourceUri).move(getCopy(copyId));
       try {
-        await copyOriginal(sourceUri, getPartialCopy(uploadId));
-        await getPartialCopy(uploadId).move(getCopy(uploadId));
+        await copyOriginal(sourceUri, getPartialCopy(copyId));
+        await getPartialCopy(copyId).move(getCopy(copyId));
       } finally {
-        deleteIfExists(getPartialCopy(uploadId));
+        deleteIfExists(getPartialCopy(copyId));
       }
     },
-    writeBytes: async (uploadId, bytes) => {
+    writeBytes: async (copyId, bytes) => {
       await createDirectory();
-      getCopy(uploadId).write(bytes);
+      getCopy(copyId).write(bytes);
     },
-    getInfo: async (uploadId) => {
-      const copy = getCopy(uploadId);
+    getInfo: async (copyId) => {
+      const copy = getCopy(copyId);
       return copy.exists ? { sizeBytes: copy.size, modifiedAt: copy.lastModified ?? 0 } : null;
     },
-    readRange: async (uploadId, offset, length) => {
+    readRange: async (copyId, offset, length) => {
       // `File.slice` would read the whole file into memory.
-      const handle = getCopy(uploadId).open(FileMode.ReadOnly);
+      const handle = getCopy(copyId).open(FileMode.ReadOnly);
       try {
         handle.offset = offset;
         return handle.readBytes(length);
@@ -68,9 +68,9 @@ export function openLocalCopies(userId: string): LocalCopyStore {
         handle.close();
       }
     },
-    deleteCopy: async (uploadId) => {
-      deleteIfExists(getCopy(uploadId));
-      deleteIfExists(getPartialCopy(uploadId));
+    deleteCopy: async (copyId) => {
+      deleteIfExists(getCopy(copyId));
+      deleteIfExists(getPartialCopy(copyId));
     },
     deleteAllCopies: async () => deleteIfExists(directory),
   };

@@ -18,15 +18,15 @@ export interface LocalCopyInfo {
   modifiedAt: number;
 }
 
-/** One account's durable copies of queued files, addressed by upload id and never backed up. */
+/** One account's durable copies of queued files and of unsaved scan photos, never backed up. */
 export interface LocalCopyStore {
   /** Atomic: an interrupted import leaves no copy. */
-  importFile: (uploadId: string, sourceUri: string) => Promise<void>;
-  writeBytes: (uploadId: string, bytes: Uint8Array) => Promise<void>;
+  importFile: (copyId: string, sourceUri: string) => Promise<void>;
+  writeBytes: (copyId: string, bytes: Uint8Array) => Promise<void>;
   /** Resolves with `null` if the copy does not exist. */
-  getInfo: (uploadId: string) => Promise<LocalCopyInfo | null>;
-  readRange: (uploadId: string, offset: number, length: number) => Promise<Uint8Array<ArrayBuffer>>;
-  deleteCopy: (uploadId: string) => Promise<void>;
+  getInfo: (copyId: string) => Promise<LocalCopyInfo | null>;
+  readRange: (copyId: string, offset: number, length: number) => Promise<Uint8Array<ArrayBuffer>>;
+  deleteCopy: (copyId: string) => Promise<void>;
   deleteAllCopies: () => Promise<void>;
 }
 
