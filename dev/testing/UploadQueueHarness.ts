@@ -10,6 +10,8 @@ import { UPLOAD_ROUTES } from '@dev/fakes/api/FakeUploads';
 import { createFakeServices } from '@dev/fakes/services';
 
 export const PART_SIZE_BYTES = 1000;
+export const FOUR_PARTS = { sizeBytes: 4 * PART_SIZE_BYTES };
+export const FIRST_BACKOFF_MILLISECONDS = 2000;
 
 /** Advances Jest's fake timers, then lets the requests that they started finish. */
 export async function advanceTime(milliseconds = 0) {

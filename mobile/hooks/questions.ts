@@ -52,20 +52,19 @@ export function useQuestionSender({
     if (messageId && isStored) clearSentDraft(draftKey, messageId);
   }, [draftKey, messageId, isStored]);
 
-  async function createChat(): Promise<string> {
-    const chat = await api.post('/chats', { body: { hubId } });
-    cacheNewChat(queryClient, chat);
-    moveDraft(draftKey, buildDraftKey(userId, { chatId: chat.id }));
-    onChatCreated(chat.id);
-    return chat.id;
+  async function createChat(id: string): Promise<void> {
+    cacheNewChat(queryClient, await api.post('/chats', { body: { id, hubId } }));
+    moveDraft(draftKey, buildDraftKey(userId, { chatId: id }));
+    onChatCreated(id);
   }
 
   async function sendQuestion({
     messageId: id,
+    chatId: targetChatId,
     attachments,
     ...fields
   }: PendingQuestion): Promise<void> {
-    const targetChatId = chatId ?? (await createChat());
+    if (!chatId) await createChat(targetChatId);
     const attachmentFileIds = attachments.map((attachment) => attachment.id);
     try {
       const { userMessage, assistantMessage } = await api.post('/chats/{chat_id}/messages', {
@@ -84,7 +83,11 @@ export function useQuestionSender({
 
   function sendDraft(): void {
     const draft = getDraft(draftKey);
-    const question = { ...draft, messageId: draft.messageId ?? randomUUID() };
+    const question = {
+      ...draft,
+      chatId: chatId ?? draft.chatId ?? randomUUID(),
+      messageId: draft.messageId ?? randomUUID(),
+    };
     updateDraft(draftKey, question);
     mutate(question);
   }

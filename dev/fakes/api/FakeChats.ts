@@ -24,7 +24,11 @@ export class FakeChats {
       items: [...this.chats.values()],
       nextCursor: null,
     }));
-    router.setHandler('post', '/chats', ({ body }) => this.addChat(body));
+    router.setHandler(
+      'post',
+      '/chats',
+      ({ body }) => this.chats.get(body.id ?? '') ?? this.addChat(body),
+    );
     router.setHandler('get', '/chats/{chat_id}', ({ path }) => this.findChat(path.chat_id));
     router.setHandler('patch', '/chats/{chat_id}', ({ path, body }) =>
       Object.assign(this.findChat(path.chat_id), body),

@@ -66,6 +66,16 @@ export class FakeRouter {
     return () => this.interceptors.delete(interceptor);
   }
 
+  /** The next request to `route` is processed, but its response is lost. */
+  dropNextResponse(route: string): void {
+    const removeInterceptor = this.addInterceptor(async (request, handleRequest) => {
+      if (request.route !== route) return handleRequest();
+      removeInterceptor();
+      await handleRequest();
+      throw new TypeError(`response of route=${route} was dropped`);
+    });
+  }
+
   listRequests(route: string): FakeRequest[] {
     return this.requests.filter((request) => request.route === route);
   }

@@ -69,16 +69,6 @@ export class FakeUploads {
     });
   }
 
-  /** The next request to `route` is processed, but its response is lost. */
-  dropNextResponse(route: string): void {
-    const removeInterceptor = this.router.addInterceptor(async (request, handleRequest) => {
-      if (request.route !== route) return handleRequest();
-      removeInterceptor();
-      await handleRequest();
-      throw new TypeError(`response of route=${route} was dropped`);
-    });
-  }
-
   /** Parts from `firstPartIndex` on stay in flight until the returned function is called. */
   stallParts(firstPartIndex = 0): () => void {
     const resumeCallbacks: (() => void)[] = [];

@@ -15,6 +15,8 @@ export interface Draft {
   webSearch: boolean;
   /** The id of the last send attempt. A retry of the unchanged draft reuses it. */
   messageId?: string;
+  /** The id of the chat that the first send attempt creates. Every retry reuses it. */
+  chatId?: string;
 }
 
 export const EMPTY_DRAFT: Draft = { text: '', attachments: [], deepThink: false, webSearch: false };

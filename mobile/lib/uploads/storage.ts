@@ -9,7 +9,10 @@ function serializeUpload({ remainingSeconds, retryAt, ...storedUpload }: Upload)
   return JSON.stringify(storedUpload satisfies StoredUpload);
 }
 
-/** Stores each upload under its own key, so the cost of a write is independent of queue length. */
+/**
+ * Stores each upload under its own key. Changes that arrive during a write form the next batch,
+ * because on iOS every write replaces one file that holds all small values.
+ */
 export class UploadStorage {
   private readonly keyPrefix: string;
   /** By key. `null` removes the key. */
