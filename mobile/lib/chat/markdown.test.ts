@@ -1,4 +1,4 @@
-import { isNumericColumn, splitBlocks } from './markdown';
+import { isNumericColumn } from './markdown';
 
 test.each([
   [['€ 2,800.00', '390,00 €', '-12 %'], true],
@@ -8,20 +8,4 @@ test.each([
   [['', '–'], false],
 ])('isNumericColumn(%j) is %s', (cellTexts, expected) => {
   expect(isNumericColumn(cellTexts)).toBe(expected);
-});
-
-test('an empty line inside a code block does not split it', () => {
-  expect(splitBlocks('Text\n\n```\na\n\nb\n```', false)).toEqual(['Text', '```\na\n\nb\n```']);
-});
-
-test('an opening bold delimiter is hidden while streaming', () => {
-  expect(splitBlocks('It costs **', true)).toEqual(['It costs ']);
-});
-
-test('asterisks in streaming code stay unchanged', () => {
-  expect(splitBlocks('```\n2 ** 8', true)).toEqual(['```\n2 ** 8']);
-});
-
-test('a task list keeps the state of its checkboxes', () => {
-  expect(splitBlocks('- [x] Sign\n- [ ] Pay', false)).toEqual(['- ☑\uFE0E Sign\n- ☐ Pay']);
 });

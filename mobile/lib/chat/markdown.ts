@@ -1,11 +1,8 @@
-import { MarkedLexer, type Token } from 'react-native-marked';
-
 import { i18n } from '@/lib/i18n';
 
 import type { Citation, Message } from './types';
 
 const MARKER_PATTERN = /\[(\d{1,3})\]/g;
-const TASK_PATTERN = /^(\s*(?:[-*+]|\d+[.)]) +)\[([ x])\](?= )/gim;
 const NUMBER_PATTERN = /^[^\p{L}\d]*(?:[A-Z]{3} ?)?\d[\d\s.,’']*(?:[^\p{L}\d]*|[A-Z]{3})$/u;
 
 /** Returns text and citation numbers in alternation. No line can break in front of a marker. */
@@ -14,29 +11,6 @@ export function splitMarkers(text: string): (string | number)[] {
     .replace(/ (?=\[\d+\])/g, '\u00A0')
     .split(MARKER_PATTERN)
     .map((part, index) => (index % 2 === 0 ? part : Number(part)));
-}
-
-/** Closes bold text whose end has not arrived yet, so that its asterisks never appear. */
-function closeBoldText({ type, raw }: Token): string {
-  const isOpen = type !== 'code' && raw.split('**').length % 2 === 0;
-  return isOpen ? `${raw.trimEnd()}**`.replace(/\*{4}$/, '') : raw;
-}
-
-/** react-native-marked drops a task's checkbox. U+FE0E selects the glyph instead of the emoji. */
-function replaceCheckboxes(source: string): string {
-  return source.replace(
-    TASK_PATTERN,
-    (_, bullet: string, state: string) => bullet + (state === ' ' ? '☐' : '☑\uFE0E'),
-  );
-}
-
-/** Returns the source of each top-level block. While streaming, only the last one changes. */
-export function splitBlocks(markdown: string, isStreaming: boolean): string[] {
-  const tokens = MarkedLexer(markdown).filter((token) => token.type !== 'space');
-  return tokens.map((token) => {
-    const source = isStreaming && token === tokens.at(-1) ? closeBoldText(token) : token.raw;
-    return token.type === 'list' ? replaceCheckboxes(source) : source;
-  });
 }
 
 export function isNumericColumn(cellTexts: string[]): boolean {

@@ -1,8 +1,8 @@
-import { memo, type ReactNode, type ReactElement } from 'react';
+import { memo, type ReactNode, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMarkdown } from 'react-native-marked';
 
-import { splitBlocks } from '@/lib/chat/markdown';
+import { BlockSplitter } from '@/lib/chat/markdownBlocks';
 import type { Citation } from '@/lib/chat/types';
 
 import { CitationsContext } from './InlineElements';
@@ -23,10 +23,11 @@ export function AnswerMarkdown({
   citations,
   isStreaming,
 }: AnswerMarkdownProps): ReactElement {
+  const [splitter] = useState(() => new BlockSplitter());
   return (
     <CitationsContext value={isStreaming ? null : citations}>
       <View style={styles.blocks}>
-        {splitBlocks(text, isStreaming).map((source, index) => (
+        {splitter.splitBlocks(text, isStreaming).map((source, index) => (
           <MarkdownBlock key={index} source={source} />
         ))}
       </View>
