@@ -1,9 +1,12 @@
 import type { ApiClient } from '@/lib/api/client';
 import { isTransientError } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
+import { runConcurrently } from '@/lib/concurrency';
 import { i18n } from '@/lib/i18n';
 
-import type { DriveItem, FolderDetails } from './items';
+import { type DriveItem, type FolderDetails, getParentId } from './items';
+
+const MAX_CONCURRENT_REQUEST_COUNT = 4;
 
 /** Gives the root folder, which has no name on the server, the name of its tab. */
 export async function fetchFolderDetails(
@@ -50,26 +53,25 @@ export interface BatchResult<Response> {
 }
 
 /**
- * Sends one request for each item, in order, because one item can contain another.
- * After a transient error the remaining items fail without a request.
+ * Sends one request for each item. Items of different folders are sent in sequence, because one
+ * can contain another. After a transient error the remaining items fail without a request.
  */
 export async function sendBatch<Response>(
   items: DriveItem[],
   sendRequest: (item: DriveItem) => Promise<Response>,
 ): Promise<BatchResult<Response>> {
   const result: BatchResult<Response> = { changedItems: [], responses: [], failures: [] };
-  for (const item of items) {
-    const previousError = result.failures.at(-1)?.error;
-    if (isTransientError(previousError)) {
-      result.failures.push({ item, error: previousError });
-      continue;
-    }
+  const areSiblings = new Set(items.map(getParentId)).size === 1;
+  let transientError: unknown;
+  await runConcurrently(items, areSiblings ? MAX_CONCURRENT_REQUEST_COUNT : 1, async (item) => {
     try {
+      if (transientError) throw transientError;
       result.responses.push(await sendRequest(item));
       result.changedItems.push(item);
     } catch (error) {
+      if (isTransientError(error)) transientError = error;
       result.failures.push({ item, error });
     }
-  }
+  });
   return result;
 }
