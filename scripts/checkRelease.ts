@@ -1,11 +1,32 @@
 /** Exports the production bundles, generates the native projects on a copy, and checks both. */
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const EXPECTED_ANDROID_PERMISSIONS = ['CAMERA', 'INTERNET', 'VIBRATE'];
+const EXPECTED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.CAMERA',
+  'android.permission.INTERNET',
+  'android.permission.POST_NOTIFICATIONS',
+  'android.permission.VIBRATE',
+];
+const EXPECTED_IOS_PERMISSIONS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
+// expo-dev-client adds this key, and a build phase that removes it from a release.
+const DEVELOPMENT_IOS_PERMISSION = 'NSLocalNetworkUsageDescription';
+
+function readText(...segments: string[]): string {
+  return readFileSync(path.join(...segments), 'utf8');
+}
 
 function runExpo(args: string[], cwd = '.'): void {
   const env = {
@@ -25,9 +46,7 @@ function checkBundles(outputDirectory: string): void {
   for (const platform of ['ios', 'android']) {
     const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
     const mapName = readdirSync(bundleDirectory).find((name) => name.endsWith('.map')) ?? '';
-    const { sources }: { sources: string[] } = JSON.parse(
-      readFileSync(path.join(bundleDirectory, mapName), 'utf8'),
-    );
+    const { sources }: { sources: string[] } = JSON.parse(readText(bundleDirectory, mapName));
     assert(sources.includes('/mobile/index.ts'), `platform=${platform} lacks the entry point`);
     assert.deepEqual(
       sources.filter((source) => source.startsWith('/dev/')),
@@ -36,36 +55,61 @@ function checkBundles(outputDirectory: string): void {
   }
 }
 
-function checkNativeProjects(projectDirectory: string): void {
-  for (const name of ['app.json', 'package.json', 'mobile']) {
+function generateNativeProjects(projectDirectory: string): void {
+  for (const name of ['app.json', 'package.json', 'mobile', 'plugins']) {
     cpSync(name, path.join(projectDirectory, name), { recursive: true });
   }
   symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
   runExpo(['prebuild', '--no-install'], projectDirectory);
-  const readText = (name: string): string =>
-    readFileSync(path.join(projectDirectory, name), 'utf8');
+}
 
-  const manifest = readText('android/app/src/main/AndroidManifest.xml');
-  const permissions = [
-    ...manifest.matchAll(/"android\.permission\.(\w+)"(?! tools:node="remove")/g),
-  ];
-  assert.deepEqual(
-    permissions.map((match) => match[1]),
-    EXPECTED_ANDROID_PERMISSIONS,
+/** Merges the manifests of the npm packages as Gradle does. Those of Maven artifacts are missing. */
+function listAndroidPermissions(appManifest: string): string[] {
+  const libraryManifests = Object.keys(JSON.parse(readText('package-lock.json')).packages)
+    .map((packageDirectory) => path.join(packageDirectory, 'android/src/main/AndroidManifest.xml'))
+    .filter((manifestPath) => existsSync(manifestPath))
+    .map((manifestPath) => readText(manifestPath));
+  const names = [appManifest, ...libraryManifests].flatMap(
+    (manifest) => manifest.match(/(?<=<uses-permission\s+android:name=")[^"]+/g) ?? [],
   );
-  assert.match(manifest, /android:allowBackup="false"/);
-  assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
+  return [...new Set(names)]
+    .filter((name) => !appManifest.includes(`"${name}" tools:node="remove"`))
+    .sort();
+}
 
-  const infoPlist = readText('ios/Kastl/Info.plist');
+function checkAndroidProject(sourceDirectory: string): void {
+  const manifest = readText(sourceDirectory, 'AndroidManifest.xml');
+  assert.deepEqual(listAndroidPermissions(manifest), EXPECTED_ANDROID_PERMISSIONS);
+  assert.match(manifest, /android:allowBackup="false"/);
+  // A transfer to a new phone ignores `allowBackup`. These rules include no file and no database.
+  assert.match(manifest, /dataExtractionRules="@xml\/secure_store_data_extraction_rules"/);
+  assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
+}
+
+function listIosPermissions(propertyList: string): string[] {
+  const keys = propertyList.match(/NS\w+UsageDescription/g) ?? [];
+  return keys.filter((key) => key !== DEVELOPMENT_IOS_PERMISSION);
+}
+
+function checkIosProject(sourceDirectory: string): void {
+  const infoPlist = readText(sourceDirectory, 'Info.plist');
+  const germanTexts = readText(sourceDirectory, 'Supporting/de.lproj/InfoPlist.strings');
+  assert.deepEqual(listIosPermissions(infoPlist), EXPECTED_IOS_PERMISSIONS);
+  assert.deepEqual(listIosPermissions(germanTexts), EXPECTED_IOS_PERMISSIONS);
   assert.match(infoPlist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
-  assert.doesNotMatch(infoPlist, /NS(Microphone|FaceID|Location\w*|UserTracking)UsageDescription/);
-  assert.match(readText('ios/Kastl/PrivacyInfo.xcprivacy'), /NSPrivacyTracking<\/key>\s*<false\/>/);
+  assert.doesNotMatch(readText(sourceDirectory, 'Kastl.entitlements'), /<key>/);
+  assert.match(
+    readText(sourceDirectory, 'PrivacyInfo.xcprivacy'),
+    /NSPrivacyTracking<\/key>\s*<false\/>/,
+  );
 }
 
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'kastl-release-'));
 try {
   checkBundles('dist');
-  checkNativeProjects(temporaryDirectory);
+  generateNativeProjects(temporaryDirectory);
+  checkAndroidProject(path.join(temporaryDirectory, 'android/app/src/main'));
+  checkIosProject(path.join(temporaryDirectory, 'ios/Kastl'));
 } finally {
   rmSync(temporaryDirectory, { recursive: true });
 }
