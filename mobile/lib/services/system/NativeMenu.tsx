@@ -1,50 +1,44 @@
+import { type MenuAction as NativeMenuAction, MenuView } from '@react-native-menu/menu';
 import type { ReactElement } from 'react';
-import { type ColorValue, Platform, PlatformColor, View } from 'react-native';
-import ContextMenu, { type ContextMenuAction } from 'react-native-context-menu-view';
+import { type AccessibilityProps, Platform, View } from 'react-native';
 
 import type { MenuAction, MenuProps } from './types';
 
-function formatTitle({ title, isSelected }: MenuAction): string {
-  // The library's Android menu ignores `selected`.
-  return Platform.OS === 'android' && isSelected ? `${title}  ✓` : title;
-}
-
-/** Without a colour, the library draws every iOS title in black or white. */
-function getTitleColor({ isDisabled, isDestructive }: MenuAction): ColorValue | undefined {
-  if (Platform.OS !== 'ios') return undefined;
-  if (isDisabled) return PlatformColor('tertiaryLabel');
-  return PlatformColor(isDestructive ? 'systemRed' : 'label');
-}
-
-function convertAction(action: MenuAction): ContextMenuAction {
+function convertAction(action: MenuAction): NativeMenuAction {
   return {
-    title: formatTitle(action),
-    titleColor: getTitleColor(action) as string | undefined,
-    systemIcon: action.icon?.symbol,
-    destructive: action.isDestructive ?? false,
-    disabled: action.isDisabled ?? false,
-    selected: action.isSelected ?? false,
+    // An open menu keeps its entries when `actions` changes, so an index could mean another action.
+    id: action.title,
+    title: action.title,
+    image: Platform.select({ ios: action.icon?.symbol }),
+    state: action.isSelected ? 'on' : undefined,
+    attributes: { destructive: action.isDestructive, disabled: action.isDisabled },
   };
 }
 
 export function NativeMenu({ trigger, label, actions, style, children }: MenuProps): ReactElement {
-  const isDropdown = trigger === 'press';
-  // An open menu keeps its entries when `actions` changes, so an index could mean another action.
-  const selectAction = (title: string): void =>
-    actions.find((action) => formatTitle(action) === title)?.onSelect();
+  const buttonProps: AccessibilityProps =
+    trigger === 'press'
+      ? { accessible: true, accessibilityRole: 'button', accessibilityLabel: label }
+      : {};
+  // iOS would open an empty menu.
+  if (actions.length === 0) {
+    return (
+      <View {...buttonProps} aria-disabled={trigger === 'press'} style={style}>
+        {children}
+      </View>
+    );
+  }
   return (
-    <ContextMenu
-      accessible={isDropdown}
-      accessibilityRole={isDropdown ? 'button' : undefined}
-      accessibilityLabel={label}
-      dropdownMenuMode={isDropdown}
-      disabled={actions.length === 0}
+    <MenuView
+      {...buttonProps}
+      shouldOpenOnLongPress={trigger === 'longPress'}
       actions={actions.map(convertAction)}
-      onPress={(event) => selectAction(event.nativeEvent.name)}
+      onPressAction={({ nativeEvent }) =>
+        actions.find(({ title }) => title === nativeEvent.event)?.onSelect()
+      }
       style={style}
     >
-      {/* iOS previews only the first native child, so the content must not be flattened. */}
-      <View collapsable={false}>{children}</View>
-    </ContextMenu>
+      {children}
+    </MenuView>
   );
 }

@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import { Platform, Share, View } from 'react-native';
 
 import { createDeviceSystemServices } from './device';
+import type { MenuAction } from './types';
 
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'deviceOnly',
@@ -52,15 +53,34 @@ test('a link is shared in the field that the platform reads', async () => {
   expect(share).toHaveBeenCalledWith(Platform.select({ ios: { url }, android: { message: url } }));
 });
 
-test('a native menu runs the selected action although its index has changed', () => {
-  const actions = ['Rename', 'Delete'].map((title) => ({ title, onSelect: jest.fn() }));
-  render(
-    <services.Menu trigger="press" label="More" actions={actions}>
-      <View />
-    </services.Menu>,
-  );
+describe('a native menu', () => {
+  function renderMenu(actions: MenuAction[]) {
+    render(
+      <services.Menu trigger="press" label="More" actions={actions}>
+        <View />
+      </services.Menu>,
+    );
+    return screen.getByRole('button', { name: 'More' });
+  }
 
-  fireEvent.press(screen.getByLabelText('More'), { nativeEvent: { index: 0, name: 'Delete' } });
+  test('runs the action whose entry is selected', () => {
+    const actions = ['Rename', 'Delete'].map((title) => ({ title, onSelect: jest.fn() }));
+    const menu = renderMenu(actions);
 
-  expect(actions.map(({ onSelect }) => onSelect.mock.calls.length)).toEqual([0, 1]);
+    fireEvent(menu, 'pressAction', { nativeEvent: { event: menu.props.actions[1].id } });
+
+    expect(actions.map(({ onSelect }) => onSelect.mock.calls.length)).toEqual([0, 1]);
+  });
+
+  test('gets an SF Symbol only on iOS', () => {
+    const icon = { name: 'trash', symbol: 'trash' } as const;
+
+    const menu = renderMenu([{ title: 'Delete', icon, onSelect: jest.fn() }]);
+
+    expect(menu.props.actions[0].image).toBe(Platform.select({ ios: 'trash' }));
+  });
+
+  test('is disabled without actions', () => {
+    expect(renderMenu([])).toBeDisabled();
+  });
 });
