@@ -46,7 +46,7 @@ test('states', async ({ page, sampleAccount, openApp, t, captureScreen }) => {
     ],
     [
       'failed',
-      { ...unavailable, skipReason: 'conversion_failed' },
+      { ...unavailable, skipReason: 'conversion_failed', canReprocess: true },
       t('preview.skipReason.conversion_failed'),
     ],
     [
@@ -59,7 +59,7 @@ test('states', async ({ page, sampleAccount, openApp, t, captureScreen }) => {
       },
       'Archive.zip',
     ],
-    ['not-searchable', { skipReason: 'ocr_failed' }, 'Meeting notes.docx'],
+    ['not-searchable', { skipReason: 'ocr_failed', canReprocess: true }, 'Meeting notes.docx'],
     ['gone', null, t('preview.goneTitle')],
   ] as const;
   await page.route('**/preview', () => undefined);

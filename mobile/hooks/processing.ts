@@ -5,13 +5,6 @@ import type { DriveFile } from './drive';
 import { useApi } from './session';
 import { showErrorToast } from './toasts';
 
-const TRANSIENT_SKIP_REASONS: DriveFile['skipReason'][] = [
-  'timeout',
-  'conversion_failed',
-  'ocr_failed',
-  'processing_failed',
-];
-
 interface ReprocessAction {
   label: string;
   isLoading: boolean;
@@ -26,6 +19,6 @@ export function useReprocessAction(file: DriveFile): ReprocessAction | undefined
     mutationFn: () => api.post('/files/{file_id}/reprocess', { path: { file_id: file.id } }),
     onError: showErrorToast,
   });
-  if (!TRANSIENT_SKIP_REASONS.includes(file.skipReason)) return undefined;
+  if (!file.canReprocess) return undefined;
   return { label: t('common.retry'), isLoading: isPending, onPress: mutate };
 }

@@ -61,6 +61,7 @@ export class FakeDrive {
       indexState: 'done',
       previewState: 'pdf',
       skipReason: null,
+      canReprocess: false,
       ...fields,
     };
     this.files.set(file.id, file);

@@ -79,6 +79,7 @@ test('a failed conversion can be retried', async () => {
   const { server, file } = await renderPreview({
     previewState: 'unavailable',
     skipReason: 'timeout',
+    canReprocess: true,
   });
   server.setHandler('post', '/files/{file_id}/reprocess', () => file);
 
