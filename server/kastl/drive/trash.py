@@ -10,10 +10,10 @@ from kastl.accounts.models import User
 from kastl.accounts.service import lock_user
 from kastl.columns import get_current_time
 from kastl.context import AppContext
-from kastl.database import DatabaseSession
+from kastl.database import DatabaseSession, reuse_index_plans
 from kastl.drive.changes import publish_item_change, record_folder_change
 from kastl.drive.models import DriveItem, ItemKind
-from kastl.drive.queries import get_item, match_descendants, match_subtrees
+from kastl.drive.queries import get_item, match_any_id, match_descendants, match_subtrees
 from kastl.drive.schemas import ConflictStrategy, ItemPage, build_item_response
 from kastl.drive.service import attach_item, get_parent_id, resolve_destination
 from kastl.errors import NotFoundError
@@ -89,9 +89,11 @@ async def purge_subtrees(
     context: AppContext, session: DatabaseSession, locked_user: User, entry_ids: Sequence[UUID]
 ) -> None:
     """Delete the rows, and with them the file keys. Workers remove blobs and index entries."""
+    item_ids = (await session.exec(select(DriveItem.id).where(match_subtrees(*entry_ids)))).all()
+    await reuse_index_plans(session)
     statement = (
         delete(DriveItem)
-        .where(match_subtrees(*entry_ids))
+        .where(match_any_id(col(DriveItem.id), item_ids))
         .returning(col(DriveItem.id), col(DriveItem.kind), col(DriveItem.size_bytes))
         .execution_options(synchronize_session=False)
     )

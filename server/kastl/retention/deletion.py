@@ -12,7 +12,7 @@ from kastl.auth.rate_limits import reset_email_limits
 from kastl.auth.registration import delete_registration_tokens
 from kastl.auth.sessions import revoke_deleted_account_sessions
 from kastl.context import AppContext
-from kastl.database import DatabaseSession
+from kastl.database import DatabaseSession, reuse_index_plans
 from kastl.events.schemas import EventType
 from kastl.events.service import publish_event
 from kastl.retention.models import DeletionRequest, DeletionState
@@ -50,6 +50,7 @@ async def delete_user_rows(session: DatabaseSession, user_id: UUID) -> None:
     """Delete the user with their key. Foreign keys cascade to the rows of every package."""
     if user := await session.get(User, user_id, with_for_update=True):
         await revoke_deleted_account_sessions(session, user_id)
+        await reuse_index_plans(session)
         await session.delete(user)
 
 
