@@ -1,17 +1,14 @@
 """The `kastl` command."""
 
-import asyncio
 import logging.config
-from collections.abc import Awaitable, Callable
-from contextlib import aclosing
-from typing import Annotated, TypeVar
+from typing import Annotated
 
 import typer
 import uvicorn
 
 from kastl.app import create_app
 from kastl.auth.commands import users_cli
-from kastl.context import AppContext, create_context
+from kastl.context import create_context, run_with_context
 from kastl.logs import LOGGING_CONFIG
 from kastl.maintenance.key_rotation import rewrap_user_keys
 from kastl.maintenance.orphans import list_orphan_ids
@@ -21,8 +18,6 @@ from kastl.settings import load_settings
 from kastl.storage.blob_store import BlobStore
 from kastl.task_queue import QueueName
 from kastl.worker import run_scheduler, run_worker
-
-ResultT = TypeVar("ResultT")
 
 # Open event streams would otherwise delay a shutdown indefinitely.
 SHUTDOWN_TIMEOUT_SECONDS = 10
@@ -73,22 +68,17 @@ def run_migrations() -> None:
     migrate_database(load_settings().database_url)
 
 
-async def run_with_context(operation: Callable[[AppContext], Awaitable[ResultT]]) -> ResultT:
-    async with aclosing(create_context(load_settings())) as context:
-        return await operation(context)
-
-
 @cli.command("rotate-master-key")
 def rotate_master_key() -> None:
     """Rewrap the user keys from KASTL_PREVIOUS_MASTER_KEYS to KASTL_MASTER_KEY."""
-    key_count = asyncio.run(run_with_context(rewrap_user_keys))
+    key_count = run_with_context(rewrap_user_keys)
     typer.echo(f"Rewrapped {key_count} user keys.")
 
 
 @cli.command("verify-storage")
 def report_storage_problems() -> None:
     """Decrypt every blob, and report missing, corrupted and orphan blobs and wrong quotas."""
-    report = asyncio.run(run_with_context(verify_storage))
+    report = run_with_context(verify_storage)
     for problem in report.problems:
         typer.echo(problem)
     typer.echo(f"Verified {report.file_count} files: {len(report.problems)} problems.")
@@ -98,7 +88,7 @@ def report_storage_problems() -> None:
 @cli.command("delete-orphans")
 def delete_orphan_blobs() -> None:
     """Delete the blobs that no database row refers to, as after restoring a backup."""
-    orphan_ids = asyncio.run(run_with_context(list_orphan_ids))
+    orphan_ids = run_with_context(list_orphan_ids)
     if orphan_ids:
         # With a wrong DATABASE_URL every resource is an orphan, so the operator sees the count.
         typer.confirm(f"Delete {len(orphan_ids)} orphan resources permanently?", abort=True)

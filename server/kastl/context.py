@@ -1,19 +1,22 @@
 """The resources of one API or worker process, and their FastAPI dependencies."""
 
 import asyncio
-from collections.abc import AsyncIterator, Coroutine
+from collections.abc import AsyncIterator, Awaitable, Callable, Coroutine
+from contextlib import aclosing
 from dataclasses import dataclass, field
-from typing import Annotated, Any
+from typing import Annotated, Any, TypeVar
 
 from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from kastl.database import DatabaseSession, create_database_engine
 from kastl.notifications import NotificationListener
-from kastl.settings import Settings, decode_secret
+from kastl.settings import Settings, decode_secret, load_settings
 from kastl.storage.blob_store import BlobStore
 from kastl.storage.keyring import Keyring
 from kastl.task_queue import TaskQueue
+
+ResultT = TypeVar("ResultT")
 
 
 @dataclass
@@ -62,6 +65,16 @@ def create_context(settings: Settings) -> AppContext:
         task_queue=TaskQueue(settings.broker_url),
         notification_listener=NotificationListener(settings.database_url),
     )
+
+
+def run_with_context(operation: Callable[[AppContext], Awaitable[ResultT]]) -> ResultT:
+    """Run one operation of a command with the settings from the environment."""
+
+    async def run_operation() -> ResultT:
+        async with aclosing(create_context(load_settings())) as context:
+            return await operation(context)
+
+    return asyncio.run(run_operation())
 
 
 async def get_context(request: Request) -> AppContext:

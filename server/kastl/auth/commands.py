@@ -1,9 +1,7 @@
 """The operator's `kastl users` commands."""
 
-import asyncio
 import secrets
 from collections.abc import Awaitable, Callable
-from contextlib import aclosing
 from typing import Annotated
 
 import typer
@@ -15,9 +13,8 @@ from kastl.accounts.service import create_user, find_user_by_email, is_valid_ema
 from kastl.auth.passwords import enqueue_password_link
 from kastl.auth.rate_limits import reset_email_limits
 from kastl.auth.two_factor import disable_two_factor
-from kastl.context import AppContext, create_context
+from kastl.context import AppContext, run_with_context
 from kastl.database import DatabaseSession
-from kastl.settings import load_settings
 from kastl.web.translations import Language
 
 BYTES_PER_GB = 10**9
@@ -27,15 +24,12 @@ users_cli = typer.Typer(help="Manage user accounts.", no_args_is_help=True)
 
 
 def run_transaction(operation: Callable[[AppContext, DatabaseSession], Awaitable[None]]) -> None:
-    async def run_and_commit() -> None:
-        async with (
-            aclosing(create_context(load_settings())) as context,
-            context.create_session() as session,
-        ):
+    async def run_and_commit(context: AppContext) -> None:
+        async with context.create_session() as session:
             await operation(context, session)
             await session.commit()
 
-    asyncio.run(run_and_commit())
+    run_with_context(run_and_commit)
 
 
 async def get_user_by_email(session: DatabaseSession, email: str) -> User:

@@ -11,7 +11,7 @@ from tests.auth.flows import EMAIL, add_totp, lock_password, send_login
 
 @pytest.fixture
 def run_command(context, monkeypatch):
-    monkeypatch.setattr(commands, "load_settings", lambda: context.settings)
+    monkeypatch.setattr("kastl.context.load_settings", lambda: context.settings)
     monkeypatch.setattr("kastl.context.TaskQueue", lambda _broker_url: context.task_queue)
 
     async def run_command(arguments, input_text=None):
