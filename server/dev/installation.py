@@ -29,6 +29,8 @@ from kastl.settings import load_settings
 CHECKOUT_COMMAND = ("env", f"PYTHONPATH={SERVER_DIRECTORY}", sys.executable, "-m", "kastl")
 API_NAMES = ("api-1", "api-2")
 WORKER_NAMES = ("worker-default", "worker-bulk")
+# The same share of the CPU as CPUWeight=25 in the systemd unit.
+WORKER_COMMAND_PREFIX = ("nice", "-n", "6")
 # Identifies the connections of the processes in pg_stat_activity.
 APPLICATION_NAME = "kastl-installation"
 READY_PATTERN = re.compile("Uvicorn running on|process is ready")
@@ -81,14 +83,15 @@ class Installation:
         stopped_names = self._arguments_by_name.keys() - self._processes.keys()
         start_counts = {name: self._count_starts(name) for name in names or stopped_names}
         for name in start_counts:
+            prefix = WORKER_COMMAND_PREFIX if name in WORKER_NAMES else ()
             with self._get_log_path(name).open("ab") as log_file:
                 self._processes[name] = subprocess.Popen(
-                    [*self._kastl_command, *self._arguments_by_name[name].split()],
+                    [*prefix, *self._kastl_command, *self._arguments_by_name[name].split()],
                     cwd=self.directory,
                     env=self.environment,
                     stdout=log_file,
                     stderr=log_file,
-                    start_new_session=True,
+                    process_group=0,
                 )
         deadline = time.monotonic() + START_TIMEOUT_SECONDS
         for name, start_count in start_counts.items():

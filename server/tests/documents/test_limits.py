@@ -1,13 +1,7 @@
-import struct
-import zlib
-from io import BytesIO
-from zipfile import ZIP_DEFLATED, ZipFile
-
 import pytest
-from PIL import Image
 
-from dev.samples.images import encode_image
 from dev.samples.office import build_docx, build_opendocument
+from dev.samples.oversized import build_oversized_docx, build_oversized_png
 from dev.samples.pdfs import build_scanned_pdf, build_text_pdf, encrypt_pdf
 from kastl.documents import limits, pdf
 from kastl.documents.errors import ProcessingError
@@ -78,23 +72,15 @@ def test_pdf_past_character_limit_is_rejected(monkeypatch):
 
 @pytest.mark.parametrize("side_pixels", [12_000, 100_000])
 async def test_image_past_pixel_limit_is_skipped(process_file, side_pixels):
-    content = encode_image(Image.new("L", (1, 1)), "PNG")
-    header = b"IHDR" + struct.pack(">II", side_pixels, side_pixels) + content[24:29]
-    content = content[:12] + header + struct.pack(">I", zlib.crc32(header)) + content[33:]
+    content = build_oversized_png(side_pixels)
 
     assert (await process_file("a.png", content))["skipReason"] == "too_many_pixels"
 
 
 async def test_package_past_unpacked_size_limit_is_skipped(process_file):
-    output = BytesIO(build_docx(["Text"]))
-    with (
-        ZipFile(output, "a", ZIP_DEFLATED, compresslevel=1) as package,
-        package.open("padding", "w") as entry,
-    ):
-        for _ in range(limits.MAX_UNPACKED_SIZE_BYTES // limits.MIB):
-            entry.write(bytes(limits.MIB))
+    content = build_oversized_docx(limits.MAX_UNPACKED_SIZE_BYTES)
 
-    assert (await process_file("a.docx", output.getvalue()))["skipReason"] == "too_large"
+    assert (await process_file("a.docx", content))["skipReason"] == "too_large"
 
 
 async def test_spreadsheet_past_cell_limit_is_skipped(process_file):
