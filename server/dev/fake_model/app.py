@@ -10,8 +10,9 @@ from fastapi.responses import StreamingResponse
 
 from dev.api_client import JsonObject
 from dev.fake_model.calculation import compose_calculated_answer, plan_tool_calls
+from dev.fake_model.file_totals import compose_sum_of_files
 from dev.fake_model.planning import create_search_plan, create_web_query_plan
-from dev.fake_model.prompt import parse_prompt
+from dev.fake_model.prompt import Prompt, parse_prompt
 from dev.fake_model.quoting import compose_quoted_answer
 from kastl.assistant.planning import SearchPlan
 from kastl.assistant.tables.schemas import TOOL_NAME
@@ -42,6 +43,12 @@ def build_plan_deltas(body: JsonObject) -> list[JsonObject]:
     return [{"content": create_plan(conversation["question"], earlier_questions).model_dump_json()}]
 
 
+def compose_answer(prompt: Prompt) -> str:
+    if prompt.calculations:
+        return compose_calculated_answer(prompt)
+    return compose_sum_of_files(prompt) or compose_quoted_answer(prompt)
+
+
 def build_answer_deltas(body: JsonObject) -> list[JsonObject]:
     prompt = parse_prompt(body["messages"])
     deltas = []
@@ -51,7 +58,6 @@ def build_answer_deltas(body: JsonObject) -> list[JsonObject]:
         deltas = split_into_deltas("reasoning_content", reasoning)
     if tool_calls := plan_tool_calls(prompt):
         return deltas + [build_tool_call_delta(*tool_call) for tool_call in enumerate(tool_calls)]
-    compose_answer = compose_calculated_answer if prompt.calculations else compose_quoted_answer
     return deltas + split_into_deltas("content", compose_answer(prompt))
 
 

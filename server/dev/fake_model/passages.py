@@ -8,6 +8,7 @@ from dataclasses import dataclass
 from dev.api_client import JsonObject
 from dev.fake_model.vocabulary import extract_keywords, extract_stems, find_glossary_entry
 from kastl.search.sentences import split_sentences
+from kastl.search.words import compute_stems, extract_words
 
 AMOUNT_REGEX = r"(?:€|EUR|\$) ?\d(?:[\d.,]*\d)?|\d(?:[\d.,]*\d)? ?(?:€|%|(?:EUR|Euros?)\b)"
 DATE_REGEX = (
@@ -79,12 +80,19 @@ def compute_match_weight(passage: Passage, keyword_stems: set[str]) -> float:
     return PAGE_WEIGHT if keyword_stems & passage.page_stems else 0
 
 
+def extract_keyword_stems(keyword: str) -> set[str]:
+    """An identifier such as "RE-2026/0815" matches only as a whole, and a word by its synonyms."""
+    if any(map(str.isdigit, keyword)):
+        return set(compute_stems(extract_words(keyword)[-1]))
+    return extract_stems(" ".join([keyword, *find_glossary_entry(keyword)]))
+
+
 def compute_matched_shares(passages: Sequence[Passage], keywords: Sequence[str]) -> list[float]:
     """Return the share of `keywords` that each passage matches. Rare keywords count more."""
     scores = [0.0] * len(passages)
     total_rarity = 0.0
     for keyword in keywords:
-        stems = extract_stems(" ".join([keyword, *find_glossary_entry(keyword)]))
+        stems = extract_keyword_stems(keyword)
         weights = [compute_match_weight(passage, stems) for passage in passages]
         rarity = math.log(2 + len(passages) / (weights.count(1) or len(passages)))
         scores = [score + rarity * weight for score, weight in zip(scores, weights, strict=True)]

@@ -7,7 +7,7 @@ from pathlib import Path
 
 from dev.api_client import JsonObject
 from dev.fake_model.vocabulary import detect_language
-from kastl.assistant.prompts import QUESTION_PREFIX, SOURCES_PROMPT
+from kastl.assistant.prompts import PARTIAL_SOURCES_PROMPT, QUESTION_PREFIX, SOURCES_PROMPT
 
 PHRASES = tomllib.loads(Path(__file__).with_name("phrases.toml").read_text("utf-8"))
 
@@ -26,6 +26,14 @@ class Prompt:
     def language(self) -> str:
         languages = map(detect_language, [self.question, *reversed(self.earlier_questions)])
         return next((language for language in languages if language in PHRASES), "en")
+
+    @property
+    def file_sources(self) -> list[JsonObject]:
+        return [source for source in self.sources if "file" in source]
+
+    @property
+    def has_partial_sources(self) -> bool:
+        return PARTIAL_SOURCES_PROMPT.partition("{")[0] in self.system_text
 
     def format_phrase(self, name: str, **values: object) -> str:
         return str(PHRASES[self.language][name]).format(**values)

@@ -10,7 +10,7 @@ from dev.fake_model.planning import ALL_FILES_PATTERN, find_inherited_keywords
 from dev.fake_model.prompt import Prompt
 from dev.fake_model.vocabulary import SUMMARY_PATTERN, extract_keywords, extract_stems
 from kastl.assistant.markdown import truncate_text
-from kastl.assistant.prompts import PARTIAL_SOURCES_PROMPT, SEARCH_OUTAGE_PROMPT
+from kastl.assistant.prompts import SEARCH_OUTAGE_PROMPT
 
 CLAUSE_SEPARATOR_PATTERN = re.compile(
     r"\? +|,? (?:and|und) (?=(?:what|when|who|where|which|how|was|wann|wer|wo|wie|welche\w*)\b)",
@@ -37,6 +37,10 @@ def format_quote(text: str, source_number: int) -> str:
 
 def format_passage(passage: Passage) -> str:
     return format_quote(passage.text, passage.source["source"])
+
+
+def format_file_passage(passage: Passage) -> str:
+    return f"- *{escape_markdown(passage.source['file'])}*: {format_passage(passage)}"
 
 
 def quote_best_passages(prompt: Prompt, passages: Sequence[Passage]) -> list[str]:
@@ -87,18 +91,17 @@ def summarize_files(prompt: Prompt, passages: Sequence[Passage]) -> list[str]:
             "\n".join(f"- {format_passage(passage)}" for passage in key_passages),
         ]
     lines = []
-    for file_name, file_passages in passages_by_file.items():
+    for file_passages in passages_by_file.values():
         ranking = rank_passages(file_passages, prompt.question, [])
         passage = select_key_passage([passage for _, passage in ranking] or file_passages)
-        lines.append(f"- *{escape_markdown(file_name)}*: {format_passage(passage)}")
+        lines.append(format_file_passage(passage))
     return ["\n".join(lines)]
 
 
 def quote_files(prompt: Prompt) -> list[str]:
-    file_sources = [source for source in prompt.sources if "file" in source]
-    passages = list_passages(file_sources)
+    passages = list_passages(prompt.file_sources)
     if not passages:
-        return [prompt.format_phrase("no_text")] if file_sources else []
+        return [prompt.format_phrase("no_text")] if prompt.file_sources else []
     question = prompt.question
     has_subject = extract_keywords(question) or prompt.earlier_questions
     if (
@@ -108,7 +111,7 @@ def quote_files(prompt: Prompt) -> list[str]:
     ):
         return quote_best_passages(prompt, passages)
     paragraphs = summarize_files(prompt, passages)
-    if PARTIAL_SOURCES_PROMPT.partition("{")[0] in prompt.system_text:
+    if prompt.has_partial_sources:
         paragraphs.append(prompt.format_phrase("partial"))
     return paragraphs
 

@@ -7,7 +7,8 @@ from kastl.search.words import compute_stems, extract_words
 
 GERMAN_PATTERN = re.compile(
     r"\b(wie|wann|wer|wo|warum|welche\w*|der|die|das|den|dem|des|ist|sind|und|von|für|mit|nach|"
-    r"pro|im|ein\w*|ich|wir|bitte|hallo|danke|summe|fasse|\w+ung)\b|[äöüß]",
+    r"pro|im|ein\w*|ich|wir|bitte|hallo|danke|alle[rn]?|summe|summiere|addiere|liste|vergleiche|"
+    r"zeige?|fasse|\w+ung(en)?)\b|[äöüß]",
     re.IGNORECASE,
 )
 ENGLISH_PATTERN = re.compile(
