@@ -44,8 +44,10 @@ def get_table(tables: list[Table], arguments: AggregateArguments) -> Table:
             for table in tables
             if key in (compute_text_key(table.name), compute_text_key(table.sheet_name))
         ]
-    if len(matches) > 1 and arguments.column:
-        matches = [table for table in matches if find_column(table, arguments.column)]
+    filter_columns = (row_filter.column for row_filter in arguments.filters)
+    for column_name in (arguments.column, arguments.group_by, *filter_columns):
+        if len(matches) > 1 and column_name:
+            matches = [table for table in matches if find_column(table, column_name)]
     if len(matches) != 1:
         names = [table.name for table in tables[:MAX_TABLE_COUNT]]
         raise TableError(f"table={arguments.table!r} does not select exactly one of {names}")

@@ -1,6 +1,7 @@
 """Dates that are stored as text, in German or English notation."""
 
 import re
+import unicodedata
 from contextlib import suppress
 from datetime import date, timedelta
 from typing import Literal
@@ -51,7 +52,8 @@ def parse_numeric_date(text: str) -> date | None:
 
 def parse_dates(text: str) -> dict[DateOrder, date]:
     """Return the date for each order of day and month under which `text` is valid."""
-    match = DATE_PATTERN.fullmatch(text.casefold()) if len(text) <= MAX_DATE_LENGTH else None
+    text = unicodedata.normalize("NFKC", text).casefold()
+    match = DATE_PATTERN.fullmatch(text) if len(text) <= MAX_DATE_LENGTH else None
     if match is None:
         return {}
     first, second, third = match.group("first", "second", "third")

@@ -17,7 +17,9 @@ CURRENCIES = {
 CURRENCY_REGEX = "|".join(map(re.escape, sorted(CURRENCIES)))
 # Padding such as `_€`, and the `[$` that introduces a symbol or only a locale, as in `[$€-407]`.
 UNDISPLAYED_FORMAT_PATTERN = re.compile(r"_.|\[\$|\\")
-CHARACTER_REPLACEMENTS = str.maketrans("−–‑’\u00a0\u202f\u2009", "---'   ")
+CHARACTER_REPLACEMENTS = str.maketrans(
+    "−–‑’\u00a0\u202f\u2009０１２３４５６７８９．，－", "---'   0123456789.,-"
+)
 AMOUNT_PATTERN = re.compile(
     rf"(?P<outer_sign>[+-])? ?(?P<prefix>{CURRENCY_REGEX})? ?(?P<inner_sign>[+-])?"
     r"(?P<digits>[0-9.,' ]*[0-9](?:[.,]--?)?)(?P<exponent>E[+-]?[0-9]{1,2}|e[+-][0-9]{1,2})?"

@@ -3,7 +3,9 @@ from decimal import Decimal
 
 import pytest
 
-from kastl.assistant.tables.schemas import TableError
+from kastl.assistant.tables.aggregation import aggregate_table
+from kastl.assistant.tables.reader import load_tables
+from kastl.assistant.tables.schemas import AggregateArguments, TableError
 
 HEADER = ["Datum", "Lieferant", "Betrag"]
 LEDGER = [
@@ -164,3 +166,9 @@ def test_number_below_a_date_header_is_a_date(aggregate_rows, value):
 def test_currency_column_with_several_values_is_noted(aggregate_rows):
     notes = aggregate_rows([["Betrag", "Währung"], [5, "EUR"], [7, "USD"]]).notes
     assert notes == ["the overall value mixes ['EUR', 'USD']: filter or group by Währung"]
+
+
+def test_grouping_column_selects_the_table(build_workbook):
+    tables = load_tables(build_workbook(Hinweise=[["Stand"], ["März"]], Belege=LEDGER))
+    result = aggregate_table(tables, AggregateArguments(operation="count", group_by="Lieferant"))
+    assert result.sheet == "Belege"

@@ -22,6 +22,7 @@ from kastl.assistant.tables.numbers import parse_amounts
         ("($12.50)", "-12.50"),
         ("20 %", "0.2"),
         ("1,5E+03", "1500"),
+        ("１２３４．５６", "1234.56"),
     ],
 )
 def test_unambiguous_number_has_one_value(text, expected):
@@ -44,6 +45,7 @@ def test_other_text_is_not_a_number(text):
         "2026-01-31",
         "2026-01-31T08:15:00Z",
         "31.1.26",
+        "２０２６-０１-３１",
         "31. 01. 2026 08:15",
         "31/01/2026",
         "1/31/2026",
