@@ -64,6 +64,10 @@ def extract_pdf(content: bytes, *, is_table: bool = False) -> tuple[DocumentText
         return extract_text(pdf, is_table=is_table), thumbnail
 
 
-def render_page_jpeg(content: bytes, page_index: int, long_side_pixels: int) -> bytes:
+def render_page_jpegs(content: bytes, page_indexes: range, long_side_pixels: int) -> list[bytes]:
+    images = []
     with open_pdf(content) as pdf:
-        return encode_jpeg(render_page(pdf[page_index], long_side_pixels))
+        for page_index in page_indexes:
+            with closing(pdf[page_index]) as page:
+                images.append(encode_jpeg(render_page(page, long_side_pixels)))
+    return images

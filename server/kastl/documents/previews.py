@@ -13,15 +13,12 @@ from kastl.documents.errors import ProcessingError
 from kastl.documents.file_types import MimeType
 from kastl.documents.highlights import highlight_image, highlight_pdf
 from kastl.documents.parser_process import run_in_parser_executor, run_parser
-from kastl.documents.pdf import render_page_jpeg
 from kastl.drive.blobs import open_file_blob
 from kastl.drive.models import DriveItem, PreviewState
 from kastl.errors import ApiError, ErrorCode
 from kastl.storage.responses import create_blob_response
 
 logger = logging.getLogger(__name__)
-
-PAGE_IMAGE_SIZE_PIXELS = 1920
 
 
 def validate_preview_state(file: DriveItem) -> None:
@@ -94,24 +91,3 @@ async def create_highlighted_preview(
     blobs = FileBlobs(context.blob_store, unwrap_user_key(context, user), file)
     content = await run_in_parser_executor(highlight_preview, blobs, file, page - 1, snippet)
     return content, get_preview_type(file)
-
-
-async def render_page_image(
-    context: AppContext, user: User, file: DriveItem, page_number: int
-) -> bytes:
-    """Return page `page_number` (from 1) of the preview as a JPEG."""
-    validate_preview_state(file)
-    if not 1 <= page_number <= (file.page_count or 0):
-        raise ApiError(ErrorCode.NOT_FOUND, f"file id={file.id} has no page_number={page_number}")
-    blobs = FileBlobs(context.blob_store, unwrap_user_key(context, user), file)
-
-    def render_preview_page() -> bytes:
-        preview = blobs.read_blob(get_preview_blob_name(file))
-        if file.preview_state is PreviewState.IMAGE:
-            return preview
-        return run_parser(render_page_jpeg, preview, page_number - 1, PAGE_IMAGE_SIZE_PIXELS)
-
-    try:
-        return await run_in_parser_executor(render_preview_page)
-    except ProcessingError as error:
-        raise ApiError(ErrorCode.PREVIEW_UNAVAILABLE, error.message) from error

@@ -12,7 +12,7 @@ from fastapi import APIRouter, Depends, Path, Request, Response
 
 from kastl.accounts.service import unwrap_user_key
 from kastl.context import AppContext, ContextDependency
-from kastl.documents import previews
+from kastl.documents import page_images, previews
 from kastl.documents.file_types import MimeType
 from kastl.drive.blobs import open_file_blob
 from kastl.drive.listing import ListOptions, list_folder_items
@@ -34,7 +34,7 @@ router = APIRouter(prefix=PUBLIC_PATH_PREFIX, route_class=PublicPageRoute, inclu
 
 
 async def load_access(token: str, context: ContextDependency) -> LinkAccess:
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         return await authorize_token(session, token)
 
 
@@ -44,7 +44,7 @@ Access = Annotated[LinkAccess, Depends(load_access)]
 async def load_item_path(
     item_id: UUID, access: Access, context: ContextDependency
 ) -> Sequence[DriveItem]:
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         return await list_shared_path(session, access.link, item_id)
 
 
@@ -60,7 +60,7 @@ async def render_item_page(
         return render_link_page(
             request, access, "file.html", max_page_count=MAX_PREVIEW_PAGE_COUNT, **values
         )
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         children = await list_folder_items(
             session, item.user_id, item.id, ListOptions(cursor=cursor)
         )
@@ -73,7 +73,7 @@ async def show_shared_target(
 ) -> Response:
     if access.link.item_id is not None:
         return await render_item_page(request, context, access, access.link.item_id, cursor)
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         answer = await load_snapshot(session, unwrap_user_key(context, access.owner), access.link)
     return await asyncio.to_thread(render_answer_page, request, access, answer)
 
@@ -130,7 +130,7 @@ async def get_shared_page_image(
 ) -> Response:
     """Phone browsers do not display an embedded PDF, so a preview is a list of images."""
     async with render_semaphore:
-        image = await previews.render_page_image(context, access.owner, path[-1], page_number)
+        image = await page_images.render_page_image(context, access.owner, path[-1], page_number)
     return Response(image, media_type=MimeType.JPEG)
 
 

@@ -12,7 +12,7 @@ from dev.samples.pdfs import (
     encrypt_pdf,
     store_pages_rotated,
 )
-from kastl.documents.pdf import render_page_jpeg
+from kastl.documents.pdf import render_page_jpegs
 from kastl.documents.previews import create_highlighted_preview
 
 SNIPPET = "Die Kaution beträgt drei Monatsmieten."
@@ -29,7 +29,7 @@ def locate_highlight(context, user, process_file, load_item):
         file = await load_item(await process_file("file", content))
         preview, media_type = await create_highlighted_preview(context, user, file, 1, snippet)
         if media_type == "application/pdf":
-            preview = render_page_jpeg(preview, 0, 1000)
+            preview = render_page_jpegs(preview, range(1), 1000)[0]
         pixels = np.asarray(Image.open(BytesIO(preview)), dtype=int)
         is_yellow = pixels[..., 0] - pixels[..., 2] > 80
         bounds = Image.fromarray(is_yellow).getbbox()

@@ -17,7 +17,7 @@ async def blocked_renders(monkeypatch, anonymous_client, file, file_link):
         await may_finish.wait()
         return b""
 
-    monkeypatch.setattr("kastl.documents.previews.render_page_image", render_page_image)
+    monkeypatch.setattr("kastl.documents.page_images.render_page_image", render_page_image)
     page_url = f"{file_link['url']}/{file['id']}/pages/1"
     requests = asyncio.gather(*(anonymous_client.get(page_url) for _ in range(20)))
     await has_started.wait()

@@ -1,0 +1,34 @@
+from unittest.mock import Mock
+
+import pytest
+
+from dev.samples.pdfs import build_text_pdf
+from kastl.documents import page_images
+
+
+@pytest.fixture
+def render_all_pages(context, user, process_file, load_item, monkeypatch):
+    async def render_all_pages(batch_size):
+        content = build_text_pdf(["Miete", "Kaution", "Wartung"])
+        monkeypatch.setattr(
+            page_images, "FILE_BYTES_PER_BATCH_PAGE", len(content) // batch_size + 1
+        )
+        file = await load_item(await process_file(f"{batch_size}.pdf", content))
+        return [
+            await page_images.render_page_image(context, user, file, page) for page in (1, 2, 3)
+        ]
+
+    return render_all_pages
+
+
+async def test_images_do_not_depend_on_the_batch_size(render_all_pages):
+    assert await render_all_pages(batch_size=2) == await render_all_pages(batch_size=1)
+
+
+async def test_file_is_parsed_once_for_each_batch(render_all_pages, monkeypatch):
+    run_parser = Mock(wraps=page_images.run_parser)
+    monkeypatch.setattr(page_images, "run_parser", run_parser)
+
+    await render_all_pages(batch_size=2)
+
+    assert run_parser.call_count == 2
