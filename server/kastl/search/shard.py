@@ -2,7 +2,7 @@
 
 import io
 from array import array
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass, fields
 from functools import cache
 from itertools import chain
@@ -46,6 +46,10 @@ class Shard:
         return len(self.page_offsets) - 1
 
 
+def encode_file_ids(file_ids: Iterable[UUID]) -> NDArray[np.void]:
+    return np.array([file_id.bytes for file_id in file_ids], "V16")
+
+
 def build_shard(page_texts_by_file_id: Mapping[UUID, Sequence[str]]) -> Shard:
     ids_by_word: dict[str, int] = {}
 
@@ -69,7 +73,7 @@ def build_shard(page_texts_by_file_id: Mapping[UUID, Sequence[str]]) -> Shard:
     posting_word_ids, page_indexes, counts = count_pairs(np.asarray(word_ids), word_page_indexes)
     return Shard(
         vocabulary=build_vocabulary(list(ids_by_word)),
-        file_ids=np.array([file_id.bytes for file_id in page_texts_by_file_id], "V16"),
+        file_ids=encode_file_ids(page_texts_by_file_id),
         file_offsets=np.array(file_offsets),
         word_ids=np.asarray(word_ids),
         page_offsets=np.array(page_offsets),
