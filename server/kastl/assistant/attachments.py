@@ -27,8 +27,10 @@ MAX_IMAGE_COUNT = 5
 async def load_live_files(
     context: AppContext, user_id: UUID, file_ids: Sequence[UUID]
 ) -> list[DriveItem]:
+    if not file_ids:
+        return []
     statement = select_live_items(user_id).where(match_any_id(col(DriveItem.id), file_ids))
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         return sorted(await session.exec(statement), key=lambda file: file_ids.index(file.id))
 
 

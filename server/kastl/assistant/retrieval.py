@@ -70,7 +70,7 @@ async def retrieve_pages(
     totals_statement = select(func.count(), func.coalesce(func.sum(DriveItem.page_count), 0)).where(
         match_scope(user.id, scope), DriveItem.kind == ItemKind.FILE
     )
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         file_count, page_count = (await session.exec(totals_statement)).one()
         scope_files = (
             await list_scope_files(session, user.id, scope) if plan.whole_documents else []

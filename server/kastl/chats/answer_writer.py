@@ -3,11 +3,10 @@
 import asyncio
 import logging
 import time
-from contextlib import suppress
 
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from sqlmodel import col, delete, update
+from sqlmodel import bindparam, col, delete, update
 
 from kastl.accounts.models import User
 from kastl.accounts.service import unwrap_user_key
@@ -29,6 +28,7 @@ logger = logging.getLogger(__name__)
 
 SAVE_INTERVAL_SECONDS = 0.1
 HEARTBEAT_INTERVAL_SECONDS = 1
+DELETE_CITATIONS_STATEMENT = delete(Citation).where(col(Citation.message_id) == bindparam("id"))
 
 
 def build_citation(user_key: bytes, answer: Message, number: int, quotation: Quotation) -> Citation:
@@ -65,6 +65,7 @@ class AnswerWriter:
         self._is_own_attempt = (col(Message.id) == answer.id) & (
             col(Message.attempt_number) == answer.attempt_number
         )
+        self._save_statement = update(Message).where(self._is_own_attempt, IS_STREAMING)
         self._state = MessageState.STREAMING
         self._error_code: ErrorCode | None = None
         self._saved_answer = draft.render_answer()
@@ -73,7 +74,7 @@ class AnswerWriter:
     async def write_answer(self) -> None:
         generation = asyncio.create_task(self._generate_answer())
         try:
-            await self._save_until_ended()
+            await self._save_until_ended(generation)
         except asyncio.CancelledError:
             # The process shuts down.
             if self._state is MessageState.STREAMING:
@@ -97,13 +98,15 @@ class AnswerWriter:
             self._error_code = ErrorCode.INTERNAL_ERROR
         self._state = MessageState.ERROR if self._error_code else MessageState.COMPLETE
 
-    async def _save_until_ended(self) -> None:
+    async def _save_until_ended(self, generation: asyncio.Task[None]) -> None:
         """Retry during a database outage until the last heartbeat expires."""
         while time.monotonic() - self._save_time < HEARTBEAT_TIMEOUT.total_seconds():
-            await asyncio.sleep(SAVE_INTERVAL_SECONDS)
-            with suppress(OperationalError, PoolTimeoutError):
+            await asyncio.wait([generation], timeout=SAVE_INTERVAL_SECONDS)
+            try:
                 if not await self._save_draft():
                     return
+            except (OperationalError, PoolTimeoutError):
+                await asyncio.sleep(SAVE_INTERVAL_SECONDS)
 
     async def _save_draft(self) -> bool:
         """Return whether the attempt is still streaming."""
@@ -126,22 +129,19 @@ class AnswerWriter:
 
     async def _update_rows(self, session: DatabaseSession, rendered: RenderedAnswer) -> bool:
         content = MessageContent(text=rendered.text, **rendered.details.model_dump())
-        statement = (
-            update(Message)
-            .where(self._is_own_attempt, IS_STREAMING)
-            .values(
-                encrypted_content=encrypt_content(self._user_key, self._answer, content),
-                phase=rendered.phase,
-                heartbeat_at=get_current_time(),
-            )
-        )
+        values: dict[str, object] = {
+            "encrypted_content": encrypt_content(self._user_key, self._answer, content),
+            "phase": rendered.phase,
+            "heartbeat_at": get_current_time(),
+        }
         is_first_text = rendered.text and not self._saved_answer.text
         if is_first_text:
-            statement = statement.values(previous_encrypted_content=None)
-        if (await session.exec(statement)).rowcount == 0:
+            values["previous_encrypted_content"] = None
+        connection = await session.connection()
+        if (await connection.execute(self._save_statement, values)).rowcount == 0:
             return False
         if is_first_text or rendered.quotations != self._saved_answer.quotations:
-            await session.exec(delete(Citation).where(col(Citation.message_id) == self._answer.id))
+            await connection.execute(DELETE_CITATIONS_STATEMENT, {"id": self._answer.id})
             session.add_all(
                 build_citation(self._user_key, self._answer, number, quotation)
                 for number, quotation in enumerate(rendered.quotations, start=1)

@@ -6,7 +6,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlmodel import col, select
+from sqlmodel import ARRAY, Uuid, any_, bindparam, col, select
 
 from kastl.accounts.models import User
 from kastl.accounts.service import unwrap_user_key
@@ -22,11 +22,16 @@ from kastl.chats.schemas import CitationResponse, MessagePage, MessagePair, Mess
 from kastl.context import AppContext
 from kastl.database import DatabaseSession
 from kastl.drive.models import DriveItem
-from kastl.drive.queries import get_file, match_any_id
+from kastl.drive.queries import get_file
 from kastl.errors import ApiError, ErrorCode, NotFoundError
 from kastl.pagination import decode_cursor, encode_cursor
 
 CURSOR_ADAPTER: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(ge=0, lt=2**31)])
+CITATIONS_QUERY = (
+    select(Citation)
+    .where(Citation.message_id == any_(bindparam("ids", type_=ARRAY(Uuid))))
+    .order_by(col(Citation.number))
+)
 
 
 class FinishedAnswer(MessagePair):
@@ -55,8 +60,7 @@ async def build_message_responses(
 ) -> list[MessageResponse]:
     user_key = unwrap_user_key(context, user)
     message_ids = [message.id for message in messages if message.previous_encrypted_content is None]
-    statement = select(Citation).where(match_any_id(col(Citation.message_id), message_ids))
-    citations = (await session.exec(statement.order_by(col(Citation.number)))).all()
+    citations = (await session.exec(CITATIONS_QUERY, params={"ids": message_ids})).all()
     file_ids = {citation.file_id for citation in citations if citation.file_id}
     file_ids.update(*(message.attachment_file_ids for message in messages))
     files_by_id = await queries.load_items_by_id(session, user.id, file_ids)

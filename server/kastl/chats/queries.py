@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import bindparam, col, select
 
 from kastl.chats.models import Chat, Citation, Message, MessageRole
 from kastl.database import DatabaseSession
@@ -11,18 +11,21 @@ from kastl.drive.models import DriveItem
 from kastl.drive.queries import match_any_id
 from kastl.errors import NotFoundError
 
+IS_OWN_CHAT = col(Chat.user_id) == bindparam("user_id")
+CHAT_QUERY = select(Chat).where(IS_OWN_CHAT, Chat.id == bindparam("id"))
+MESSAGE_QUERY = select(Message).join(Chat).where(IS_OWN_CHAT, Message.id == bindparam("id"))
+
 
 async def get_chat(session: DatabaseSession, user_id: UUID, chat_id: UUID) -> Chat:
-    statement = select(Chat).where(Chat.user_id == user_id, Chat.id == chat_id)
-    chat = (await session.exec(statement)).first()
+    chat = (await session.exec(CHAT_QUERY, params={"user_id": user_id, "id": chat_id})).first()
     if chat is None:
         raise NotFoundError("chat", chat_id)
     return chat
 
 
 async def get_message(session: DatabaseSession, user_id: UUID, message_id: UUID) -> Message:
-    statement = select(Message).join(Chat).where(Chat.user_id == user_id, Message.id == message_id)
-    message = (await session.exec(statement)).first()
+    params = {"user_id": user_id, "id": message_id}
+    message = (await session.exec(MESSAGE_QUERY, params=params)).first()
     if message is None:
         raise NotFoundError("message", message_id)
     return message

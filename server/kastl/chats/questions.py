@@ -36,7 +36,8 @@ async def prepare_attachments(
     file_ids = [*question.attachment_file_ids, *question.earlier_file_ids]
     files = (await queries.load_items_by_id(session, user_id, file_ids)).values()
     skipped_ids = {file.id for file in files if file.index_state is IndexState.SKIPPED}
-    await retry_processing(context, session, skipped_ids.intersection(question.attachment_file_ids))
+    if retried_ids := skipped_ids.intersection(question.attachment_file_ids):
+        await retry_processing(context, session, retried_ids)
     if any(file.index_state is IndexState.PENDING for file in files):
         await prioritize_processing(context, session, file_ids)
         return AnswerPhase.WAITING_FOR_ATTACHMENT

@@ -18,7 +18,7 @@ from kastl.chats.schemas import (
     SendMessageRequest,
 )
 from kastl.chats.streaming import stream_answer_events
-from kastl.context import ContextDependency, SessionDependency
+from kastl.context import ContextDependency, ReadSessionDependency, SessionDependency
 from kastl.documents.previews import create_highlighted_preview
 from kastl.pagination import DEFAULT_PAGE_SIZE, PageSize
 from kastl.storage.responses import BINARY_RESPONSES
@@ -31,7 +31,7 @@ router = APIRouter(tags=["chats"])
 async def list_chats(
     user: CurrentUser,
     context: ContextDependency,
-    session: SessionDependency,
+    session: ReadSessionDependency,
     hub_id: Annotated[UUID | None, Query(alias="hubId")] = None,
     cursor: str | None = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
@@ -53,7 +53,7 @@ async def create_chat(
 
 @router.get("/chats/{chat_id}")
 async def get_chat(
-    chat_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
+    chat_id: UUID, user: CurrentUser, context: ContextDependency, session: ReadSessionDependency
 ) -> ChatResponse:
     return await service.load_chat(context, session, user, chat_id)
 
@@ -82,7 +82,7 @@ async def list_messages(
     chat_id: UUID,
     user: CurrentUser,
     context: ContextDependency,
-    session: SessionDependency,
+    session: ReadSessionDependency,
     cursor: str | None = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> MessagePage:
@@ -107,7 +107,7 @@ async def send_message(
 
 @router.get("/messages/{message_id}")
 async def get_message(
-    message_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
+    message_id: UUID, user: CurrentUser, context: ContextDependency, session: ReadSessionDependency
 ) -> MessageResponse:
     return await messages.load_message(context, session, user, message_id)
 
@@ -121,7 +121,7 @@ async def stream_message(
     user: CurrentUser,
     device_session_id: DeviceSessionId,
     context: ContextDependency,
-    session: SessionDependency,
+    session: ReadSessionDependency,
 ) -> EventSourceResponse:
     """Send `status` and `token` events, then each `citation`, then one `state`."""
     await queries.get_message(session, user.id, message_id)
@@ -158,7 +158,7 @@ async def get_citation_preview(
     citation_id: UUID, user: CurrentUser, context: ContextDependency
 ) -> Response:
     """Return a copy of the cited file's preview, PDF or JPEG, with the snippet highlighted."""
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         file, page, snippet = await messages.load_cited_passage(context, session, user, citation_id)
     content, media_type = await create_highlighted_preview(context, user, file, page, snippet)
     return Response(content, media_type=media_type)

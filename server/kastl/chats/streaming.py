@@ -2,20 +2,19 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import suppress
 from uuid import UUID
 
-from sqlmodel import col
+from sqlmodel import bindparam, col, exists
 from sse_starlette import ServerSentEvent
 
 from kastl.accounts.models import User
 from kastl.accounts.service import unwrap_user_key
-from kastl.auth.sessions import find_session_user
+from kastl.auth.models import DeviceSession
 from kastl.chats.encryption import decrypt_content
 from kastl.chats.lifecycle import fail_expired_answers
-from kastl.chats.messages import load_message
+from kastl.chats.messages import build_message_responses
 from kastl.chats.models import Message, MessageState
-from kastl.chats.queries import get_message
+from kastl.chats.queries import MESSAGE_QUERY
 from kastl.chats.schemas import (
     AnyAnswerEvent,
     CitationEvent,
@@ -25,21 +24,25 @@ from kastl.chats.schemas import (
     TokenEvent,
 )
 from kastl.context import AppContext
-from kastl.errors import NotFoundError
 
 IDLE_TIMEOUT_SECONDS = 2
+PROGRESS_QUERY = MESSAGE_QUERY.where(
+    exists().where(col(DeviceSession.id) == bindparam("device_session_id"))
+)
 
 
 async def load_progress(
     context: AppContext, user: User, device_session_id: UUID, message_id: UUID
-) -> MessageResponse:
+) -> MessageResponse | None:
     """Leave out the citations until the final state, which saves two queries per token event."""
-    async with context.create_session() as session:
-        if await find_session_user(session, device_session_id) is None:
-            raise NotFoundError("device session", device_session_id)
-        message = await get_message(session, user.id, message_id)
+    params = {"user_id": user.id, "id": message_id, "device_session_id": device_session_id}
+    async with context.create_read_session() as session:
+        message = (await session.exec(PROGRESS_QUERY, params=params)).first()
+        if message is None:
+            return None
         if message.state is not MessageState.STREAMING:
-            return await load_message(context, session, user, message_id)
+            [response] = await build_message_responses(context, session, user, [message])
+            return response
     content = decrypt_content(unwrap_user_key(context, user), message)
     return MessageResponse(**message.model_dump(), **content.model_dump(), citations=[])
 
@@ -48,9 +51,8 @@ async def watch_message(
     context: AppContext, user: User, device_session_id: UUID, message_id: UUID
 ) -> AsyncIterator[MessageResponse]:
     """Yield the message after each change, until it ends or is deleted, or the session ends."""
-    with context.notification_listener.subscribe(message_id) as queue, suppress(NotFoundError):
-        while True:
-            message = await load_progress(context, user, device_session_id, message_id)
+    with context.notification_listener.subscribe(message_id) as queue:
+        while message := await load_progress(context, user, device_session_id, message_id):
             yield message
             if message.state is not MessageState.STREAMING:
                 return

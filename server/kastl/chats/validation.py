@@ -7,7 +7,7 @@ from sqlmodel import col, select
 from kastl.chats.lifecycle import IS_STREAMING, fail_expired_answers
 from kastl.chats.messages import is_item_deleted
 from kastl.chats.models import Chat, Message
-from kastl.chats.queries import load_items_by_id
+from kastl.chats.queries import IS_OWN_CHAT, load_items_by_id
 from kastl.chats.schemas import AttachmentResponse
 from kastl.database import DatabaseSession
 from kastl.documents.file_types import MimeType
@@ -27,6 +27,7 @@ ATTACHMENT_MIME_TYPES = {
     MimeType.PNG,
     MimeType.HEIC,
 }
+STREAMING_CHATS_QUERY = select(Message.chat_id).join(Chat).where(IS_OWN_CHAT, IS_STREAMING)
 
 
 async def validate_hub(session: DatabaseSession, chat: Chat) -> None:
@@ -78,12 +79,16 @@ async def validate_attachments(
     return attachments
 
 
+async def list_streaming_chat_ids(session: DatabaseSession, user_id: UUID) -> list[UUID]:
+    return list(await session.exec(STREAMING_CHATS_QUERY, params={"user_id": user_id}))
+
+
 async def validate_concurrency(session: DatabaseSession, chat: Chat) -> None:
     """Allow one streaming answer per chat and a few per user. Requires `lock_user`."""
-    is_own_chat = col(Chat.user_id) == chat.user_id
-    await fail_expired_answers(session, is_own_chat)
-    statement = select(Message.chat_id).join(Chat).where(is_own_chat, IS_STREAMING)
-    streaming_chat_ids = (await session.exec(statement)).all()
+    if not await list_streaming_chat_ids(session, chat.user_id):
+        return
+    await fail_expired_answers(session, col(Chat.user_id) == chat.user_id)
+    streaming_chat_ids = await list_streaming_chat_ids(session, chat.user_id)
     if chat.id in streaming_chat_ids:
         raise ApiError(ErrorCode.ANSWER_IN_PROGRESS, f"chat id={chat.id} has a streaming answer")
     if len(streaming_chat_ids) >= MAX_CONCURRENT_ANSWER_COUNT:

@@ -8,13 +8,10 @@ from uuid import UUID
 from sqlmodel import col, or_, select
 
 from kastl.accounts.models import User
-from kastl.accounts.service import unwrap_user_key
 from kastl.context import AppContext
 from kastl.database import DatabaseSession
 from kastl.documents import limits
-from kastl.documents.derived_blobs import WORKBOOK_BLOB_NAME, FileBlobs
 from kastl.documents.file_types import (
-    SPREADSHEET_TYPES,
     SUPPORTED_TYPES,
     TEXT_TYPES,
     detect_mime_type,
@@ -116,11 +113,3 @@ async def retry_processing(
         await publish_item_change(session, file)
     for user_id in {file.user_id for _, file in rows}:
         context.task_queue.enqueue_task(session, "hubs.refresh_hubs", user_id)
-
-
-async def read_workbook(context: AppContext, user: User, file: DriveItem) -> bytes | None:
-    """Return a processed spreadsheet as XLSX with computed formulas, and None for other files."""
-    if file.mime_type not in SPREADSHEET_TYPES or file.preview_state is not PreviewState.PDF:
-        return None
-    blobs = FileBlobs(context.blob_store, unwrap_user_key(context, user), file)
-    return await asyncio.to_thread(blobs.read_blob, WORKBOOK_BLOB_NAME)

@@ -24,7 +24,7 @@ async def export_message(
     context: ContextDependency,
 ) -> Response:
     """The labels and dates of the file follow the Accept-Language header."""
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         answer = await load_finished_answer(context, session, user, message_id)
     translator = Translator(negotiate_language(request))
     file_name = build_file_name(translator, answer.chat_title, export_format)

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from kastl.auth.dependencies import CurrentUser
-from kastl.context import ContextDependency, SessionDependency
+from kastl.context import ContextDependency, ReadSessionDependency, SessionDependency
 from kastl.hubs import service
 from kastl.hubs.schemas import CreateHubRequest, HubDetailResponse, HubPage
 from kastl.pagination import DEFAULT_PAGE_SIZE, PageSize
@@ -27,7 +27,7 @@ async def create_hub(
 @router.get("/hubs")
 async def list_hubs(
     user: CurrentUser,
-    session: SessionDependency,
+    session: ReadSessionDependency,
     cursor: str | None = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> HubPage:
@@ -35,7 +35,9 @@ async def list_hubs(
 
 
 @router.get("/hubs/{hub_id}")
-async def get_hub(hub_id: UUID, user: CurrentUser, session: SessionDependency) -> HubDetailResponse:
+async def get_hub(
+    hub_id: UUID, user: CurrentUser, session: ReadSessionDependency
+) -> HubDetailResponse:
     return await service.get_hub_detail(session, user.id, hub_id)
 
 

@@ -3,8 +3,7 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlmodel import col, or_, select, tuple_
-from sqlmodel.sql.expression import Select
+from sqlmodel import bindparam, col, or_, select, tuple_
 
 from kastl.accounts.service import lock_user
 from kastl.context import AppContext
@@ -29,15 +28,12 @@ from kastl.pagination import decode_cursor, encode_cursor
 from kastl.schemas import StorableText
 
 CURSOR_ADAPTER = TypeAdapter(tuple[StorableText, UUID])
-
-
-def select_hubs(user_id: UUID) -> Select[Hub, DriveItem]:
-    """Select the user's hubs with their folders, except those in the trash."""
-    return (
-        select(Hub, DriveItem)
-        .join(DriveItem)
-        .where(Hub.user_id == user_id, col(DriveItem.trashed_at).is_(None))
-    )
+LIVE_HUBS_QUERY = (
+    select(Hub, DriveItem)
+    .join(DriveItem)
+    .where(Hub.user_id == bindparam("user_id"), col(DriveItem.trashed_at).is_(None))
+)
+LIVE_HUB_QUERY = LIVE_HUBS_QUERY.where(Hub.id == bindparam("id"))
 
 
 def build_hub_response(hub: Hub, folder: DriveItem) -> HubResponse:
@@ -60,7 +56,7 @@ def build_hub_response(hub: Hub, folder: DriveItem) -> HubResponse:
 async def get_hub_and_folder(
     session: DatabaseSession, user_id: UUID, hub_id: UUID
 ) -> tuple[Hub, DriveItem]:
-    row = (await session.exec(select_hubs(user_id).where(Hub.id == hub_id))).first()
+    row = (await session.exec(LIVE_HUB_QUERY, params={"user_id": user_id, "id": hub_id})).first()
     if row is None:
         raise NotFoundError("hub", hub_id)
     return row
@@ -99,7 +95,7 @@ async def list_hubs(
     session: DatabaseSession, user_id: UUID, cursor: str | None, limit: int
 ) -> HubPage:
     sort_columns = (col(DriveItem.sort_key), col(DriveItem.id))
-    statement = select_hubs(user_id)
+    statement = LIVE_HUBS_QUERY.params(user_id=user_id)
     if cursor:
         statement = statement.where(tuple_(*sort_columns) > decode_cursor(cursor, CURSOR_ADAPTER))
     rows = (await session.exec(statement.order_by(*sort_columns).limit(limit + 1))).all()

@@ -19,7 +19,7 @@ async def refresh_hubs(context: AppContext, user_id: UUID) -> None:
 
 @register_task("hubs.recover_refreshes", interval=timedelta(minutes=1))
 async def recover_refreshes(context: AppContext) -> None:
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         user_ids = await refresh.list_users_with_unsettled_hubs(session)
     for user_id in user_ids:
         await context.task_queue.send_task("hubs.refresh_hubs", user_id)

@@ -67,7 +67,7 @@ async def create_job(
 async def find_next_job(context: AppContext, user_id: UUID) -> IndexJob | None:
     has_backlog = exists().where(col(DriveItem.user_id) == user_id, IS_PENDING)
     statement = select(IndexShard, NEEDS_REBUILD, has_backlog).where(IndexShard.user_id == user_id)
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         rows = (await session.exec(statement)).all()
         shards = [shard for shard, _, _ in rows]
         has_pending_files = any(is_pending for _, _, is_pending in rows)

@@ -85,6 +85,6 @@ async def rank_pages(
         score_queries, shards, queries, limit, is_incomplete=is_incomplete
     )
     result_scope = SearchScope(file_ids={score.file_id for score in scores})
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         files = await list_scope_files(session, user.id, result_scope)
     return await asyncio.to_thread(read_ranked_pages, context, user, files, scores)

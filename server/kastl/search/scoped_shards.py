@@ -28,7 +28,7 @@ REBUILD_RETRY_AFTER_SECONDS = 10
 MAX_CACHED_FILE_COUNT = 500_000
 
 # Every change of a drive advances its root's `content_version` or changes its set of shards.
-SELECT_DRIVE_VERSION = (
+DRIVE_VERSION_QUERY = (
     select(DriveItem.content_version, IndexShard.id)
     .where(DriveItem.id == bindparam("root_folder_id"), IndexShard.user_id == DriveItem.user_id)
     .order_by(col(IndexShard.id))
@@ -61,15 +61,15 @@ async def query_entries(context: AppContext, user: User, scope: SearchScope) -> 
         .group_by(col(IndexEntry.shard_id))
         .order_by(col(IndexEntry.shard_id))
     )
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         rows = (await session.exec(statement)).all()
     return [ShardEntries(shard_id, np.array(indexes), names) for shard_id, indexes, names in rows]
 
 
 async def load_entries(context: AppContext, user: User, scope: SearchScope) -> list[ShardEntries]:
-    async with context.create_session() as session:
-        parameters = {"root_folder_id": user.root_folder_id}
-        drive_version = tuple(await session.exec(SELECT_DRIVE_VERSION, params=parameters))
+    async with context.create_read_session() as session:
+        params = {"root_folder_id": user.root_folder_id}
+        drive_version = tuple(await session.exec(DRIVE_VERSION_QUERY, params=params))
     key = (user.id, drive_version, scope.folder_id, frozenset(scope.file_ids))
     return await SCOPE_CACHE.get_value(key, partial(query_entries, context, user, scope))
 

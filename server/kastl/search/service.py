@@ -103,13 +103,13 @@ async def search_drive(
     context: AppContext, user: User, query: str, folder_id: UUID, limit: int
 ) -> list[SearchHit]:
     scope = SearchScope(folder_id=folder_id)
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         await get_folder(session, user.id, folder_id)
         named_items = await search_names(session, user.id, scope, query, limit)
     pages = await rank_pages(context, user, scope, [query], limit, is_incomplete=True)
     results = merge_results(named_items, pages)[:limit]
     parent_ids = {item.parent_id for item, _ in results}
-    async with context.create_session() as session:
+    async with context.create_read_session() as session:
         statement = select_live_items(user.id).where(col(DriveItem.id).in_(parent_ids))
         parents_by_id = {parent.id: parent for parent in await session.exec(statement)}
     return await asyncio.to_thread(build_hits, query, results, parents_by_id)

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from kastl.auth.dependencies import CurrentUser
-from kastl.context import ContextDependency, SessionDependency
+from kastl.context import ContextDependency, ReadSessionDependency, SessionDependency
 from kastl.sharing import public_router, service
 from kastl.sharing.schemas import (
     CreateShareLinkRequest,
@@ -34,7 +34,7 @@ async def list_share_links(
     options: Annotated[ShareLinkListOptions, Query()],
     user: CurrentUser,
     context: ContextDependency,
-    session: SessionDependency,
+    session: ReadSessionDependency,
 ) -> ShareLinkPage:
     return await service.list_links(context, session, user, options)
 
