@@ -13,7 +13,7 @@ from openpyxl.xml.constants import MAX_COLUMN, MAX_ROW, SHEET_MAIN_NS
 from xlsxwriter import Workbook
 
 from kastl.documents.errors import ProcessingError
-from kastl.documents.limits import MAX_TEXT_SIZE_BYTES
+from kastl.documents.limits import MAX_CELL_COUNT, MAX_TEXT_SIZE_BYTES
 from kastl.documents.office_packages import replace_entries
 from kastl.drive.models import SkipReason
 
@@ -62,15 +62,21 @@ def read_csv_rows(content: bytes) -> list[list[str]]:
         delimiter, text = hint[1], text[hint.end() :]
     else:
         delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(text, candidate))
-    rows = csv.reader(StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True)
-    return [[field.strip() for field in row] for row in rows]
+    reader = csv.reader(StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True)
+    rows = []
+    cell_count = 0
+    for row_number, row in enumerate(reader, 1):
+        fields = [field.strip() for field in row]
+        cell_count += len(fields) - fields.count("")
+        if row_number > MAX_ROW or len(fields) > MAX_COLUMN or cell_count > MAX_CELL_COUNT:
+            raise ProcessingError(
+                SkipReason.TOO_LARGE, f"{row_number=} has field_count={len(fields)}, {cell_count=}"
+            )
+        rows.append(fields)
+    return rows
 
 
 def serialize_row(row_number: int, fields: list[str]) -> str:
-    if row_number > MAX_ROW or len(fields) > MAX_COLUMN:
-        raise ProcessingError(
-            SkipReason.TOO_LARGE, f"row_number={row_number} with field_count={len(fields)}"
-        )
     cells = "".join(
         f'<c r="{get_column_letter(column_number)}{row_number}" t="inlineStr">'
         f"<is><t>{escape(field)}</t></is></c>"

@@ -16,7 +16,7 @@ from zipfile import ZipFile
 from openpyxl.utils.cell import coordinate_to_tuple
 
 from kastl.documents.errors import ProcessingError
-from kastl.documents.limits import MAX_CELL_COUNT
+from kastl.documents.limits import MAX_CELL_COUNT, MIB
 from kastl.documents.office_packages import replace_entries
 from kastl.drive.models import SkipReason
 
@@ -64,14 +64,23 @@ def read_entry(package: ZipFile, name: str) -> Element:
     return fromstring(package.read(name)) if name in package.namelist() else Element("missing")
 
 
-def read_sheets(package: ZipFile) -> Iterator[tuple[str, Element]]:
-    names = list(filter(SHEET_ENTRY_PATTERN.fullmatch, package.namelist()))
-    cell_count = sum(len(CELL_END_TAG_PATTERN.findall(package.read(name))) for name in names)
+def list_sheet_entries(package: ZipFile) -> list[str]:
+    return list(filter(SHEET_ENTRY_PATTERN.fullmatch, package.namelist()))
+
+
+def validate_cell_count(content: bytes) -> None:
+    package = ZipFile(BytesIO(content))
+    cell_count = 0
+    for name in list_sheet_entries(package):
+        with package.open(name) as stream:
+            while cell_count <= MAX_CELL_COUNT and (chunk := stream.read(MIB)):
+                cell_count += len(CELL_END_TAG_PATTERN.findall(chunk))
     if cell_count > MAX_CELL_COUNT:
-        raise ProcessingError(
-            SkipReason.TOO_LARGE, f"cell_count={cell_count} exceeds {MAX_CELL_COUNT}"
-        )
-    for name in names:
+        raise ProcessingError(SkipReason.TOO_LARGE, f"cell_count exceeds {MAX_CELL_COUNT}")
+
+
+def read_sheets(package: ZipFile) -> Iterator[tuple[str, Element]]:
+    for name in list_sheet_entries(package):
         yield name, read_entry(package, name)
 
 

@@ -25,7 +25,11 @@ from kastl.documents.office_packages import validate_package
 from kastl.documents.parser_process import run_parser
 from kastl.documents.pdf import extract_pdf
 from kastl.documents.plain_text import convert_csv_to_xlsx, convert_text_to_utf8
-from kastl.documents.spreadsheets import create_printable_workbook, has_uncached_formulas
+from kastl.documents.spreadsheets import (
+    create_printable_workbook,
+    has_uncached_formulas,
+    validate_cell_count,
+)
 from kastl.drive.blobs import CONTENT_BLOB_NAME
 from kastl.settings import Settings
 
@@ -47,7 +51,9 @@ def create_workbook(settings: Settings, content: bytes, mime_type: MimeType) -> 
         return run_parser(convert_csv_to_xlsx, content)
     if mime_type is MimeType.XLSX and not run_parser(has_uncached_formulas, content):
         return content
-    return convert_document(settings, content, mime_type, MimeType.XLSX)
+    workbook = convert_document(settings, content, mime_type, MimeType.XLSX)
+    run_parser(validate_cell_count, workbook)
+    return workbook
 
 
 def convert_content(settings: Settings, content: bytes, mime_type: MimeType) -> dict[str, bytes]:
@@ -55,6 +61,8 @@ def convert_content(settings: Settings, content: bytes, mime_type: MimeType) -> 
     blobs_by_name = {}
     if mime_type in PACKAGE_TYPES:
         run_parser(validate_package, content)
+        if mime_type is MimeType.XLSX:
+            run_parser(validate_cell_count, content)
         content = run_parser(remove_external_links, content)
     if mime_type in SPREADSHEET_TYPES:
         workbook = blobs_by_name[WORKBOOK_BLOB_NAME] = create_workbook(settings, content, mime_type)

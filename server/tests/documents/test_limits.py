@@ -1,6 +1,6 @@
 import pytest
 
-from dev.samples.office import build_docx, build_opendocument
+from dev.samples.office import build_docx, build_opendocument, build_xlsx
 from dev.samples.oversized import build_oversized_docx, build_oversized_png
 from dev.samples.pdfs import build_scanned_pdf, build_text_pdf, encrypt_pdf
 from kastl.documents import limits, pdf
@@ -83,7 +83,14 @@ async def test_package_past_unpacked_size_limit_is_skipped(process_file):
     assert (await process_file("a.docx", content))["skipReason"] == "too_large"
 
 
-async def test_spreadsheet_past_cell_limit_is_skipped(process_file):
+async def test_csv_past_cell_limit_is_skipped(process_file):
     content = (b"1;" * 100 + b"\n") * (limits.MAX_CELL_COUNT // 100 + 1)
 
     assert (await process_file("a.csv", content))["skipReason"] == "too_large"
+
+
+async def test_workbook_past_cell_limit_is_skipped(process_file):
+    sheet = b"<c><v>1</v></c>" * (2 * limits.MAX_CELL_COUNT)
+    content = replace_entries(build_xlsx([[1]]), {"xl/worksheets/sheet1.xml": sheet})
+
+    assert (await process_file("a.xlsx", content))["skipReason"] == "too_large"
