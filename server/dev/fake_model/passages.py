@@ -2,6 +2,7 @@
 
 import math
 import re
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 
@@ -90,14 +91,20 @@ def extract_keyword_stems(keyword: str) -> set[str]:
 def compute_matched_shares(passages: Sequence[Passage], keywords: Sequence[str]) -> list[float]:
     """Return the share of `keywords` that each passage matches. Rare keywords count more."""
     scores = [0.0] * len(passages)
+    match_counts: Counter[int] = Counter()
     total_rarity = 0.0
     for keyword in keywords:
         stems = extract_keyword_stems(keyword)
         weights = [compute_match_weight(passage, stems) for passage in passages]
         rarity = math.log(2 + len(passages) / (weights.count(1) or len(passages)))
         scores = [score + rarity * weight for score, weight in zip(scores, weights, strict=True)]
+        match_counts.update(index for index, weight in enumerate(weights) if weight)
         total_rarity += rarity
-    return [score / (total_rarity or 1) for score in scores]
+    # One rare keyword among many is a coincidence.
+    return [
+        score / total_rarity if match_counts[index] > MIN_MATCHED_SHARE * len(keywords) else 0
+        for index, score in enumerate(scores)
+    ]
 
 
 def compute_form_factor(passage: Passage, question: str) -> float:

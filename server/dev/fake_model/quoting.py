@@ -3,7 +3,7 @@
 import math
 import re
 from collections.abc import Sequence
-from itertools import groupby, islice
+from itertools import groupby
 
 from dev.fake_model.passages import FACT_PATTERN, Passage, list_passages, rank_passages
 from dev.fake_model.planning import ALL_FILES_PATTERN, find_inherited_keywords
@@ -21,6 +21,7 @@ MARKDOWN_SYNTAX_PATTERN = re.compile(r"[\\`*_\[\]<|]|^[#>+-]")
 MAX_QUOTE_LENGTH = 400
 MAX_LIST_LENGTH = 5
 MAX_WEB_RESULT_COUNT = 3
+MIN_SENTENCE_WORD_COUNT = 6
 # A second sentence is quoted if its score reaches this share of the best one.
 MIN_RELATIVE_SCORE = 0.9
 
@@ -57,16 +58,18 @@ def quote_best_passages(prompt: Prompt, passages: Sequence[Passage]) -> list[str
     return list(map(format_passage, passages_by_text.values()))
 
 
-def select_key_passage(passages: Sequence[Passage]) -> Passage:
-    """Prefer the first full sentence that states an amount, a date or a period."""
-    return max(
-        passages,
-        key=lambda passage: (
-            not passage.is_heading,
-            passage.text.endswith("."),
-            bool(FACT_PATTERN.search(passage.text)),
-        ),
+def score_key_passage(passage: Passage) -> tuple[bool, ...]:
+    """Prefer a full sentence that states an amount, a date or a period."""
+    return (
+        not passage.is_heading,
+        passage.text.endswith("."),
+        bool(FACT_PATTERN.search(passage.text)),
+        len(passage.text.split()) >= MIN_SENTENCE_WORD_COUNT,
     )
+
+
+def select_key_passage(passages: Sequence[Passage]) -> Passage:
+    return max(passages, key=score_key_passage)
 
 
 def select_key_passages(passages: Sequence[Passage]) -> list[Passage]:
@@ -79,9 +82,9 @@ def select_key_passages(passages: Sequence[Passage]) -> list[Passage]:
 
 
 def summarize_files(prompt: Prompt, passages: Sequence[Passage]) -> list[str]:
-    """List the key passages of the file that is meant, or one passage of each file."""
+    """List the key passages of the file that is meant, or one each of the best files."""
     groups = groupby(passages, key=lambda passage: passage.source["file"])
-    passages_by_file = {name: list(group) for name, group in islice(groups, MAX_LIST_LENGTH)}
+    passages_by_file = {name: list(group) for name, group in groups}
     file_name, file_passages = next(iter(passages_by_file.items()))
     is_file_named = extract_stems(file_name) & extract_stems(prompt.question)
     if len(passages_by_file) == 1 or (is_file_named and SUMMARY_PATTERN.search(prompt.question)):
@@ -90,12 +93,14 @@ def summarize_files(prompt: Prompt, passages: Sequence[Passage]) -> list[str]:
             prompt.format_phrase("summary", file=escape_markdown(file_name)),
             "\n".join(f"- {format_passage(passage)}" for passage in key_passages),
         ]
-    lines = []
+    key_passages = []
     for file_passages in passages_by_file.values():
         ranking = rank_passages(file_passages, prompt.question, [])
-        passage = select_key_passage([passage for _, passage in ranking] or file_passages)
-        lines.append(format_file_passage(passage))
-    return ["\n".join(lines)]
+        key_passages.append(
+            select_key_passage([passage for _, passage in ranking] or file_passages)
+        )
+    key_passages.sort(key=score_key_passage, reverse=True)
+    return ["\n".join(map(format_file_passage, key_passages[:MAX_LIST_LENGTH]))]
 
 
 def quote_files(prompt: Prompt) -> list[str]:

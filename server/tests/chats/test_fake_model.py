@@ -29,8 +29,11 @@ async def test_each_clause_of_a_question_gets_a_quote(ask_about_pages):
     )
 
 
-async def test_fake_cites_nothing_when_no_sentence_matches(ask_about_pages):
-    answer = await ask_about_pages("What is the capital of Peru?", LEASE)
+@pytest.mark.parametrize(
+    "question", ["What is the capital of Peru?", "Which party won Peru's vote?"]
+)
+async def test_fake_cites_nothing_when_no_sentence_matches(ask_about_pages, question):
+    answer = await ask_about_pages(question, LEASE)
 
     assert (answer["state"], answer["citations"]) == ("complete", [])
 
