@@ -15,6 +15,7 @@ LINK_PATTERN = re.compile(
 URL_PATTERN = re.compile(
     rf"{CODE_REGEX}|(?:https?://|www\.)[^\s<>`\[\]]*[^\s<>`\[\].,;:!?)*\"'“”]", re.IGNORECASE
 )
+ESCAPE_PATTERN = re.compile(r"\\(?=[_*~#&])")
 LINK_SYNTAX_PATTERN = re.compile(r"\](?=[(:])|<(?=[^\s<>]+[:@])")
 # The last word, from the start of the marker or link label that it belongs to.
 INCOMPLETE_SUFFIX_PATTERN = re.compile(r"(?:!?[\[【][^\]】\n]*+)?[!-~]*+\Z")
@@ -61,7 +62,9 @@ def disable_links(text: str, is_trusted_url: Callable[[str], bool]) -> str:
 
     def replace_url(match: re.Match[str]) -> str:
         is_kept = match["code"] or is_trusted_url(match[0])
-        return match[0] if is_kept else f"{delimiter}{match[0]}{delimiter}"
+        # Code shows a backslash escape literally.
+        url = ESCAPE_PATTERN.sub("", match[0])
+        return match[0] if is_kept else f"{delimiter}{url}{delimiter}"
 
     text = URL_PATTERN.sub(replace_url, LINK_PATTERN.sub(replace_link, text))
     # The patterns cover the usual spellings. The parser finds the rest, such as references.

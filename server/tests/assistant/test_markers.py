@@ -121,3 +121,9 @@ def test_untrusted_url_after_an_unpaired_backtick_becomes_code():
     text = disable_links("The tenant`s page is https://example.com/a", lambda _: False)
 
     assert "<code>https://example.com/a</code>" in MARKDOWN_PARSER.render(text)
+
+
+def test_untrusted_url_loses_its_escapes_as_code():
+    assert (
+        disable_links(r"https://example.com/a\_b", lambda _: False) == "`https://example.com/a_b`"
+    )
