@@ -69,7 +69,9 @@ def advance_stage(document: Document, file: DriveItem, text: DocumentText) -> No
     elif document.stage is ProcessingStage.EXTRACTION:
         document.stage, file.ocr_state = ProcessingStage.DONE, OcrState.NONE
     elif not text.has_ocr_failure:
-        document.stage, file.ocr_state = ProcessingStage.DONE, OcrState.DONE
+        is_photo_without_text = file.mime_type in IMAGE_TYPES and not any(text.page_texts)
+        document.stage = ProcessingStage.DONE
+        file.ocr_state = OcrState.NONE if is_photo_without_text else OcrState.DONE
     elif any(text.page_texts):
         document.stage, file.ocr_state = ProcessingStage.DONE, OcrState.FAILED
     else:

@@ -121,10 +121,10 @@ async def test_light_text_on_dark_background_is_read(extract_page_texts):
     assert await extract_page_texts("a.jpg", content) == [SENTENCE]
 
 
-async def test_photo_without_text_is_not_a_failure(process_file):
+async def test_photo_without_text_is_neither_recognized_nor_failed(process_file):
     file = await process_file("a.jpg", encode_image(Image.radial_gradient("L")))
 
-    assert (file["ocrState"], file["skipReason"]) == ("done", None)
+    assert (file["ocrState"], file["skipReason"]) == ("none", None)
 
 
 async def test_scan_is_completed_across_batches(extract_page_texts, monkeypatch):
