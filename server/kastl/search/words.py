@@ -55,6 +55,8 @@ def split_token(token: str) -> list[str]:
 
     The concatenation keeps a decimal mark, as a period, so that "12,50" differs from "1250".
     """
+    if token.isascii() and token.isalnum():
+        return [token.lower()[:MAX_WORD_LENGTH]]
     words = WORD_PATTERN.findall(fold_text(token))
     if len(words) > 1:
         decimal_mark = "." if DECIMAL_NUMBER_PATTERN.fullmatch(token) else ""
