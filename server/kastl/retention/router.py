@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from kastl.auth.clients import CurrentClient
 from kastl.auth.dependencies import CurrentUser
 from kastl.auth.reauthentication import reauthenticate_user
-from kastl.context import ContextDependency, SessionDependency
+from kastl.context import ContextDependency, ReadSessionDependency, SessionDependency
 from kastl.retention import deletion, pages
 from kastl.retention.schemas import CreateDeletionRequest, DeletionRequestResponse
 
@@ -29,7 +29,7 @@ async def create_deletion_request(
 
 @router.get("/me/deletion-request")
 async def get_deletion_request(
-    user: CurrentUser, session: SessionDependency
+    user: CurrentUser, session: ReadSessionDependency
 ) -> DeletionRequestResponse | None:
     request = await deletion.find_deletion_request(session, user.id)
     return DeletionRequestResponse.model_validate(request) if request else None

@@ -2,12 +2,12 @@
 
 import asyncio
 import re
-from collections.abc import AsyncIterator
+from collections.abc import AsyncGenerator, AsyncIterator
 from contextlib import closing
 from typing import Any, Literal
 from urllib.parse import quote
 
-from fastapi import Request
+from fastapi import Request, Response
 from fastapi.responses import StreamingResponse
 
 from kastl.errors import ApiError, ErrorCode
@@ -49,7 +49,7 @@ def build_content_disposition(
     return f"{disposition}; filename*=UTF-8''{quote(file_name, safe='')}"
 
 
-async def stream_blob(reader: BlobReader, offsets: range) -> AsyncIterator[memoryview]:
+async def stream_blob(reader: BlobReader, offsets: range) -> AsyncGenerator[memoryview, None]:
     """Yield the plaintext at `offsets` in at least one chunk, then close `reader`."""
     with closing(reader):
         chunks = reader.read_chunks(offsets)
@@ -64,7 +64,7 @@ async def create_blob_response(
     media_type: str,
     file_name: str,
     disposition: Literal["attachment", "inline"] = "attachment",
-) -> StreamingResponse:
+) -> Response:
     """Take ownership of `reader`. A corrupt first chunk raises, a later one aborts the body."""
     try:
         requested_offsets = parse_range_header(request.headers.get("Range", ""), reader.size_bytes)
@@ -83,10 +83,14 @@ async def create_blob_response(
         headers["Content-Range"] = f"bytes {offsets.start}-{offsets.stop - 1}/{reader.size_bytes}"
     chunks = stream_blob(reader, offsets)
     first_chunk = await anext(chunks)
+    status_code = 206 if requested_offsets else 200
+    if len(first_chunk) == len(offsets):
+        await chunks.aclose()
+        return Response(first_chunk, status_code, headers)
 
     async def stream_body() -> AsyncIterator[memoryview]:
         yield first_chunk
         async for chunk in chunks:
             yield chunk
 
-    return StreamingResponse(stream_body(), 206 if requested_offsets else 200, headers)
+    return StreamingResponse(stream_body(), status_code, headers)
