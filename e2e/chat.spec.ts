@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import type { Schemas } from '@/lib/api/types';
-import { buildMessage } from '@dev/fakes/api/chatRecords';
+import { buildCitation, buildMessage } from '@dev/fakes/api/chatRecords';
 
 import {
   askQuestion,
@@ -217,4 +217,25 @@ test('a chat with more than one page of messages follows a new answer', async ({
   await expect(getButton(page, 'Stop')).toBeVisible();
   await expect(getButton(page, 'Stop')).toBeHidden();
   await expect(getButton(page, 'Regenerate').last()).toBeInViewport();
+});
+
+test('source cards do not push the text of an answer off the screen', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const citations = [1, 2, 3, 4].map((number) => buildCitation({ number }));
+  const text = `First paragraph.${'\n\nAnother paragraph.'.repeat(12)}`;
+  await mockThread(page, [
+    buildMessage({ role: 'user', text: 'Why?' }),
+    buildMessage({ text, citations }),
+  ]);
+  await createChat(account, 'Lease');
+  await openApp(account);
+
+  await openChat(page, 'Lease');
+
+  await expect(page.getByText('First paragraph.')).toBeVisible();
+  await expect(page.getByText('Why?')).not.toBeInViewport();
+  await expect(page.getByText('First paragraph.')).toBeInViewport();
 });

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useIsOnline } from '@/hooks/connectivity';
-import { usePalette } from '@/hooks/theme';
 import { getErrorMessage } from '@/lib/errorMessages';
 
 interface QueryFallbackProps {
@@ -19,11 +18,10 @@ export function QueryFallback({
   skeleton = <SkeletonRows />,
 }: QueryFallbackProps): ReactElement {
   const { t } = useTranslation();
-  const tint = usePalette().warning;
   if (!useIsOnline()) {
     return (
       <EmptyState
-        tile={{ icon: 'cloud-offline', tint }}
+        tile={{ icon: 'cloud-offline', isWarning: true }}
         title={t('common.offlineTitle')}
         message={t('common.offlineNotCached')}
       />
@@ -32,7 +30,7 @@ export function QueryFallback({
   if (!query.error) return skeleton;
   return (
     <EmptyState
-      tile={{ icon: 'warning', tint }}
+      tile={{ icon: 'warning', isWarning: true }}
       title={t('common.loadFailed')}
       message={getErrorMessage(query.error)}
       action={{ label: t('common.retry'), icon: 'refresh', onPress: () => void query.refetch() }}

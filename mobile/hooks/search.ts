@@ -8,7 +8,7 @@ import { useApi } from './session';
 export type SearchHit = Schemas['SearchHit'];
 
 const DEBOUNCE_MILLISECONDS = 150;
-const RESULT_LIMIT = 50;
+export const SEARCH_RESULT_LIMIT = 50;
 
 export function useSearch(
   query: string,
@@ -20,8 +20,9 @@ export function useSearch(
     queryFn: async ({ signal }) => {
       // The next keystroke aborts `signal`, so only the last query of a burst is sent.
       await waitForDelay(DEBOUNCE_MILLISECONDS, signal);
-      return (await api.get('/search', { query: { query, folderId, limit: RESULT_LIMIT }, signal }))
-        .items;
+      return (
+        await api.get('/search', { query: { query, folderId, limit: SEARCH_RESULT_LIMIT }, signal })
+      ).items;
     },
     enabled: query !== '',
     placeholderData: keepPreviousData,

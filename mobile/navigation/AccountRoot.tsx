@@ -10,9 +10,12 @@ import { type ReactElement, useState } from 'react';
 import { UploadQueueProvider } from '@/components/UploadQueueProvider';
 import { darkPalette, type Palette } from '@/constants/theme';
 import { useDraftCleanup } from '@/hooks/chatDrafts';
+import { useChats } from '@/hooks/chats';
 import { dismissDialogs } from '@/hooks/dialogs';
 import { useDownloadCleanup } from '@/hooks/downloads';
+import { useHubs } from '@/hooks/hubs';
 import { useLiveUpdates } from '@/hooks/liveEvents';
+import { useThreadPrefetch } from '@/hooks/messages';
 import { useProfile } from '@/hooks/profile';
 import { usePushNotifications } from '@/hooks/push';
 import { useScanRecovery } from '@/hooks/scans';
@@ -41,10 +44,16 @@ function buildNavigationTheme(palette: Palette): Theme {
   };
 }
 
+/** Makes Settings, Chats and Hubs available offline even if the user has not opened them. */
+function usePreloadForOffline(): void {
+  useProfile();
+  useHubs();
+  useThreadPrefetch(useChats().data);
+}
+
 /** Work that lasts as long as the session, whichever screen is open. */
 function AccountEffects(): null {
-  // Loaded at start, so that Settings and the hosting facts are available offline.
-  useProfile();
+  usePreloadForOffline();
   useLiveUpdates();
   usePushNotifications();
   useDownloadCleanup();

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { MIN_TOUCH_SIZE, radii, type Tone, tones } from '@/constants/theme';
+import { radii, type Tone, tones } from '@/constants/theme';
 import { usePalette } from '@/hooks/theme';
 
 import { Icon } from './Icon';
+import { MessageWithAction } from './MessageWithAction';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface BannerProps {
   /** Bold words in front of the message. */
@@ -35,17 +35,12 @@ export function Banner({
       style={[styles.banner, { backgroundColor: usePalette()[container] }, style]}
     >
       <Icon name={icon} size={18} color={content} />
-      <Text variant="label" color={content} style={styles.message}>
-        {title && <Text variant="label" weight="semibold" color={content}>{`${title} `}</Text>}
-        {message}
-      </Text>
-      {action && (
-        <Touchable label={action.label} onPress={() => void action.onPress()} style={styles.action}>
-          <Text variant="label" weight="bold" color={content}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <MessageWithAction action={action} actionColor={content}>
+        <Text variant="label" color={content}>
+          {title && <Text variant="label" weight="semibold" color={content}>{`${title} `}</Text>}
+          {message}
+        </Text>
+      </MessageWithAction>
     </View>
   );
 }
@@ -57,12 +52,5 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingHorizontal: 14,
     borderRadius: radii.input,
-  },
-  message: { flex: 1, paddingVertical: 11 },
-  action: {
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
 });

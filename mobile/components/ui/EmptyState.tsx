@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 28,
-    paddingVertical: 40,
+    paddingVertical: 20,
   },
   illustration: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, marginBottom: 20 },
   leftTile: { transform: [{ translateY: 4 }, { rotate: '-12deg' }] },

@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactElement, type ReactNode }
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { FORM_ROW_HEIGHT, GUTTER } from '@/constants/theme';
+import { DISABLED_OPACITY, FORM_ROW_HEIGHT, GUTTER } from '@/constants/theme';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -53,6 +53,7 @@ interface FormRowProps {
   trailingIcon?: IconName | null;
   /** A control at the end of the row. */
   accessory?: ReactNode;
+  isDisabled?: boolean;
   onPress?: () => void;
 }
 
@@ -62,14 +63,15 @@ export function FormRow({
   description,
   value,
   accessory,
+  isDisabled,
   onPress,
   trailingIcon = onPress && 'chevron-forward',
 }: FormRowProps): ReactElement {
   const row = (
-    <View style={styles.row}>
+    <View style={[styles.row, isDisabled && styles.disabled]}>
       <Icon name={icon} />
       <View style={styles.labels}>
-        <Text>{label}</Text>
+        <Text numberOfLines={3}>{label}</Text>
         {description && (
           <Text variant="caption" color="mutedForeground">
             {description}
@@ -91,6 +93,7 @@ export function FormRow({
       label={label}
       accessibilityValue={{ text: value }}
       accessibilityHint={description}
+      disabled={isDisabled}
       onPress={() => void onPress()}
     >
       {row}
@@ -109,6 +112,7 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: GUTTER,
   },
+  disabled: { opacity: DISABLED_OPACITY },
   labels: { flex: 1, paddingVertical: 10 },
   value: { maxWidth: '45%' },
 });

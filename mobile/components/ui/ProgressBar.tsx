@@ -32,5 +32,5 @@ export function ProgressBar({ label, progress, color = 'accent' }: ProgressBarPr
 }
 
 const useStyles = createStyles((palette) => ({
-  track: { height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: palette.border },
+  track: { height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: palette.progressTrack },
 }));

@@ -4,25 +4,26 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FLOATING_SHADOW, GUTTER, MIN_TOUCH_SIZE } from '@/constants/theme';
+import { FLOATING_SHADOW, GUTTER } from '@/constants/theme';
 import { createStyles } from '@/hooks/theme';
 import { dismissToast, useToastStore } from '@/hooks/toasts';
 
 import { Icon } from './Icon';
+import { MessageWithAction } from './MessageWithAction';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MILLISECONDS = 3000;
 const LONG_DURATION_MILLISECONDS = 7000;
 // Clears the tab bar with the add button, and the chat's input.
 const BOTTOM_OFFSET = 140;
+const TOP_OFFSET = 6;
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const bottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight) + BOTTOM_OFFSET;
+  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
@@ -36,29 +37,35 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   const { message, isError, action } = toast;
+  // Only an action needs to be within the thumb's reach. At the top, a toast covers no sheet.
+  const offset = action
+    ? { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET }
+    : { top: insets.top + TOP_OFFSET };
   const handleAction = (): void => {
     dismissToast();
     action?.onPress();
   };
   return (
     <Overlay isModal={false}>
-      <View style={[styles.position, { bottom }]}>
-        <Animated.View role="status" entering={FadeIn.duration(150)} style={styles.toast}>
+      <View style={[styles.position, offset, !action && styles.inert]}>
+        <Animated.View
+          role="status"
+          entering={FadeIn.duration(150)}
+          style={[styles.toast, action && styles.fullWidth]}
+        >
           <Icon
             name={isError ? 'warning' : 'checkmark-circle'}
             size={18}
             color="onInverseSurface"
           />
-          <Text variant="label" color="onInverseSurface" numberOfLines={4} style={styles.message}>
-            {message}
-          </Text>
-          {action && (
-            <Touchable label={action.label} onPress={handleAction} style={styles.action}>
-              <Text variant="label" weight="bold" color="inverseAccent">
-                {action.label}
-              </Text>
-            </Touchable>
-          )}
+          <MessageWithAction
+            action={action && { ...action, onPress: handleAction }}
+            actionColor="inverseAccent"
+          >
+            <Text variant="label" color="onInverseSurface" numberOfLines={4}>
+              {message}
+            </Text>
+          </MessageWithAction>
         </Animated.View>
       </View>
     </Overlay>
@@ -73,21 +80,17 @@ const useStyles = createStyles((palette) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  fullWidth: { alignSelf: 'stretch' },
+  inert: { pointerEvents: 'none' },
   toast: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: GUTTER,
+    paddingVertical: 3,
     borderRadius: 24,
     backgroundColor: palette.inverseSurface,
     boxShadow: FLOATING_SHADOW,
-  },
-  message: { flexShrink: 1, minWidth: 0, marginVertical: 14 },
-  action: {
-    minHeight: MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
 }));

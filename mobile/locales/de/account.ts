@@ -3,7 +3,7 @@ import type { account as english } from '../en/account';
 export const account: typeof english = {
   signIn: {
     title: 'Ihre Dateien und Ihr Assistent. Privat.',
-    subtitle: 'Melden Sie sich mit Ihrem Kastl-Konto an.',
+    subtitle: 'Melden Sie sich mit Ihrem Konto bei Kastl an.',
     email: 'E-Mail',
     emailPlaceholder: 'name@example.com',
     emailInvalid: 'Geben Sie die E-Mail-Adresse Ihres Kontos ein.',
@@ -50,7 +50,6 @@ export const account: typeof english = {
     accountPageDetails: 'Passwort, Geräte und Datenexport',
     language: 'Sprache',
     languages: { system: 'System', en: 'English', de: 'Deutsch' },
-    shareLinks: 'Geteilte Links',
     version: 'Kastl {{version}}',
   },
   storage: {
@@ -95,7 +94,7 @@ export const account: typeof english = {
     operatedFrom: 'Betrieben aus {{city}} · DSGVO',
     operatedBy: 'Betrieben von {{operator}}',
     highlights: {
-      fileKeys: 'Ein Schlüssel pro Datei',
+      fileKeys: 'Schlüssel pro Datei',
       ownModel: 'Keine externe KI',
       noTracking: 'Keinerlei Tracking',
     },

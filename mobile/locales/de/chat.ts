@@ -25,7 +25,7 @@ export const chat: typeof english = {
   hubBanners: {
     stale: { title: 'Wird aktualisiert.', message: 'Die neuesten Änderungen können noch fehlen.' },
     indexing: {
-      title: 'Wird indexiert.',
+      title: 'Wird eingelesen.',
       message:
         '{{indexedFiles, number}} von {{totalFiles, number}} gelesen. Danach können Sie senden.',
     },
@@ -139,6 +139,7 @@ export const chat: typeof english = {
   fileGoneMessage: '„{{name}}“ ist nicht mehr in Ihrem Drive. Sehen Sie im Papierkorb nach.',
   openLinkTitle: '{{host}} öffnen?',
   openLink: 'Öffnen',
+  taskStates: { open: 'Offen', done: 'Erledigt' },
   image: 'Bild',
   code: 'Code',
   copyCode: 'Code kopieren',

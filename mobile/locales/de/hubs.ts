@@ -1,18 +1,17 @@
 import type { hubs as english } from '../en/hubs';
 
 export const hubs: typeof english = {
-  tagline: 'Fragen Sie einen ganzen Ordner. Jede Antwort nennt ihre Seite.',
+  tagline: 'Ganze Ordner befragen, mit Quellenangabe.',
   newHub: 'Neuer Hub',
-  makeHub: 'Hub erstellen',
   alreadyHub: 'Dieser Ordner ist schon ein Hub.',
   emptyTitle: 'Noch keine Hubs',
   emptyMessage:
     'Machen Sie aus einem Ordner einen Hub und fragen Sie nach allem darin, auch nach Scans.',
   chooseFolder: 'Ordner wählen',
-  offline: 'Fragen können Sie wieder, sobald Sie online sind.',
+  offline: 'Fragen und Änderungen brauchen eine Verbindung.',
   created: '„{{name}}“ ist jetzt ein Hub',
   view: 'Ansehen',
-  ask: 'Zu {{name}} fragen',
+  ask: 'Frage zu {{name}}',
   details: 'Details zu {{name}}',
   title: 'Hub',
   state: {
@@ -22,7 +21,8 @@ export const hubs: typeof english = {
     failed: 'Fehler',
   },
   progress: '{{readCount, number}} von {{totalCount, number}} Dateien gelesen',
-  staleMessage: 'Dateien haben sich geändert. Sie können weiter fragen.',
+  staleMessage: 'Dateien geändert. Fragen bleibt möglich.',
+  noFiles: 'Legen Sie Dateien in den Ordner, um Fragen dazu zu stellen.',
   noReadableFiles: 'Keine der Dateien ließ sich lesen.',
   tooLargeTitle: 'Zu groß für einen Hub',
   tooLarge_one:
@@ -35,6 +35,9 @@ export const hubs: typeof english = {
   openFolder: 'Ordner öffnen',
   coverageFooter:
     'Ein Hub umfasst alle Unterordner und aktualisiert sich, wenn sich Dateien ändern.',
+  goneTitle: 'Hub nicht mehr da',
+  goneMessage: 'Er wurde entfernt oder sein Ordner gelöscht. Seine Chats bleiben lesbar.',
+  showAll: 'Alle Hubs zeigen',
   remove: 'Hub entfernen',
   removeTitle: 'Hub „{{name}}“ entfernen?',
   removeMessage: 'Der Ordner, seine Dateien und Ihre Chats bleiben erhalten.',

@@ -65,6 +65,8 @@ export const scan: typeof english = {
     confirmFolder: 'Diesen Ordner wählen',
     footer: 'Kastl erkennt den Text, damit Sie darin suchen und Fragen dazu stellen können.',
     offline: 'Der Scan wird hochgeladen, sobald Sie wieder online sind.',
+    saved: 'Scan gespeichert',
+    open: 'Öffnen',
     progress: 'Seite {{page}} von {{pageCount}} …',
     failed:
       'Der Scan konnte nicht gespeichert werden. Geben Sie Speicher auf Ihrem Telefon frei und versuchen Sie es erneut.',

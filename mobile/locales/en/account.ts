@@ -47,7 +47,6 @@ export const account = {
     accountPageDetails: 'Password, devices and data export',
     language: 'Language',
     languages: { system: 'System', en: 'English', de: 'Deutsch' },
-    shareLinks: 'Shared links',
     version: 'Kastl {{version}}',
   },
   storage: {

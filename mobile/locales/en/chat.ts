@@ -134,6 +134,7 @@ export const chat = {
   fileGoneMessage: '“{{name}}” is no longer in your Drive. Look for it in Trash.',
   openLinkTitle: 'Open {{host}}?',
   openLink: 'Open',
+  taskStates: { open: 'To do', done: 'Done' },
   image: 'Image',
   code: 'Code',
   copyCode: 'Copy code',

@@ -62,6 +62,8 @@ export const scan = {
     confirmFolder: 'Choose this folder',
     footer: 'Kastl recognises the text, so that you can search it and ask about it.',
     offline: 'The scan uploads when you’re back.',
+    saved: 'Scan saved',
+    open: 'Open',
     progress: 'Preparing {{page}} of {{pageCount}}…',
     failed: 'The scan couldn’t be saved. Free up space on your phone and try again.',
   },

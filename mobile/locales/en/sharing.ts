@@ -24,6 +24,7 @@ export const sharing = {
   revokeConfirm: 'Revoke link',
   revoked: 'Link revoked',
   listTitle: 'Shared links',
+  listOffline: 'Revoking a link needs a connection.',
   emptyTitle: 'No active links',
   emptyMessage: 'Links that you create for files, folders and answers appear here.',
   openDrive: 'Open Drive',

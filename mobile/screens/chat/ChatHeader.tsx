@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CompactHeader } from '@/components/ui/Header';
 import { MenuButton } from '@/components/ui/IconButton';
+import { MENU_ICONS } from '@/constants/icons';
 import { useChatMenuActions } from '@/hooks/chats';
 import type { Hub } from '@/hooks/hubs';
 import { formatChatTitle } from '@/lib/chat/chatList';
@@ -25,7 +26,7 @@ function ChatMenu({ chat, hubId }: { chat: Chat; hubId: string | undefined }): R
   if (hubId) {
     navigationActions.push({
       title: t('chat.hubDetails'),
-      icon: { name: 'library-outline', symbol: 'books.vertical' },
+      icon: MENU_ICONS.hub,
       onSelect: () => navigation.navigate('HubDetail', { hubId }),
     });
   }

@@ -26,7 +26,7 @@ import { Suggestions } from './Suggestions';
 import { Thread } from './Thread';
 import { ThreadFallback } from './ThreadFallback';
 
-function DeletedChat(): ReactElement {
+function DeletedChat({ onNewChat }: { onNewChat: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen>
@@ -35,6 +35,7 @@ function DeletedChat(): ReactElement {
         tile={{ icon: 'trash' }}
         title={t('chat.goneTitle')}
         message={t('chat.goneMessage')}
+        action={{ label: t('chat.newChat'), icon: 'create-outline', onPress: onNewChat }}
       />
     </Screen>
   );
@@ -67,7 +68,9 @@ export function ChatScreen({ navigation, route }: RootScreenProps<'Chat'>): Reac
     );
   }, [chatId, draftKey, attachmentFileIds]);
 
-  if (hasErrorCode(chatError, 'not_found')) return <DeletedChat />;
+  if (hasErrorCode(chatError, 'not_found')) {
+    return <DeletedChat onNewChat={() => navigation.replace('Chat', {})} />;
+  }
 
   const isHubRemoved = chat?.hubRemoved || hasErrorCode(hubQuery.error, 'not_found');
   const hub = isHubRemoved ? undefined : hubQuery.data;

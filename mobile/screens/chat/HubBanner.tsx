@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -30,12 +30,15 @@ export function HubBanner({ hub }: { hub: Hub }): ReactElement | null {
 
 export function RemovedHubBanner(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openNewChat = (): void => navigation.dispatch(StackActions.replace('Chat', {}));
   return (
     <Banner
       tone="neutral"
       icon="library"
       title={t('chat.hubBanners.removed.title')}
       message={t('chat.hubBanners.removed.message')}
+      action={{ label: t('chat.newChat'), onPress: openNewChat }}
       style={styles.banner}
     />
   );

@@ -11,6 +11,8 @@ import { updateDraft, useDraft } from '@/hooks/chatDrafts';
 import { createStyles } from '@/hooks/theme';
 import { resolveQuestionScope, SUGGESTIONS_BY_SCOPE } from '@/lib/chat/suggestions';
 
+import { EdgeFade } from './EdgeFade';
+
 interface SuggestionsProps {
   draftKey: string;
   isHubChat: boolean;
@@ -32,37 +34,41 @@ export function Suggestions({ draftKey, isHubChat, onSend }: SuggestionsProps): 
   }
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-    >
-      <View style={styles.introduction}>
-        <IconTile icon={scope === 'hub' ? 'library' : 'sparkles'} size={60} />
-        <Text role="heading" variant="heading" align="center" style={styles.title}>
-          {t(`chat.welcome.${scope}.title`)}
-        </Text>
-        <Text variant="label" color="mutedForeground" align="center" style={styles.message}>
-          {t(`chat.welcome.${scope}.message`)}
-        </Text>
-      </View>
-      {suggestions.map(([icon, key]) => {
-        const text = t(`chat.suggestions.${key}`);
-        return (
-          <Touchable
-            key={key}
-            label={text}
-            onPress={() => sendSuggestion(text)}
-            style={styles.suggestion}
-          >
-            <Icon name={icon} size={18} color="accent" />
-            <Text variant="label" weight="medium" style={styles.suggestionText}>
-              {text}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+    <>
+      {' '}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.introduction}>
+          <IconTile icon={scope === 'hub' ? 'library' : 'sparkles'} size={60} />
+          <Text role="heading" variant="heading" align="center" style={styles.title}>
+            {t(`chat.welcome.${scope}.title`)}
+          </Text>
+          <Text variant="label" color="mutedForeground" align="center" style={styles.message}>
+            {t(`chat.welcome.${scope}.message`)}
+          </Text>
+        </View>
+        {suggestions.map(([icon, key]) => {
+          const text = t(`chat.suggestions.${key}`);
+          return (
+            <Touchable
+              key={key}
+              label={text}
+              onPress={() => sendSuggestion(text)}
+              style={styles.suggestion}
+            >
+              <Icon name={icon} size={18} color="accent" />
+              <Text variant="label" weight="medium" style={styles.suggestionText}>
+                {text}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+      <EdgeFade />
+    </>
   );
 }
 

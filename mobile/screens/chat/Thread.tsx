@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FloatingBar } from '@/components/ui/FloatingBar';
@@ -12,12 +12,12 @@ import { GUTTER } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/connectivity';
 import { useNextPageRequest } from '@/hooks/pagination';
 import type { PendingQuestion } from '@/hooks/questions';
-import { createStyles } from '@/hooks/theme';
 import type { Message } from '@/lib/chat/types';
 
 import { Answer } from './answer/Answer';
 import { StatusLabel } from './answer/StatusLine';
 import { useAutoScroll } from './autoScroll';
+import { EdgeFade } from './EdgeFade';
 import { Question, UnsentQuestion } from './Question';
 
 // FlashList aligns a list that starts at its end to the bottom. That must not affect a thread that
@@ -40,10 +40,13 @@ export function Thread({
   canRegenerate,
 }: ThreadProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isOnline = useIsOnline();
   const listRef = useRef<FlashListRef<Message>>(null);
-  const { scrollProps, isFarFromEnd, pauseAutoScroll, resumeAutoScroll } = useAutoScroll(listRef);
+  const isStreaming = pendingQuestion !== null || messages.at(-1)?.state === 'streaming';
+  const { scrollProps, isFarFromEnd, pauseAutoScroll, resumeAutoScroll } = useAutoScroll(
+    listRef,
+    isStreaming,
+  );
   const loadOlderMessages = useNextPageRequest(query);
 
   useEffect(() => {
@@ -107,7 +110,7 @@ export function Thread({
           )
         }
       />
-      <View style={styles.edgeFade} />
+      <EdgeFade />
       {isFarFromEnd && (
         <FloatingBar style={styles.scrollButton}>
           <IconButton icon="arrow-down" label={t('chat.scrollToEnd')} onPress={resumeAutoScroll} />
@@ -117,14 +120,8 @@ export function Thread({
   );
 }
 
-const useStyles = createStyles(({ background }) => ({
-  edgeFade: {
-    position: 'absolute',
-    inset: 0,
-    pointerEvents: 'none',
-    boxShadow: `inset 0 8px 6px -4px ${background}, inset 0 -14px 10px -6px ${background}`,
-  },
+const styles = StyleSheet.create({
   container: { flex: 1 },
   status: { paddingHorizontal: GUTTER },
   scrollButton: { position: 'absolute', bottom: 8, alignSelf: 'center', padding: 0 },
-}));
+});

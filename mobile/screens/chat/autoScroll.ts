@@ -15,10 +15,23 @@ interface AutoScroll {
   resumeAutoScroll: () => void;
 }
 
-/** Keeps the end of the list visible while its content or size changes, until the user scrolls up. */
-export function useAutoScroll<Item>(listRef: RefObject<FlashListRef<Item> | null>): AutoScroll {
+function computeLastItemOffset<Item>(list: FlashListRef<Item>): number {
+  const lastIndex = (list.props.data?.length ?? 0) - 1;
+  return list.getFirstItemOffset() + (list.getLayout(lastIndex)?.y ?? 0);
+}
+
+/**
+ * Keeps the end of the list visible while its content or size changes, until the user scrolls up.
+ * Unless `isStreaming`, it stops at the top of the last item, so that an answer's source cards do not
+ * push its text off the screen.
+ */
+export function useAutoScroll<Item>(
+  listRef: RefObject<FlashListRef<Item> | null>,
+  isStreaming: boolean,
+): AutoScroll {
   const isActive = useRef(true);
   const viewport = useRef({ offset: 0, height: 0, contentHeight: 0 });
+  const measuredContentHeight = useRef(0);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
 
   const scrollToEnd = useCallback(
@@ -32,6 +45,16 @@ export function useAutoScroll<Item>(listRef: RefObject<FlashListRef<Item> | null
     isActive.current = true;
     scrollToEnd();
   }, [scrollToEnd]);
+
+  function followContent(): void {
+    const list = listRef.current;
+    if (!list || !isActive.current) return;
+    const { offset, height } = viewport.current;
+    const lastItemOffset = computeLastItemOffset(list);
+    if (isStreaming || measuredContentHeight.current - lastItemOffset <= height) scrollToEnd();
+    else if (offset < lastItemOffset)
+      list.scrollToOffset({ offset: lastItemOffset, animated: false });
+  }
 
   function updateDistance(contentHeight: number): void {
     const { offset, height } = viewport.current;
@@ -63,10 +86,11 @@ export function useAutoScroll<Item>(listRef: RefObject<FlashListRef<Item> | null
     onScroll: (event) => handleScroll(event.nativeEvent),
     onLayout: (event) => {
       viewport.current.height = event.nativeEvent.layout.height;
-      if (isActive.current) scrollToEnd();
+      followContent();
     },
     onContentSizeChange: (_width, height) => {
-      if (isActive.current) scrollToEnd();
+      measuredContentHeight.current = height;
+      followContent();
       updateDistance(height);
     },
   };

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import type { Chat } from '@/lib/chat/types';
 import { waitForDelay } from '@/lib/timing';
@@ -8,14 +8,18 @@ import { createErrorResponse } from '@dev/fakes/api/FakeRouter';
 import { pressButton, renderApp, selectMenuItem } from '@dev/testing/renderApp';
 import { getQuestionInput, sendQuestion, typeQuestion } from '@dev/testing/renderChat';
 
+async function openChatsTab() {
+  await fireEventAsync.press(await screen.findByLabelText('Chats'));
+  // The tab navigator updates its state again after the transition.
+  await act(() => waitForDelay(100));
+}
+
 async function renderChats(...records: Partial<Chat>[]) {
   const server = new FakeApiServer();
   const chats = new FakeChats(server);
   records.forEach((fields) => chats.addChat(fields));
   const { services } = await renderApp({ server });
-  await fireEventAsync.press(await screen.findByLabelText('Chats'));
-  // The tab navigator updates its state again after the transition.
-  await act(() => waitForDelay(100));
+  await openChatsTab();
   await screen.findByRole('button', { name: 'New chat' });
   return { server, services, chats };
 }
@@ -129,4 +133,16 @@ describe('a draft', () => {
 
     expect(getQuestionInput()).toHaveDisplayValue('And the deposit?');
   });
+});
+
+test('the chats are listed offline although their tab was never opened', async () => {
+  const server = new FakeApiServer();
+  new FakeChats(server).addChat({ title: 'Lease' });
+  const { services } = await renderApp({ server });
+  await waitFor(() => expect(server.listRequests('get /chats/{chat_id}/messages')).toHaveLength(1));
+  await act(async () => services.setOnline(false));
+
+  await openChatsTab();
+
+  expect(screen.getByRole('button', { name: 'Lease' })).toBeOnTheScreen();
 });

@@ -16,7 +16,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { FLOATING_SHADOW, GUTTER } from '@/constants/theme';
 import { useChats } from '@/hooks/chats';
-import { useThreadPrefetch } from '@/hooks/messages';
 import { useNextPageRequest } from '@/hooks/pagination';
 import { insertSectionTitles } from '@/lib/chat/chatList';
 import type { Chat } from '@/lib/chat/types';
@@ -43,7 +42,6 @@ function ChatList(): ReactElement {
   const navigation = useNavigation();
   const query = useChats();
   const requestNextPage = useNextPageRequest(query);
-  useThreadPrefetch(query.data);
   const newChatButton: ButtonProps = {
     label: t('chat.newChat'),
     icon: 'create-outline',

@@ -66,6 +66,6 @@ export function Breadcrumb({
 
 const styles = StyleSheet.create({
   path: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center' },
-  segment: { maxWidth: 160, paddingHorizontal: 4 },
+  segment: { maxWidth: 124, paddingHorizontal: 4 },
   link: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -17,6 +17,8 @@ import { useItemMenu } from './itemMenu';
 import type { Selection } from './selection';
 import { SelectionHeader } from './SelectionControls';
 
+const MAX_LARGE_TITLE_LENGTH = 16;
+
 export function RootHeader({ selection }: { selection: Selection }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -52,6 +54,7 @@ export function SubfolderHeader({
   const navigation = useNavigation();
   const navigateToFolder = useNavigateToFolder();
   const buildItemMenu = useItemMenu();
+  const hasLongName = name.length > MAX_LARGE_TITLE_LENGTH;
   const menuOptions = {
     onSelect: hasItems ? () => selection.setSelectedItems([]) : undefined,
     onDelete: () => navigation.goBack(),
@@ -79,8 +82,8 @@ export function SubfolderHeader({
       <View style={styles.titleRow}>
         <Text
           role="heading"
-          variant="title"
-          numberOfLines={1}
+          variant={hasLongName ? 'heading' : 'title'}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.title}
         >

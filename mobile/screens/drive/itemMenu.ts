@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { MENU_ICONS } from '@/constants/icons';
 import { useIsOnline } from '@/hooks/connectivity';
 import { useCreateHub } from '@/hooks/hubs';
 import { useItemActions } from '@/hooks/itemActions';
@@ -8,20 +9,6 @@ import { validateAttachment } from '@/lib/chat/attachments';
 import type { DriveItem } from '@/lib/drive/items';
 import { i18n } from '@/lib/i18n';
 import type { MenuAction } from '@/lib/services/system/types';
-
-const ICONS = {
-  star: { name: 'star-outline', symbol: 'star' },
-  unstar: { name: 'star', symbol: 'star.slash' },
-  rename: { name: 'pencil-outline', symbol: 'pencil' },
-  move: { name: 'folder-open-outline', symbol: 'folder' },
-  share: { name: 'share-outline', symbol: 'square.and.arrow.up' },
-  hub: { name: 'library-outline', symbol: 'books.vertical' },
-  assistant: { name: 'sparkles-outline', symbol: 'sparkles' },
-  showInFolder: { name: 'arrow-forward-circle-outline', symbol: 'arrow.forward.circle' },
-  select: { name: 'checkmark-circle-outline', symbol: 'checkmark.circle' },
-  trash: { name: 'trash-outline', symbol: 'trash' },
-  offline: { name: 'cloud-offline-outline', symbol: 'icloud.slash' },
-} satisfies Record<string, MenuAction['icon']>;
 
 interface ItemMenuOptions {
   /** Adds "Select". */
@@ -35,7 +22,7 @@ interface ItemMenuOptions {
 export function buildOfflineNotice(): MenuAction {
   return {
     title: i18n.t('drive.actions.needsConnection'),
-    icon: ICONS.offline,
+    icon: MENU_ICONS.offline,
     isDisabled: true,
     onSelect: () => undefined,
   };
@@ -46,7 +33,7 @@ function useAssistantActions(): (item: DriveItem) => MenuAction[] {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { mutate: createHub } = useCreateHub();
-  const askAction = { title: t('drive.actions.askAssistant'), icon: ICONS.assistant };
+  const askAction = { title: t('drive.actions.askAssistant'), icon: MENU_ICONS.assistant };
   return (item) => {
     const { id } = item;
     if (item.kind === 'file') {
@@ -59,7 +46,7 @@ function useAssistantActions(): (item: DriveItem) => MenuAction[] {
       return [
         {
           title: t('drive.actions.makeHub'),
-          icon: ICONS.hub,
+          icon: MENU_ICONS.hub,
           isDisabled: !isOnline,
           onSelect: () => createHub(id),
         },
@@ -70,7 +57,7 @@ function useAssistantActions(): (item: DriveItem) => MenuAction[] {
       { ...askAction, onSelect: () => navigation.navigate('Chat', { hubId: id }) },
       {
         title: t('drive.actions.openHub'),
-        icon: ICONS.hub,
+        icon: MENU_ICONS.hub,
         onSelect: () => navigation.navigate('HubDetail', { hubId: id }),
       },
     ];
@@ -100,34 +87,39 @@ export function useItemMenu(): (item: DriveItem, options: ItemMenuOptions) => Me
     const actions: (MenuAction | undefined)[] = [
       isDisabled ? buildOfflineNotice() : undefined,
       ...buildAssistantActions(item),
-      { title: t('drive.actions.share'), icon: ICONS.share, onSelect: () => shareItem(item) },
+      { title: t('drive.actions.share'), icon: MENU_ICONS.share, onSelect: () => shareItem(item) },
       {
         title: t(`drive.actions.${starAction}`),
-        icon: ICONS[starAction],
+        icon: MENU_ICONS[starAction],
         isDisabled,
         onSelect: () => void setStarred([item], !item.starred),
       },
       {
         title: t('common.rename'),
-        icon: ICONS.rename,
+        icon: MENU_ICONS.rename,
         isDisabled,
         onSelect: () => void renameItem(item),
       },
       {
         title: t('drive.actions.move'),
-        icon: ICONS.move,
+        icon: MENU_ICONS.move,
         isDisabled,
         onSelect: () => void moveItems([item]),
       },
       onShowInFolder && {
         title: t('drive.actions.showInFolder'),
-        icon: ICONS.showInFolder,
+        icon: MENU_ICONS.showInFolder,
         onSelect: onShowInFolder,
       },
-      onSelect && { title: t('drive.actions.select'), icon: ICONS.select, isDisabled, onSelect },
+      onSelect && {
+        title: t('drive.actions.select'),
+        icon: MENU_ICONS.select,
+        isDisabled,
+        onSelect,
+      },
       {
         title: t('common.delete'),
-        icon: ICONS.trash,
+        icon: MENU_ICONS.trash,
         isDestructive: true,
         isDisabled,
         onSelect: () => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,6 +13,8 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, radii } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/connectivity';
+import { useOpenFolder } from '@/hooks/driveNavigation';
 import { type Hub, useRetryHub } from '@/hooks/hubs';
 import { createStyles } from '@/hooks/theme';
 import { joinDetails } from '@/lib/formatting';
@@ -45,9 +47,13 @@ function HubSummary({ hub }: HubProps): ReactElement {
           {joinDetails(
             t('common.fileCount', { count: hub.totalFiles }),
             t('common.pageCount', { count: hub.pageCount }),
-            hub.skippedFileCount > 0 && t('hubs.skipped', { count: hub.skippedFileCount }),
           )}
         </Text>
+        {hub.skippedFileCount > 0 && (
+          <Text variant="caption" color="mutedForeground">
+            {t('hubs.skipped', { count: hub.skippedFileCount })}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -68,26 +74,48 @@ function HubProgress({ hub }: HubProps): ReactElement {
   );
 }
 
+function HubNotice({ message, ...buttonProps }: ButtonProps & { message: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, styles.notice]}>
+      <Text variant="caption" color="mutedForeground" style={styles.noticeMessage}>
+        {message}
+      </Text>
+      <Button isCompact variant="secondary" {...buttonProps} style={styles.noticeButton} />
+    </View>
+  );
+}
+
 function HubFailure({ hub }: HubProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const isOnline = useIsOnline();
   const retryHub = useRetryHub(hub.id);
   return (
-    <View style={styles.row}>
-      <Text variant="caption" color="mutedForeground" style={styles.flexible}>
-        {hub.excessPageCount
+    <HubNotice
+      message={
+        hub.excessPageCount
           ? t('hubs.tooLarge', { count: hub.excessPageCount })
-          : t('hubs.noReadableFiles')}
-      </Text>
-      <Button
-        isCompact
-        variant="secondary"
-        icon="refresh"
-        label={t('common.retry')}
-        isLoading={retryHub.isPending}
-        onPress={retryHub.mutate}
-      />
-    </View>
+          : t('hubs.noReadableFiles')
+      }
+      icon="refresh"
+      label={t('common.retry')}
+      isDisabled={!isOnline}
+      isLoading={retryHub.isPending}
+      onPress={retryHub.mutate}
+    />
+  );
+}
+
+function EmptyHubNotice({ hub }: HubProps): ReactElement {
+  const { t } = useTranslation();
+  const openFolder = useOpenFolder();
+  return (
+    <HubNotice
+      message={t('hubs.noFiles')}
+      icon="folder-outline"
+      label={t('hubs.openFolder')}
+      onPress={() => openFolder({ id: hub.folderId, name: hub.name })}
+    />
   );
 }
 
@@ -113,7 +141,8 @@ export function HubCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const canChat = hub.state === 'ready' || hub.state === 'stale';
+  const isEmpty = hub.state === 'ready' && hub.totalFiles === 0;
+  const canChat = (hub.state === 'ready' && !isEmpty) || hub.state === 'stale';
   const openChat = (): void => navigation.navigate('Chat', { hubId: hub.id });
   return (
     <Card style={styles.card}>
@@ -130,6 +159,7 @@ export function HubCard({
       )}
       {hub.state === 'indexing' && <HubProgress hub={hub} />}
       {hub.state === 'failed' && <HubFailure hub={hub} />}
+      {isEmpty && <EmptyHubNotice hub={hub} />}
       {hub.state === 'stale' && (
         <Text variant="caption" color="mutedForeground">
           {t('hubs.staleMessage')}
@@ -157,6 +187,10 @@ const useStyles = createStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   flexible: { flex: 1 },
   progress: { gap: 6 },
+  // Beside the message the button keeps its width. Wrapped below it, it fills the row.
+  notice: { flexWrap: 'wrap' },
+  noticeMessage: { flexGrow: 1000, flexBasis: 190 },
+  noticeButton: { flexGrow: 1 },
   actions: { flexDirection: 'row', gap: 8 },
   askButton: {
     flex: 1,

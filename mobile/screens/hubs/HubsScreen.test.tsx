@@ -85,3 +85,21 @@ test('a confirmed removal returns to the list without the hub', async () => {
 
   expect(await screen.findByText('No hubs yet')).toBeOnTheScreen();
 });
+
+test('a hub without files offers its folder instead of a question', async () => {
+  await renderHubs([buildHub({ indexedFiles: 0, totalFiles: 0, pageCount: 0 })]);
+
+  expect(await screen.findByRole('button', { name: 'Open folder' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Ask about Contracts' })).toBeNull();
+});
+
+test('the details say so if the hub is removed elsewhere', async () => {
+  const hubs = [buildHub()];
+  const server = await renderHubs(hubs);
+  await pressButton('Details of Contracts');
+  await screen.findByRole('button', { name: 'Remove hub' });
+
+  server.events.sendEvent({ type: 'hub_changed', id: hubs.pop().id });
+
+  expect(await screen.findByText('This hub is gone')).toBeOnTheScreen();
+});

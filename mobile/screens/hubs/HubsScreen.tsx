@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { getFileTypeTile } from '@/components/FileTypeTile';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -34,7 +34,7 @@ export function HubsScreen(): ReactElement {
   const addHub = async (): Promise<void> => {
     const folder = await pickFolder({
       title: t('hubs.newHub'),
-      confirmLabel: t('hubs.makeHub'),
+      confirmLabel: t('drive.actions.makeHub'),
       getDisabledReason: ({ isHub }) => (isHub ? t('hubs.alreadyHub') : null),
     });
     if (folder) createHub.mutate(folder.id);
@@ -51,6 +51,13 @@ export function HubsScreen(): ReactElement {
     />
   );
 
+  const skeleton = (
+    <View style={styles.skeletons}>
+      <HubSkeleton />
+      <HubSkeleton />
+      <HubSkeleton />
+    </View>
+  );
   return (
     <Screen isGrouped>
       <LargeHeader title={t('common.hubs')}>
@@ -73,7 +80,7 @@ export function HubsScreen(): ReactElement {
           </Text>
         }
         ListEmptyComponent={
-          hubs.data ? emptyState : <QueryFallback query={hubs} skeleton={<HubSkeleton />} />
+          hubs.data ? emptyState : <QueryFallback query={hubs} skeleton={skeleton} />
         }
         refreshControl={<PullToRefresh reloadData={hubs.refetch} />}
         onEndReached={requestNextPage}
@@ -84,5 +91,6 @@ export function HubsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  skeletons: { gap: 12 },
   list: { flexGrow: 1, gap: 12, padding: GUTTER, paddingTop: 0 },
 });

@@ -71,7 +71,7 @@ export function DocumentViewer({
         onPageChange={(page, pageCount) => setPosition({ page, pageCount })}
         onError={handleError}
       />
-      {position.pageCount !== null && (
+      {position.pageCount !== null && position.pageCount > 1 && (
         <View style={styles.pageIndicator}>
           <Text variant="caption" weight="semibold" color="onInverseSurface">
             {t('preview.pageIndicator', position)}

@@ -4,11 +4,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { getFileTypeTile } from '@/components/FileTypeTile';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
+import { useIsOnline } from '@/hooks/connectivity';
 import type { DriveFile } from '@/hooks/drive';
 import { useReprocessAction } from '@/hooks/processing';
-import { usePalette } from '@/hooks/theme';
 import { getFileType } from '@/lib/fileTypes';
 
 interface PreviewPlaceholderProps {
@@ -19,8 +20,8 @@ interface PreviewPlaceholderProps {
 /** The state of a file whose preview is pending or unavailable. */
 export function PreviewPlaceholder({ file, onDownload }: PreviewPlaceholderProps): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const retryAction = useReprocessAction(file);
+  const isDisabled = !useIsOnline();
   const tile = getFileTypeTile(getFileType(file.mimeType));
   const isLocked = file.skipReason === 'password_protected';
 
@@ -38,21 +39,24 @@ export function PreviewPlaceholder({ file, onDownload }: PreviewPlaceholderProps
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
-        tile={isLocked ? { icon: 'lock-closed', tint: palette.warning } : tile}
+        tile={isLocked ? { icon: 'lock-closed', isWarning: true } : tile}
         title={
           file.skipReason
             ? t(`preview.skipReason.${file.skipReason}`)
             : t('preview.unavailableTitle')
         }
         message={t(isLocked ? 'preview.passwordMessage' : 'preview.unavailableMessage')}
-        action={
-          retryAction ?? {
-            label: t('preview.openElsewhere'),
-            icon: 'download-outline',
-            onPress: onDownload,
-          }
-        }
-      />
+        action={{
+          label: t('preview.openElsewhere'),
+          icon: 'download-outline',
+          isDisabled,
+          onPress: onDownload,
+        }}
+      >
+        {retryAction && (
+          <Button {...retryAction} variant="plain" icon="refresh" isDisabled={isDisabled} />
+        )}
+      </EmptyState>
     </ScrollView>
   );
 }

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApiServer } from '@dev/fakes/api/FakeApiServer';
 import { createErrorResponse } from '@dev/fakes/api/FakeRouter';
@@ -119,4 +119,21 @@ test('the end of the session deletes downloaded files', async () => {
   await pressButton('Download');
 
   await waitFor(() => expect(services.downloads.size).toBe(0));
+});
+
+test('a single page has no page indicator', async () => {
+  await renderPreview({ pageCount: 1 });
+
+  await screen.findByTestId('pdf-viewer');
+
+  expect(screen.queryByText('1 of 1')).toBeNull();
+});
+
+test.each(['Star', 'Download', 'Delete'])('%s is disabled offline', async (name) => {
+  const { services } = await renderPreview();
+  await screen.findByTestId('pdf-viewer');
+
+  await act(async () => services.setOnline(false));
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
 });

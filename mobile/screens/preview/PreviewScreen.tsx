@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BackButton, CompactHeader, HeaderBar } from '@/components/ui/Header';
 import { MenuButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { MENU_ICONS } from '@/constants/icons';
+import { useIsOnline } from '@/hooks/connectivity';
 import { useShareDownload } from '@/hooks/downloads';
 import { type DriveFile, useFile } from '@/hooks/drive';
 import { useOpenFolder } from '@/hooks/driveNavigation';
@@ -28,6 +31,7 @@ function PreviewHeader({ file }: { file: DriveFile }): ReactElement {
   const { t } = useTranslation();
   const { renameItem, moveItems } = useItemActions();
   const openFolder = useOpenFolder();
+  const isDisabled = !useIsOnline();
   const { name, sizeBytes, pageCount, previewState, folderId } = file;
   const pages =
     previewState === 'pdf' && pageCount !== null && t('common.pageCount', { count: pageCount });
@@ -39,17 +43,19 @@ function PreviewHeader({ file }: { file: DriveFile }): ReactElement {
         actions={[
           {
             title: t('common.rename'),
-            icon: { name: 'create-outline', symbol: 'pencil' },
+            icon: MENU_ICONS.rename,
+            isDisabled,
             onSelect: () => renameItem(file),
           },
           {
-            title: t('preview.move'),
-            icon: { name: 'arrow-redo-outline', symbol: 'arrowshape.turn.up.right' },
+            title: t('drive.actions.move'),
+            icon: MENU_ICONS.move,
+            isDisabled,
             onSelect: () => moveItems([file]),
           },
           {
-            title: t('preview.showInFolder'),
-            icon: { name: 'folder-outline', symbol: 'folder' },
+            title: t('drive.actions.showInFolder'),
+            icon: MENU_ICONS.showInFolder,
             onSelect: () => folderId && openFolder({ id: folderId }),
           },
         ]}
@@ -63,6 +69,7 @@ function FilePreview({
   route,
   navigation,
 }: RootScreenProps<'Preview'> & { file: DriveFile }): ReactElement {
+  const { t } = useTranslation();
   const api = useApi();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, BAR_MARGIN);
   const download = useShareDownload();
@@ -85,6 +92,7 @@ function FilePreview({
   return (
     <Screen isGrouped>
       <PreviewHeader file={file} />
+      <OfflineBanner message={t('preview.offline')} />
       {file.previewState === 'pdf' || file.previewState === 'image' ? (
         <>
           <NotSearchableBanner file={file} />

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { fileTypeColors } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/connectivity';
 import type { DriveFile } from '@/hooks/drive';
 import { useItemActions } from '@/hooks/itemActions';
 import { showToast } from '@/hooks/toasts';
@@ -26,6 +27,7 @@ export function PreviewToolbar({ file, onDownload }: PreviewToolbarProps): React
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { setStarred, trashItems } = useItemActions();
+  const isOffline = !useIsOnline();
   const [isNarrow, setIsNarrow] = useState(false);
 
   const askAssistant = (): void => {
@@ -60,11 +62,22 @@ export function PreviewToolbar({ file, onDownload }: PreviewToolbarProps): React
       <IconButton
         icon={file.starred ? 'star' : 'star-outline'}
         tint={file.starred ? fileTypeColors.folder : undefined}
-        label={t(file.starred ? 'preview.unstar' : 'preview.star')}
+        label={t(file.starred ? 'drive.actions.unstar' : 'drive.actions.star')}
+        isDisabled={isOffline}
         onPress={() => setStarred([file], !file.starred)}
       />
-      <IconButton icon="download-outline" label={t('preview.download')} onPress={onDownload} />
-      <IconButton icon="trash-outline" label={t('common.delete')} onPress={trashFile} />
+      <IconButton
+        icon="download-outline"
+        label={t('preview.download')}
+        isDisabled={isOffline}
+        onPress={onDownload}
+      />
+      <IconButton
+        icon="trash-outline"
+        label={t('common.delete')}
+        isDisabled={isOffline}
+        onPress={trashFile}
+      />
     </FloatingBar>
   );
 }

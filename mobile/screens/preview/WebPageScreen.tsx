@@ -9,13 +9,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { useServices } from '@/hooks/services';
-import { usePalette } from '@/hooks/theme';
 import { showErrorToast } from '@/hooks/toasts';
 import type { RootScreenProps } from '@/lib/routes';
 
 export function WebPageScreen({ route: { params } }: RootScreenProps<'WebPage'>): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const paddingBottom = useSafeAreaInsets().bottom;
   const { WebViewer, openUrl } = useServices();
   const [currentUrl, setCurrentUrl] = useState(params.url);
@@ -37,7 +35,7 @@ export function WebPageScreen({ route: { params } }: RootScreenProps<'WebPage'>)
       </CompactHeader>
       {hasFailed ? (
         <EmptyState
-          tile={{ icon: 'globe', tint: palette.warning }}
+          tile={{ icon: 'globe', isWarning: true }}
           title={t('common.loadFailed')}
           message={t('preview.webPageFailed')}
           action={{ label: t('common.retry'), icon: 'refresh', onPress: () => setHasFailed(false) }}

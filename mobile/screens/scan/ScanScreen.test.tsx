@@ -257,3 +257,12 @@ describe('leaving', () => {
     expect(services.scanFiles.size).toBe(0);
   });
 });
+
+test('a saved scan opens from its toast', async () => {
+  const { server } = await renderReview();
+  await saveScan(server);
+
+  await pressButton('Open');
+
+  expect(await screen.findByRole('heading', { name: /^Scan .*\.pdf$/ })).toBeOnTheScreen();
+});

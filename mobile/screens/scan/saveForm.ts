@@ -11,6 +11,8 @@ import { playLightHaptic } from '@/lib/haptics';
 import type { ScanDraft } from '@/lib/scan/draft';
 import { buildDefaultName, buildFileName } from '@/lib/scan/names';
 
+import { useSavedToast } from './savedToast';
+
 export interface SaveForm {
   name: string;
   isNameValid: boolean;
@@ -27,6 +29,7 @@ export function useSaveForm(draft: ScanDraft, initialFolderId: string): SaveForm
   const { t } = useTranslation();
   const uploadQueue = useUploadQueue();
   const openFolder = useOpenFolder();
+  const scheduleSavedToast = useSavedToast();
   const { pickFolder } = useDrivePicker();
   const [defaultName] = useState(buildDefaultName);
   const [name, setName] = useState(defaultName);
@@ -41,7 +44,10 @@ export function useSaveForm(draft: ScanDraft, initialFolderId: string): SaveForm
         // The queue asks about a conflict only if the user chose the name.
         { folderId, conflictStrategy: name === defaultName ? 'rename' : 'fail' },
       ),
-    onSuccess: playLightHaptic,
+    onSuccess: (uploadId) => {
+      playLightHaptic();
+      scheduleSavedToast(uploadId);
+    },
   });
 
   return {

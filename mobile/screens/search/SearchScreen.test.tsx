@@ -1,9 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { SEARCH_RESULT_LIMIT } from '@/hooks/search';
 import { FakeApiServer } from '@dev/fakes/api/FakeApiServer';
 import { pressButton, renderApp } from '@dev/testing/renderApp';
 
-async function searchDrive(text, params?) {
+async function searchDrive(text, params?, hitCount = 1) {
   const server = new FakeApiServer();
   const file = server.drive.addFile({ name: 'Lease.pdf', pageCount: 12 });
   const hit = {
@@ -11,12 +12,12 @@ async function searchDrive(text, params?) {
     fileId: file.id,
     folderName: 'Contracts',
     nameHighlights: [],
-    page: 7,
     snippet: 'The deposit is due.',
     snippetHighlights: [{ start: 4, end: 11 }],
   };
+  const hits = Array.from({ length: hitCount }, (_, index) => ({ ...hit, page: 7 + index }));
   server.setHandler('get', '/search', ({ query }) => ({
-    items: query.get('query') === 'deposit' && !query.has('folderId') ? [hit] : [],
+    items: query.get('query') === 'deposit' && !query.has('folderId') ? hits : [],
     nextCursor: null,
   }));
   server.setHandler('get', '/files/{file_id}/preview', () => new ArrayBuffer(1));
@@ -52,4 +53,10 @@ test('a search without hits in a folder can be widened to the whole drive', asyn
   await pressButton('Search all of Drive');
 
   expect(await screen.findByRole('button', { name: 'Lease.pdf' })).toBeOnTheScreen();
+});
+
+test('a full list of hits says that it is limited', async () => {
+  await searchDrive('deposit', undefined, SEARCH_RESULT_LIMIT);
+
+  expect(await screen.findByText(/the best 50 matches/)).toBeOnTheScreen();
 });

@@ -14,9 +14,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { RecyclingList } from '@/components/ui/RecyclingList';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
 import { PlainInput } from '@/components/ui/TextField';
 import { GUTTER, MIN_TOUCH_SIZE, radii } from '@/constants/theme';
-import { useSearch } from '@/hooks/search';
+import { useIsOnline } from '@/hooks/connectivity';
+import { SEARCH_RESULT_LIMIT, useSearch } from '@/hooks/search';
 import { useAccount } from '@/hooks/session';
 import { createStyles } from '@/hooks/theme';
 import type { RootScreenProps } from '@/lib/routes';
@@ -65,6 +67,7 @@ export function SearchScreen({ route }: RootScreenProps<'Search'>): ReactElement
   const { t } = useTranslation();
   const styles = useStyles();
   const { rootFolderId } = useAccount();
+  const isOnline = useIsOnline();
   const paddingBottom = useSafeAreaInsets().bottom;
   const subfolderId = route.params?.folderId === rootFolderId ? undefined : route.params?.folderId;
   const [scopeFolderId, setScopeFolderId] = useState(subfolderId);
@@ -75,6 +78,15 @@ export function SearchScreen({ route }: RootScreenProps<'Search'>): ReactElement
   const hits = search.isPlaceholderData && !search.isFetching ? undefined : search.data;
 
   function renderPlaceholder(): ReactElement {
+    if (!isOnline) {
+      return (
+        <EmptyState
+          tile={{ icon: 'cloud-offline', isWarning: true }}
+          title={t('common.offlineTitle')}
+          message={t('search.offline')}
+        />
+      );
+    }
     if (query === '') {
       return (
         <EmptyState
@@ -105,7 +117,7 @@ export function SearchScreen({ route }: RootScreenProps<'Search'>): ReactElement
         <BackButton />
         <SearchField text={text} isSearching={search.isFetching} onChangeText={setText} />
       </HeaderBar>
-      <OfflineBanner message={t('search.offline')} />
+      {Boolean(hits?.length) && <OfflineBanner message={t('search.offline')} />}
       {subfolderId && (
         <View style={styles.filters}>
           <ToggleChip
@@ -121,12 +133,26 @@ export function SearchScreen({ route }: RootScreenProps<'Search'>): ReactElement
           data={hits}
           keyExtractor={(hit) => `${hit.fileId}:${hit.page}`}
           renderItem={({ item }) => <SearchHitRow hit={item} />}
+          ListFooterComponent={
+            hits.length < SEARCH_RESULT_LIMIT ? null : (
+              <Text
+                variant="caption"
+                color="mutedForeground"
+                align="center"
+                style={styles.limitNotice}
+              >
+                {t('search.limitReached', { limit: SEARCH_RESULT_LIMIT })}
+              </Text>
+            )
+          }
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom }}
         />
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled">{renderPlaceholder()}</ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
+          {renderPlaceholder()}
+        </ScrollView>
       )}
     </Screen>
   );
@@ -143,5 +169,7 @@ const useStyles = createStyles((palette) => ({
     backgroundColor: palette.controlFill,
   },
   input: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  placeholder: { paddingTop: 20 },
+  limitNotice: { padding: GUTTER },
   filters: { flexDirection: 'row', paddingHorizontal: GUTTER },
 }));

@@ -53,7 +53,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           <LanguageRow />
           <FormRow
             icon="link-outline"
-            label={t('account.settings.shareLinks')}
+            label={t('sharing.listTitle')}
             onPress={() => navigation.navigate('ShareLinks')}
           />
         </FormGroup>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getFileTypeTile } from '@/components/FileTypeTile';
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { CompactHeader } from '@/components/ui/Header';
@@ -11,9 +12,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { RecyclingList } from '@/components/ui/RecyclingList';
 import { Screen } from '@/components/ui/Screen';
+import { MENU_ICONS } from '@/constants/icons';
+import { useIsOnline } from '@/hooks/connectivity';
 import { useNextPageRequest } from '@/hooks/pagination';
 import { useServices } from '@/hooks/services';
 import { type ShareLink, useShareLinks } from '@/hooks/shareLinks';
+import { showErrorToast } from '@/hooks/toasts';
 import { formatDate, joinDetails } from '@/lib/formatting';
 import type { RootScreenProps } from '@/lib/routes';
 import type { MenuAction } from '@/lib/services/system/types';
@@ -26,21 +30,24 @@ function ShareLinkRow({ link }: { link: ShareLink }): ReactElement {
   const { shareUrl } = useServices();
   const copyLink = useCopyLink();
   const { confirmRevocation, isRevoking } = useRevokeConfirmation(link);
+  const isOnline = useIsOnline();
+  const handleCopy = (): void => void copyLink(link.url).catch(showErrorToast);
   const actions: MenuAction[] = [
     {
       title: t('sharing.copy'),
       icon: { name: 'link-outline', symbol: 'link' },
-      onSelect: () => copyLink(link.url),
+      onSelect: handleCopy,
     },
     {
       title: t('sharing.share'),
-      icon: { name: 'share-outline', symbol: 'square.and.arrow.up' },
-      onSelect: () => shareUrl(link.url),
+      icon: MENU_ICONS.share,
+      onSelect: () => shareUrl(link.url).catch(showErrorToast),
     },
     {
       title: t('sharing.revoke'),
       icon: { name: 'close-circle-outline', symbol: 'xmark.circle' },
       isDestructive: true,
+      isDisabled: !isOnline,
       onSelect: confirmRevocation,
     },
   ];
@@ -54,14 +61,14 @@ function ShareLinkRow({ link }: { link: ShareLink }): ReactElement {
       )}
       controls={
         <MenuButton
-          label={t('common.more')}
+          label={t('drive.actions.label', { name: link.targetName })}
           color="mutedForeground"
           actions={actions}
           isLoading={isRevoking}
         />
       }
       longPressActions={actions}
-      onPress={() => copyLink(link.url)}
+      onPress={handleCopy}
     />
   );
 }
@@ -74,6 +81,7 @@ export function ShareLinksScreen({ navigation }: RootScreenProps<'ShareLinks'>):
   return (
     <Screen>
       <CompactHeader title={t('sharing.listTitle')} />
+      {links.data && <OfflineBanner message={t('sharing.listOffline')} />}
       {!links.data && <QueryFallback query={links} />}
       {links.data?.length === 0 && (
         <EmptyState

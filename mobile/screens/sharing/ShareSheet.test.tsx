@@ -90,3 +90,13 @@ test('creating a link is disabled offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Copy link' })).toBeDisabled();
 });
+
+test('pressing an active link copies it again', async () => {
+  const { services } = await renderSheet();
+  await copyLink();
+  const [url] = services.copiedTexts;
+
+  await pressButton('Expires in 7 days');
+
+  expect(services.copiedTexts).toEqual([url, url]);
+});

@@ -32,22 +32,29 @@ const MAX_CONTENT_HEIGHT_RATIO = 0.68;
 function ActiveLinkRow({ link }: { link: ShareLink }): ReactElement {
   const { t } = useTranslation();
   const { confirmRevocation, isRevoking } = useRevokeConfirmation(link);
+  const copyLink = useCopyLink();
+  const isOnline = useIsOnline();
   return (
-    <FormRow
-      icon="link-outline"
-      label={describeExpiry(link)}
-      description={t('sharing.createdOn', { date: formatDate(link.createdAt) })}
-      accessory={
-        <Button
-          isCompact
-          variant="plain"
-          label={t('sharing.revoke')}
-          isLoading={isRevoking}
-          onPress={confirmRevocation}
-          style={styles.revokeButton}
+    <View style={styles.linkRow}>
+      <View style={styles.linkDetails}>
+        <FormRow
+          icon="copy-outline"
+          label={describeExpiry(link)}
+          description={t('sharing.createdOn', { date: formatDate(link.createdAt) })}
+          trailingIcon={null}
+          onPress={() => copyLink(link.url).catch(showErrorToast)}
         />
-      }
-    />
+      </View>
+      <Button
+        isCompact
+        variant="plain"
+        label={t('sharing.revoke')}
+        isDisabled={!isOnline}
+        isLoading={isRevoking}
+        onPress={confirmRevocation}
+        style={styles.revokeButton}
+      />
+    </View>
   );
 }
 
@@ -152,5 +159,7 @@ const styles = StyleSheet.create({
   expiry: { gap: 6 },
   buttons: { flexDirection: 'row', gap: 10 },
   button: { flex: 1, paddingHorizontal: 12 },
-  revokeButton: { paddingHorizontal: 0 },
+  linkRow: { flexDirection: 'row', alignItems: 'center' },
+  linkDetails: { flex: 1 },
+  revokeButton: { paddingLeft: 0 },
 });

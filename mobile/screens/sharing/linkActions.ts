@@ -5,6 +5,7 @@ import { showDialog } from '@/hooks/dialogs';
 import { useServices } from '@/hooks/services';
 import { type ShareLink, useRevokeShareLink } from '@/hooks/shareLinks';
 import { showToast } from '@/hooks/toasts';
+import { abbreviateName } from '@/lib/drive/items';
 import { i18n } from '@/lib/i18n';
 
 export function describeExpiry({ expiresAt }: ShareLink): string {
@@ -30,7 +31,7 @@ export function useRevokeConfirmation(link: ShareLink): {
   const revokeLink = useRevokeShareLink(link.id);
   const confirmRevocation = async (): Promise<void> => {
     const isConfirmed = await showDialog({
-      title: t('sharing.revokeTitle', { name: link.targetName }),
+      title: t('sharing.revokeTitle', { name: abbreviateName(link.targetName) }),
       message: t('sharing.revokeMessage'),
       confirmLabel: t('sharing.revokeConfirm'),
     });

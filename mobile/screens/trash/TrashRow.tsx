@@ -5,6 +5,7 @@ import { FileTypeTile } from '@/components/FileTypeTile';
 import { MenuButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { MENU_ICONS } from '@/constants/icons';
 import { useIsOnline } from '@/hooks/connectivity';
 import { showDialog } from '@/hooks/dialogs';
 import type { TrashActions } from '@/hooks/trash';
@@ -39,7 +40,7 @@ export function TrashRow({
     },
     {
       title: t('drive.trash.purge'),
-      icon: { name: 'trash-outline', symbol: 'trash' },
+      icon: MENU_ICONS.trash,
       isDestructive: true,
       isDisabled,
       onSelect: () => void purgeEntry(item),

@@ -254,3 +254,10 @@ describe('actions', () => {
     );
   });
 });
+
+test('a task has a checkbox in front of its text', async () => {
+  await renderChat({ answer: { text: '- [x] Sign the lease' } });
+
+  expect(screen.getByRole('img', { name: 'Done' })).toBeOnTheScreen();
+  expect(screen.getByText('Sign the lease')).toBeOnTheScreen();
+});

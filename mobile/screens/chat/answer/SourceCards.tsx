@@ -52,8 +52,8 @@ function SourceCard({ citation }: { citation: Citation }): ReactElement {
         {!fileGone && <Icon name="chevron-forward" size={16} color="mutedForeground" />}
       </View>
       {snippet !== '' && (
-        <Text variant="caption" color="mutedForeground" numberOfLines={3}>
-          {t('chat.quotation', { text: snippet })}
+        <Text variant="caption" color="mutedForeground" numberOfLines={4}>
+          {sheetRange ? snippet : t('chat.quotation', { text: snippet })}
         </Text>
       )}
       {location && (

@@ -119,13 +119,15 @@ export function DraftAttachments({
   attachments: DraftAttachment[];
 }): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
+  const scrollToEnd = (): void => scrollRef.current?.scrollToEnd({ animated: false });
   return (
     <ScrollView
       ref={scrollRef}
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      onLayout={scrollToEnd}
+      onContentSizeChange={scrollToEnd}
       style={styles.scrollView}
       contentContainerStyle={styles.row}
     >

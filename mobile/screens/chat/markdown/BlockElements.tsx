@@ -27,29 +27,6 @@ export function Blockquote({ children }: { children: ReactNode }): ReactElement 
   return <View style={useStyles().blockquote}>{children}</View>;
 }
 
-/** Without `startNumber` the list has bullets. */
-export function List({
-  items,
-  startNumber,
-}: {
-  items: ReactNode[];
-  startNumber: number | null;
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.list}>
-      {items.map((item, index) => (
-        <View key={index} style={styles.listItem}>
-          <Text color="mutedForeground" align="right" style={styles.listMarker}>
-            {startNumber === null ? '•' : `${startNumber + index}.`}
-          </Text>
-          <View style={styles.listItemContent}>{item}</View>
-        </View>
-      ))}
-    </View>
-  );
-}
-
 export function CodeBlock({
   code,
   language,
@@ -85,10 +62,6 @@ export function CodeBlock({
 const useStyles = createStyles((palette) => ({
   heading: { marginTop: 4 },
   blockquote: { gap: 8, paddingLeft: 12, borderLeftWidth: 3, borderLeftColor: palette.border },
-  list: { gap: 6 },
-  listItem: { flexDirection: 'row', gap: 8 },
-  listMarker: { minWidth: 14, fontVariant: ['tabular-nums'] },
-  listItemContent: { flex: 1, gap: 6 },
   codeBlock: {
     borderRadius: radii.input,
     overflow: 'hidden',

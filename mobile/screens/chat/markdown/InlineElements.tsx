@@ -12,9 +12,12 @@ import { createStyles } from '@/hooks/theme';
 import { parseWebHost, splitMarkers } from '@/lib/chat/markdown';
 import type { Citation } from '@/lib/chat/types';
 
+import { IsTaskContext, removeCheckbox } from './tasks';
 import { useOpenCitation } from '../sources';
 
 const CAP_HEIGHT = 12;
+// Without it a line can break in front of an inline view, even after a no-break space.
+const WORD_JOINER = '\u2060';
 export const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
 /** Null while the answer streams: its citations arrive after the text. */
@@ -28,22 +31,26 @@ function CitationMarker({ number }: { number: number }): ReactNode {
   const citation = citations?.find((candidate) => candidate.number === number);
   if (citations && !citation) return `[${number}]`;
   return (
-    <View style={styles.markerAnchor}>
-      <Touchable
-        label={t('chat.source', { number })}
-        disabled={!citation}
-        hitSlop={(MIN_TOUCH_SIZE - CITATION_NUMBER_SIZE) / 2}
-        onPress={() => citation && openCitation(citation)}
-        style={styles.marker}
-      >
-        <CitationNumber number={number} />
-      </Touchable>
-    </View>
+    <>
+      {WORD_JOINER}
+      <View style={styles.markerAnchor}>
+        <Touchable
+          label={t('chat.source', { number })}
+          disabled={!citation}
+          hitSlop={(MIN_TOUCH_SIZE - CITATION_NUMBER_SIZE) / 2}
+          onPress={() => citation && openCitation(citation)}
+          style={styles.marker}
+        >
+          <CitationNumber number={number} />
+        </Touchable>
+      </View>
+    </>
   );
 }
 
 export function TextWithMarkers({ children }: { children: string }): ReactNode {
-  return splitMarkers(children).map((part, index) =>
+  const text = use(IsTaskContext) ? removeCheckbox(children) : children;
+  return splitMarkers(text).map((part, index) =>
     typeof part === 'string' ? part : <CitationMarker key={index} number={part} />,
   );
 }

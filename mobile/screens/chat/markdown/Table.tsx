@@ -1,10 +1,4 @@
-import {
-  Children,
-  isValidElement,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { PixelRatio, ScrollView, StyleSheet, type TextStyle, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -12,18 +6,12 @@ import { radii } from '@/constants/theme';
 import { createStyles } from '@/hooks/theme';
 import { isNumericColumn } from '@/lib/chat/markdown';
 
+import { extractText } from './extractText';
+
 const CELL_PADDING = 10;
 const CHARACTER_WIDTH = 8.6;
 const MAX_LINE_LENGTH = 24;
 const WRAPPED_LINE_SHARE = 0.6;
-
-function extractText(node: ReactNode): string {
-  return Children.toArray(node)
-    .map((child) =>
-      isValidElement<PropsWithChildren>(child) ? extractText(child.props.children) : String(child),
-    )
-    .join('');
-}
 
 function findMaxLength(texts: string[]): number {
   return Math.max(1, ...texts.map((text) => text.length));

@@ -7,8 +7,9 @@ import { Separator } from '@/components/ui/Separator';
 import { Text } from '@/components/ui/Text';
 import { fontWeights } from '@/constants/theme';
 
-import { Blockquote, CodeBlock, Heading, List } from './BlockElements';
+import { Blockquote, CodeBlock, Heading } from './BlockElements';
 import { CodeSpan, ImageLabel, Link, TextWithMarkers } from './InlineElements';
+import { List } from './List';
 import { Table } from './Table';
 
 const LINE_BREAK_TAG_PATTERN = /^<br\s*\/?>$/i;

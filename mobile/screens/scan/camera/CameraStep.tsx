@@ -9,7 +9,6 @@ import { Screen } from '@/components/ui/Screen';
 import { darkPalette, fileTypeColors, radii } from '@/constants/theme';
 import { useCameraAccess } from '@/hooks/scans';
 import { useServices } from '@/hooks/services';
-import { usePalette } from '@/hooks/theme';
 import { showToast } from '@/hooks/toasts';
 import { playLightHaptic } from '@/lib/haptics';
 import type { ScanDraft } from '@/lib/scan/draft';
@@ -45,7 +44,7 @@ function CameraFailure({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
-      tile={{ icon: 'warning', tint: usePalette().warning }}
+      tile={{ icon: 'warning', isWarning: true }}
       title={t('scan.camera.failedTitle')}
       message={t('scan.camera.failedMessage')}
       action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
