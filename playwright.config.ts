@@ -21,6 +21,7 @@ export default defineConfig({
     ...['en-GB', 'de-AT'].map((locale) => ({
       name: `screenshots-${locale.slice(0, 2)}`,
       testDir: 'e2e/screenshots',
+      fullyParallel: true,
       use: { locale, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
     })),
   ],

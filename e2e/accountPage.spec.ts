@@ -2,28 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
+import { addVirtualAuthenticator } from './support/authenticators';
 import { test } from './support/fixtures';
+import { buildServerUrl } from './support/serverUrl';
 import { createCredentials, type Credentials } from './support/TestAccount';
 
-/** Passkeys are bound to the host name of the server's public URL. */
-function buildServerUrl(path: string): string {
-  const url = new URL(path, process.env.E2E_API_URL);
-  url.hostname = 'localhost';
-  return url.href;
-}
-
 async function addPasskey(page: Page, { email, password }: Credentials): Promise<void> {
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('WebAuthn.enable');
-  await devTools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
+  await addVirtualAuthenticator(page);
   await page.goto(buildServerUrl('/account/passkeys'));
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Password').fill(password);

@@ -1,20 +1,14 @@
-import { execFileSync } from 'node:child_process';
-
 import type { Page } from '@playwright/test';
 
 import { SESSION_STORAGE_KEY } from '@/constants/storageKeys';
 import type { AuthSessionRequest } from '@/lib/services/account/types';
 
+import { addVirtualAuthenticator, generateOneTimeCode } from './support/authenticators';
 import { expect, getButton, test } from './support/fixtures';
 import { expectRootFolder, signInWithPassword, submitCredentials } from './support/signIn';
 import { createCredentials } from './support/TestAccount';
 
 const TOTP_SECRET = 'JBSWY3DPEHPK3PXPJBSWY3DPEHPK3PXP';
-
-function generateOneTimeCode() {
-  const script = `import pyotp; print(pyotp.TOTP('${TOTP_SECRET}').now())`;
-  return execFileSync('server/.venv/bin/python', ['-c', script], { encoding: 'utf8' }).trim();
-}
 
 function readStoredSession(page: Page) {
   return page.evaluate((key) => localStorage.getItem(key), SESSION_STORAGE_KEY);
@@ -24,17 +18,7 @@ function readStoredSession(page: Page) {
 async function installAuthBrowser(page: Page, email: string) {
   await page.exposeFunction('openAuthSession', async ({ url, redirectUri }: AuthSessionRequest) => {
     const authPage = await page.context().newPage();
-    const devTools = await page.context().newCDPSession(authPage);
-    await devTools.send('WebAuthn.enable');
-    const { authenticatorId } = await devTools.send('WebAuthn.addVirtualAuthenticator', {
-      options: {
-        protocol: 'ctap2',
-        transport: 'internal',
-        hasResidentKey: true,
-        hasUserVerification: true,
-        isUserVerified: true,
-      },
-    });
+    const { devTools, authenticatorId } = await addVirtualAuthenticator(authPage);
     const credentialUrl = new URL('/dev/passkey/credential', url).href;
     const credential = await (await page.request.get(credentialUrl, { params: { email } })).json();
     await devTools.send('WebAuthn.addCredential', { authenticatorId, credential });
@@ -94,7 +78,7 @@ test('the current one-time code opens the root folder', async ({ page, t }) => {
   await page.goto('/');
   await submitCredentials(page, t, await createCredentials({ totpSecret: TOTP_SECRET }));
 
-  await page.getByLabel('Six-digit code').fill(generateOneTimeCode());
+  await page.getByLabel('Six-digit code').fill(generateOneTimeCode(TOTP_SECRET));
 
   await expectRootFolder(page, t);
 });

@@ -1,15 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { expect, getButton, test } from '../support/fixtures';
+import { expect, getButton } from '../support/fixtures';
+import { mockErrorResponse } from '../support/routes';
+import { test } from '../support/screenshots';
 import { submitCredentials } from '../support/signIn';
 import { createCredentials } from '../support/TestAccount';
-
-function scrollToTop(locator: Locator) {
-  return locator.evaluate((element) => {
-    element.style.scrollMarginTop = '28px';
-    element.scrollIntoView();
-  });
-}
 
 function overrideProfile(page: Page, fields: object, hostingFields: object = {}) {
   return page.route('**/me', async (route) => {
@@ -19,15 +14,16 @@ function overrideProfile(page: Page, fields: object, hostingFields: object = {})
   });
 }
 
-function failRoute(page: Page, path: string, status: number, json: object) {
-  return page.route(`**${path}`, (route) => route.fulfill({ status, json }));
-}
-
 test('sign-in', async ({ page, t, captureScreen }) => {
   const credentials = await createCredentials({ totpSecret: 'A'.repeat(32) });
   await page.goto('/');
   await expect(page.getByText(t('account.signIn.noTracking'))).toBeVisible();
   await captureScreen('sign-in-email');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(t('account.signIn.offline'))).toBeVisible();
+  await captureScreen('sign-in-offline');
+  await page.context().setOffline(false);
 
   await submitCredentials(page, t, { ...credentials, password: 'wrong password' });
   await expect(page.getByText(t('errors.invalid_credentials'))).toBeVisible();
@@ -44,7 +40,10 @@ test('sign-in', async ({ page, t, captureScreen }) => {
   await expect(page.getByText(t('errors.invalid_code'))).toBeVisible();
   await captureScreen('sign-in-wrong-code');
 
-  await failRoute(page, '/auth/2fa', 423, { code: 'account_locked', retryAfterSeconds: 900 });
+  await mockErrorResponse(page, '**/auth/2fa', 423, {
+    code: 'account_locked',
+    retryAfterSeconds: 900,
+  });
   await getButton(page, t('account.signIn.oneTimeCode.alternative')).click();
   await page.getByRole('textbox').fill('k7mq2-x9fhd');
   await getButton(page, t('account.signIn.submit')).click();
@@ -58,9 +57,7 @@ test('settings and hosting', async ({ page, t, sampleAccount, openApp, captureSc
   await expect(page.getByText(sampleAccount.credentials.email)).toBeVisible();
   await captureScreen('settings-top');
 
-  await scrollToTop(getButton(page, t('account.signOut.action')));
-  await expect(getButton(page, t('account.signOut.action'))).toBeInViewport();
-  await captureScreen('settings-bottom');
+  await captureScreen('settings-bottom', getButton(page, t('account.signOut.action')));
 
   await getButton(page, t('account.signOut.action')).click();
   await expect(page.getByRole('dialog')).toBeVisible();
@@ -74,11 +71,14 @@ test('settings and hosting', async ({ page, t, sampleAccount, openApp, captureSc
   await expect(page.getByText(t('account.hosting.title'))).toBeVisible();
   await captureScreen('hosting-top');
 
-  for (const section of ['storage', 'assistant'] as const) {
-    const heading = page.getByText(t(`account.hosting.${section}.title`));
-    await scrollToTop(heading);
-    await expect(heading).toBeInViewport();
-    await captureScreen(`hosting-${section}`);
+  const anchorTexts = {
+    storage: t('account.hosting.storage.encryptedDetails'),
+    keys: t('account.hosting.keys.accountKey'),
+    assistant: t('account.hosting.transfers.withWebSearch.summary'),
+    operator: t('account.hosting.imprint'),
+  };
+  for (const [section, text] of Object.entries(anchorTexts)) {
+    await captureScreen(`hosting-${section}`, page.getByText(text));
   }
 });
 
@@ -98,6 +98,7 @@ test('another country, almost full and offline', async ({
   await page.context().setOffline(true);
   await expect(page.getByText(t('account.settings.offline'))).toBeVisible();
   await captureScreen('settings-offline');
+  await captureScreen('settings-almost-full', page.getByText(t('account.storage.almostFull')));
 
   await getButton(page, /Leipzig/).click();
   await expect(page.getByText(t('account.hosting.title'))).toBeVisible();
@@ -117,7 +118,7 @@ test('settings while loading and after an error', async ({
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen('settings-loading');
 
-  await failRoute(page, '/me', 503, { code: 'service_unavailable' });
+  await mockErrorResponse(page, '**/me', 503, { code: 'service_unavailable' });
   await page.reload();
   await getButton(page, t('common.settings')).click();
   await expect(getButton(page, t('common.retry'))).toBeVisible();
@@ -151,7 +152,7 @@ test('data deletion', async ({ page, t, account, openApp, captureScreen }) => {
   await passwordInput.fill('wrong password');
   await getButton(page, t('account.deletion.submit')).click();
   await expect(page.getByText(t('account.deletion.wrongPassword'))).toBeVisible();
-  await captureScreen('deletion-wrong-password');
+  await captureScreen('deletion-wrong-password', passwordInput);
 
   const request = { id: 'request', requestedAt: new Date().toISOString(), state: 'processing' };
   await page.route('**/me/deletion-request', (route) => route.fulfill({ json: request }));

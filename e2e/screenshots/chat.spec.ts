@@ -1,13 +1,17 @@
-import type { Page, Route } from '@playwright/test';
-
 import type { Message } from '@/lib/chat/types';
 import { buildCitation, buildMessage, buildWebCitation } from '@dev/fakes/api/chatRecords';
 
-import { mockThread, openChat, openChatsTab } from '../support/chat';
-import { expect, getButton, selectMenuItem, test } from '../support/fixtures';
+import { listLatestMessages, mockThread, openChat, openChatsTab } from '../support/chat';
+import { expect, getButton, selectMenuItem } from '../support/fixtures';
 import { createPdf } from '../support/pdf';
+import { mockErrorResponse, overrideResponse, suspendRequests } from '../support/routes';
+import { test } from '../support/screenshots';
 
 const LEASE_CHAT = 'Ending the office lease';
+const QUESTION = buildMessage({ role: 'user', text: 'How do we give notice?' });
+const TASK_LIST = `- [x] Check the notice period [1]
+- [ ] Send the notice by **registered post** before the end of the quarter
+- [ ] Return all keys`;
 const MARKDOWN = `## Notice periods
 
 | Contract | Notice | Monthly cost | Next possible end |
@@ -28,6 +32,7 @@ const MARKDOWN = `## Notice periods
 
 const ANSWERS_BY_STATE: Record<string, Partial<Message>> = {
   markdown: { text: MARKDOWN, citations: [buildCitation()] },
+  tasks: { text: TASK_LIST, citations: [buildCitation()] },
   waiting: { state: 'streaming', phase: 'waiting_for_attachment' },
   streaming: {
     state: 'streaming',
@@ -49,11 +54,57 @@ const ANSWERS_BY_STATE: Record<string, Partial<Message>> = {
   },
 };
 
-async function overrideResponse(page: Page, urlPattern: string, fields: object) {
-  await page.route(urlPattern, async (route) =>
-    route.fulfill({ json: { ...(await (await route.fetch()).json()), ...fields } }),
-  );
+for (const [screenName, urlPattern] of [
+  ['chats', '**/chats'],
+  ['chat', '**/chats/*/messages?*'],
+]) {
+  test(`${screenName} loading and error`, async ({
+    page,
+    sampleAccount,
+    openApp,
+    t,
+    captureScreen,
+  }) => {
+    const abortRequests = await suspendRequests(page, urlPattern);
+    await openApp(sampleAccount);
+    await (screenName === 'chats' ? openChatsTab(page) : openChat(page, LEASE_CHAT));
+    await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
+    await captureScreen(`${screenName}-loading`);
+    abortRequests();
+    await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+    await captureScreen(`${screenName}-error`);
+  });
 }
+
+for (const [state, answer] of Object.entries(ANSWERS_BY_STATE)) {
+  test(`answer: ${state}`, async ({ page, sampleAccount, openApp, captureScreen }) => {
+    await mockThread(page, [QUESTION, buildMessage(answer)]);
+    await openApp(sampleAccount);
+    await openChat(page, LEASE_CHAT);
+    await expect(page.getByText(QUESTION.text)).toBeVisible();
+    await captureScreen(`chat-${state}`);
+  });
+}
+
+test('web search', async ({ page, account, openApp, t, captureScreen }) => {
+  await openApp(account);
+  await openChat(page, t('chat.newChat'));
+  await page.getByRole('switch', { name: t('chat.webSearch') }).click();
+  await page.getByLabel(t('chat.questionLabel')).fill('What is the VAT rate in Austria?');
+  await getButton(page, t('chat.send')).click();
+  await expect(getButton(page, t('chat.regenerate'))).toBeVisible();
+  await captureScreen('chat-web-search');
+
+  await getButton(page, t('chat.source', { number: 1 })).click();
+  await expect(page.frameLocator('iframe').locator('body')).not.toBeEmpty();
+  await captureScreen('chat-web-page');
+
+  await getButton(page, t('common.close')).click();
+  const [answer] = await listLatestMessages(account);
+  await account.http.delete(`/chats/${answer.chatId}`);
+  await expect(page.getByText(t('chat.goneTitle'))).toBeVisible();
+  await captureScreen('chat-deleted');
+});
 
 test.describe('sample account', () => {
   test.beforeEach(({ sampleAccount, openApp }) => openApp(sampleAccount));
@@ -73,22 +124,6 @@ test.describe('sample account', () => {
     await expect(page.getByText(t('chat.listOffline'))).toBeVisible();
     await captureScreen('chats-offline');
   });
-
-  for (const [screenName, urlPattern] of [
-    ['chats', '**/chats'],
-    ['chat', '**/chats/*/messages?*'],
-  ]) {
-    test(`${screenName} loading and error`, async ({ page, t, captureScreen }) => {
-      const pendingRoute = new Promise<Route>((resolve) => void page.route(urlPattern, resolve));
-      await (screenName === 'chats' ? openChatsTab(page) : openChat(page, LEASE_CHAT));
-      await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
-      await captureScreen(`${screenName}-loading`);
-      await page.route(urlPattern, (route) => route.abort());
-      await (await pendingRoute).abort();
-      await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
-      await captureScreen(`${screenName}-error`);
-    });
-  }
 
   test('cited answer', async ({ page, context, t, captureScreen }) => {
     await openChat(page, LEASE_CHAT);
@@ -128,22 +163,21 @@ test.describe('sample account', () => {
     await captureScreen('chat-empty-hub');
   });
 
-  for (const [state, answer] of Object.entries(ANSWERS_BY_STATE)) {
-    test(`answer: ${state}`, async ({ page, captureScreen }) => {
-      const question = buildMessage({ role: 'user', text: 'How do we give notice?' });
-      await mockThread(page, [question, buildMessage(answer)]);
-      await openChat(page, LEASE_CHAT);
-      await expect(page.getByText(question.text)).toBeVisible();
-      await captureScreen(`chat-${state}`);
-    });
-  }
+  test('attachments from Drive', async ({ page, t, captureScreen }) => {
+    await openChat(page, t('chat.newChat'));
+    await selectMenuItem(page, t('chat.addAttachment'), t('chat.fromDrive'));
+    await page.getByRole('checkbox', { name: 'Budget 2027.xlsx' }).click();
+    await captureScreen('chat-attachment-picker', page.getByRole('checkbox', { checked: true }));
+
+    await getButton(page, t('chat.attach')).click();
+    await expect(page.getByText(t('chat.welcome.spreadsheet.title'))).toBeVisible();
+    await captureScreen('chat-attached');
+  });
 
   for (const state of ['stale', 'indexing', 'failed', 'removed'] as const) {
     test(`hub: ${state}`, async ({ page, t, captureScreen }) => {
       await (state === 'removed'
-        ? page.route('**/hubs/*', (route) =>
-            route.fulfill({ status: 404, json: { code: 'not_found' } }),
-          )
+        ? mockErrorResponse(page, '**/hubs/*', 404, { code: 'not_found' })
         : overrideResponse(page, '**/hubs/*', { state, indexedFiles: 3 }));
       await openChat(page, LEASE_CHAT);
       await expect(page.getByText(t(`chat.hubBanners.${state}.title`))).toBeVisible();
@@ -177,9 +211,7 @@ test('first chat with attachments', async ({ page, account, openApp, t, captureS
   ).not.toHaveAttribute('aria-valuenow', '0');
   await captureScreen('chat-uploading');
 
-  await page.route('**/uploads', (route) =>
-    route.fulfill({ status: 413, json: { code: 'quota_exceeded' } }),
-  );
+  await mockErrorResponse(page, '**/uploads', 413, { code: 'quota_exceeded' });
   await attachPdf('Floor plan.pdf');
   await expect(getButton(page, t('chat.retryUpload', { name: 'Floor plan.pdf' }))).toBeVisible();
   await captureScreen('chat-upload-failed');

@@ -4,8 +4,10 @@ import dayjs from 'dayjs';
 import type { DriveFile } from '@/lib/drive/items';
 import type { ItemPage } from '@/lib/drive/listings';
 
-import { expect, getButton, selectMenuItem, test } from '../support/fixtures';
+import { expect, getButton, selectMenuItem } from '../support/fixtures';
 import { createPdf } from '../support/pdf';
+import { suspendRequests } from '../support/routes';
+import { test } from '../support/screenshots';
 import type { TestAccount } from '../support/TestAccount';
 
 const ITEMS_URL = '**/folders/*/items?*';
@@ -151,8 +153,8 @@ test('file states and dialogs', async ({ page, account, openApp, captureScreen, 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
-test('loading', async ({ page, account, openApp, captureScreen, t }) => {
-  await page.route(ITEMS_URL, () => undefined);
+test('loading and error', async ({ page, account, openApp, captureScreen, t }) => {
+  const abortRequests = await suspendRequests(page, ITEMS_URL);
   await openApp(account);
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen('drive-loading');
@@ -160,13 +162,22 @@ test('loading', async ({ page, account, openApp, captureScreen, t }) => {
   await getButton(page, t('drive.showGrid')).click();
   await expect(getButton(page, t('drive.showList'))).toBeVisible();
   await captureScreen('drive-loading-grid');
-});
 
-test('error', async ({ page, account, openApp, captureScreen, t }) => {
-  await page.route(ITEMS_URL, (route) => route.abort());
-  await openApp(account);
+  abortRequests();
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await captureScreen('drive-error');
+});
+
+test('trash loading and error', async ({ page, account, openApp, captureScreen, t }) => {
+  const abortRequests = await suspendRequests(page, TRASH_URL);
+  await openApp(account);
+  await getButton(page, t('drive.trash.title')).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('trash-loading');
+
+  abortRequests();
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await captureScreen('trash-error');
 });
 
 test('trash', async ({ page, context, account, openApp, captureScreen, t }) => {

@@ -1,6 +1,8 @@
 import { buildHub } from '@dev/fakes/api/hubs';
 
-import { expect, getButton, test } from '../support/fixtures';
+import { expect, getButton } from '../support/fixtures';
+import { mockErrorResponse, suspendRequests } from '../support/routes';
+import { test } from '../support/screenshots';
 
 const SKIPPED_FILES = [
   {
@@ -27,6 +29,7 @@ const HUBS = [
   }),
   buildHub({ name: 'Receipts', state: 'stale', totalFiles: 138, pageCount: 171 }),
   buildHub({ name: 'Insurance', state: 'failed', pageCount: 10_412, excessPageCount: 412 }),
+  buildHub({ name: 'Tax 2027', indexedFiles: 0, totalFiles: 0, pageCount: 0 }),
 ];
 
 test('states', async ({ page, account, openApp, t, captureScreen }) => {
@@ -38,26 +41,39 @@ test('states', async ({ page, account, openApp, t, captureScreen }) => {
   await page.getByRole('tab', { name: t('common.hubs') }).click();
   await expect(getButton(page, 'Contracts')).toBeVisible();
   await captureScreen('hubs-list');
+  await captureScreen('hubs-list-end', getButton(page, t('hubs.openFolder')));
 
   await getButton(page, t('hubs.details', { name: 'Contracts' })).click();
   await expect(getButton(page, 'Archive.zip')).toBeVisible();
   await captureScreen('hubs-details');
 
-  await page.context().setOffline(true);
   await getButton(page, t('hubs.remove')).click();
   await expect(page.getByRole('dialog')).toBeVisible();
-  await captureScreen('hubs-offline-remove');
+  await captureScreen('hubs-remove');
+
+  await getButton(page, t('common.cancel')).click();
+  await page.context().setOffline(true);
+  await expect(getButton(page, t('hubs.remove'))).toBeDisabled();
+  await captureScreen('hubs-details-offline');
+
+  await getButton(page, t('common.back')).click();
+  await captureScreen('hubs-offline', getButton(page, 'Contracts'));
+
+  await page.context().setOffline(false);
+  await mockErrorResponse(page, '**/hubs/*', 404, { code: 'not_found' });
+  await getButton(page, 'Tax 2026').click();
+  await expect(page.getByText(t('hubs.goneTitle'))).toBeVisible();
+  await captureScreen('hubs-gone');
 });
 
 test('empty, loading and error', async ({ page, account, openApp, t, captureScreen }) => {
-  const pendingRoute = new Promise((resolve) => page.route('**/hubs', resolve));
+  const abortRequests = await suspendRequests(page, '**/hubs');
   await openApp(account);
   await page.getByRole('tab', { name: t('common.hubs') }).click();
   await expect(page.getByText(t('hubs.tagline'))).toBeVisible();
   await captureScreen('hubs-loading');
 
-  await page.route('**/hubs', (route) => route.abort());
-  await (await pendingRoute).abort();
+  abortRequests();
   await expect(getButton(page, t('common.retry'))).toBeVisible();
   await captureScreen('hubs-error');
 

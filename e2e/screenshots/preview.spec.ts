@@ -1,4 +1,6 @@
-import { expect, getButton, test } from '../support/fixtures';
+import { expect, getButton } from '../support/fixtures';
+import { mockErrorResponse, overrideResponse } from '../support/routes';
+import { test } from '../support/screenshots';
 
 const FILE_URL = /\/files\/[\w-]+$/;
 
@@ -21,6 +23,11 @@ test('documents', async ({ page, sampleAccount, openApp, t, captureScreen }) => 
   await getButton(page, t('preview.download')).click();
   await expect(page.getByText(t('preview.downloading'))).toBeVisible();
   await captureScreen('preview-downloading');
+
+  await getButton(page, t('common.cancel')).click();
+  await page.context().setOffline(true);
+  await expect(page.getByText(t('preview.offline'))).toBeVisible();
+  await captureScreen('preview-offline');
 });
 
 test('citation', async ({ page, sampleAccount, openApp, t, captureScreen }) => {
@@ -64,13 +71,9 @@ test('states', async ({ page, sampleAccount, openApp, t, captureScreen }) => {
   ] as const;
   await page.route('**/preview', () => undefined);
   for (const [name, fields, heading] of states) {
-    await page.route(FILE_URL, async (route) =>
-      route.fulfill(
-        fields
-          ? { json: { ...(await (await route.fetch()).json()), ...fields } }
-          : { status: 404, json: { code: 'not_found' } },
-      ),
-    );
+    await (fields
+      ? overrideResponse(page, FILE_URL, fields)
+      : mockErrorResponse(page, FILE_URL, 404, { code: 'not_found' }));
     await openApp(sampleAccount);
     await getButton(page, 'Meeting notes.docx').click();
     await expect(page.getByRole('heading', { name: heading })).toBeVisible();

@@ -1,5 +1,6 @@
-import { expect, getButton, test } from '../support/fixtures';
+import { expect, getButton } from '../support/fixtures';
 import { capturePages, openScan, setCameraState, startDrag } from '../support/scan';
+import { test } from '../support/screenshots';
 
 test('camera', async ({ page, account, openApp, captureScreen, t }) => {
   await page.clock.install();

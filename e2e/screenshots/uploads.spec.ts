@@ -1,5 +1,6 @@
-import { expect, getButton, selectMenuItem, test } from '../support/fixtures';
+import { expect, getButton, selectMenuItem } from '../support/fixtures';
 import { createPdf } from '../support/pdf';
+import { test } from '../support/screenshots';
 import { createCredentials, TestAccount } from '../support/TestAccount';
 import { createFile, createRandomFile, limitUploadSpeed, pickFiles } from '../support/uploads';
 

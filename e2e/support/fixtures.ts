@@ -7,10 +7,6 @@ import devAccounts from '@dev/accounts.json';
 
 import { createCredentials, type Credentials, TestAccount } from './TestAccount';
 
-const SCREEN_SIZES = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-];
 // Chromium logs every failed request, including the expected ones.
 const FAILED_REQUEST_PATTERN =
   /Failed to load resource|WebSocket connection|Disconnected from Metro/;
@@ -24,8 +20,6 @@ interface Fixtures {
   openApp: (account: TestAccount) => Promise<void>;
   /** Translates into the language of the project. */
   t: TFunction;
-  /** Saves the current screen to screenshots/, in both colour schemes and at both sizes. */
-  captureScreen: (name: string) => Promise<void>;
 }
 
 export const test = base.extend<Fixtures>({
@@ -54,19 +48,6 @@ export const test = base.extend<Fixtures>({
     }),
   t: async ({ locale }, provide) =>
     provide(await createInstance().init({ ...translationOptions, lng: locale })),
-  captureScreen: ({ page, locale }, provide) =>
-    provide(async (name) => {
-      for (const size of SCREEN_SIZES) {
-        await page.setViewportSize(size);
-        for (const colorScheme of ['dark', 'light'] as const) {
-          await page.emulateMedia({ colorScheme });
-          await page.waitForTimeout(300);
-          await page.screenshot({
-            path: `screenshots/${locale?.slice(0, 2)}-${size.width}-${colorScheme}/${name}.png`,
-          });
-        }
-      }
-    }),
 });
 
 export { expect };
