@@ -7,6 +7,7 @@ import hmac
 import re
 from collections.abc import AsyncIterator
 from uuid import UUID
+from weakref import WeakValueDictionary
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
@@ -25,6 +26,10 @@ from kastl.uploads.schemas import PART_SIZE_BYTES
 from kastl.uploads.service import count_parts, get_upload
 
 DIGEST_PATTERN = re.compile(r"sha-256=:([A-Za-z0-9+/]{43}=):")
+
+# fsync waits for every pending write of a file, so concurrent parts would all finish together and
+# leave the network and the disk idle in turns. In sequence, one is written while the next arrives.
+write_locks_by_file_id: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
 
 
 def parse_content_digest(header: str) -> bytes:
@@ -109,7 +114,8 @@ async def store_part(
 
     file_key = unwrap_file_key(unwrap_user_key(context, user), upload.file_id, upload.wrapped_key)
     keyed_digest = hmac.digest(file_key, expected_digest, "sha256")
-    async with open_blob_write_session(context, user.id, upload.file_id) as session:
+    write_lock = write_locks_by_file_id.setdefault(upload.file_id, asyncio.Lock())
+    async with write_lock, open_blob_write_session(context, user.id, upload.file_id) as session:
         if await claim_part(session, upload, part_index, keyed_digest):
             await asyncio.to_thread(
                 context.blob_store.write_part,
