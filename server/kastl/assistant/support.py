@@ -43,9 +43,12 @@ def find_quotation(
     """Search adjacent pages too: a model often cites the page on which a table or clause starts."""
     if cited_source.sheet_range:
         return Quotation(cited_source, cited_source.text[:MAX_SNIPPET_LENGTH])
+    quotation = quote_source(cited_source, claim)
+    if compute_support(quotation.snippet, claim) == 1:
+        return quotation
     adjacent_pages = [source for source in sources if is_adjacent_page(cited_source, source)]
     quotation = max(
-        (quote_source(source, claim) for source in (cited_source, *adjacent_pages)),
+        [quotation, *(quote_source(source, claim) for source in adjacent_pages)],
         key=lambda candidate: compute_support(candidate.snippet, claim),
     )
     if compute_support(quotation.snippet, claim) >= MIN_SUPPORT:
