@@ -10,13 +10,6 @@ MAX_SHARD_SIZE_BYTES = 40 * 2**20
 MAX_SIZE_RATIO = 4
 # A merge delays pending files, so it waits for this many shards and takes only the smaller half.
 BACKLOG_SHARD_COUNT = 32
-# Rebuilding a shard of this size costs less than a separate merge.
-MAX_EXTENDED_SHARD_SIZE_BYTES = 128 * 2**10
-
-
-def select_shards_to_extend(shards: Sequence[IndexShard]) -> list[IndexShard]:
-    """Return the shards whose files go into the shard of the new files."""
-    return [shard for shard in shards if shard.size_bytes <= MAX_EXTENDED_SHARD_SIZE_BYTES]
 
 
 def select_shards_to_merge(shards: Sequence[IndexShard], *, has_backlog: bool) -> list[IndexShard]:

@@ -73,6 +73,33 @@ async def test_small_shards_are_merged(context, index_pdf, search_pages):
     assert await search_pages("deposit") == [("a.pdf", 2), ("b.pdf", 2), ("c.pdf", 2)]
 
 
+async def test_new_file_joins_a_small_shard_in_one_write(index_pdf, monkeypatch):
+    await index_pdf("a.pdf", "The deposit is 900.")
+    insert_shard = AsyncMock(wraps=indexing.insert_shard)
+    monkeypatch.setattr(indexing, "insert_shard", insert_shard)
+
+    await index_pdf("b.pdf", "The rent is 300.")
+
+    assert insert_shard.await_count == 1
+
+
+async def test_similar_shards_of_many_files_are_merged(client, context, run_tasks):
+    for batch_name in ("a", "b"):
+        for index in range(jobs.MAX_EXTENDED_FILE_COUNT + 1):
+            await client.upload_file(f"{batch_name}{index}.pdf", build_text_pdf(["Deposit"]))
+        await run_tasks()
+
+    assert len(list_shard_paths(context)) == 1
+
+
+async def test_single_file_is_indexed_without_a_further_task(client, context, search_pages):
+    file = await client.upload_file("lease.pdf", build_text_pdf(["The deposit is 900."]))
+
+    await pipeline.run_job(context, UUID(file["id"]))
+
+    assert await search_pages("deposit") == [("lease.pdf", 1)]
+
+
 async def test_purged_text_is_in_no_shard(client, context, user, index_pdf, run_tasks):
     await index_pdf("invoice.pdf", "The total is 40.")
     file = await index_pdf("lease.pdf", "The deposit is 900.")
