@@ -1,12 +1,15 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 import { deleteAllDrafts } from '@/hooks/chatDrafts';
 import { dismissDialogs } from '@/hooks/dialogs';
 import { dismissToast } from '@/hooks/toasts';
+
+import { failOnConsoleProblems } from './strictConsole';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -24,20 +27,22 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => crypto.randomUUID(),
 }));
-// FlashList renders no row without native layout. FlatList's batching timer would fire outside `act`.
+// FlashList renders no row without native layout.
 jest.mock('@shopify/flash-list', () => {
   const { createElement } = jest.requireActual('react');
   const { FlatList } = jest.requireActual('react-native');
-  const batchProps = { initialNumToRender: 50, updateCellsBatchingPeriod: 2 ** 30 };
   return {
     ...jest.requireActual('@shopify/flash-list'),
-    FlashList: (props: object) => createElement(FlatList, { ...props, ...batchProps }),
+    FlashList: (props: object) => createElement(FlatList, { ...props, initialNumToRender: 50 }),
   };
 });
 
 configure({ asyncUtilTimeout: 15_000 });
 
-notifyManager.setNotifyFunction((notify) => void act(notify));
+// The library's own cleanup first yields to the event loop, where a timer would update the app
+// outside `act`. A timer must not call `act` either, which ends an `act` that is still flushing.
+afterEach(cleanupAsync);
+failOnConsoleProblems();
 
 // The cache's garbage collection timers must not keep the Jest process alive.
 timeoutManager.setTimeoutProvider({

@@ -4,7 +4,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { type SessionEndReason, SessionManager } from '@/lib/auth/sessionManager';
 import * as timing from '@/lib/timing';
-import { UploadRepository } from '@/lib/uploads/repository';
 import * as status from '@/lib/uploads/status';
 import { UploadStorage } from '@/lib/uploads/storage';
 import { FakeApiServer } from '@dev/fakes/api/FakeApiServer';
@@ -14,13 +13,6 @@ import { pressButton, renderApp, selectMenuItem } from '@dev/testing/renderApp';
 
 let server: FakeApiServer;
 let services: FakeServices;
-
-// The queue publishes from a timer, which can fire outside `act`.
-const { publishChanges } = UploadRepository.prototype;
-const publishSpy = jest.spyOn(UploadRepository.prototype, 'publishChanges');
-publishSpy.mockImplementation(function (this: UploadRepository) {
-  act(() => publishChanges.call(this));
-});
 
 beforeEach(() => {
   server = new FakeApiServer();
@@ -36,8 +28,6 @@ async function openSheet(fileNames: string[] = [], folderId = 'root') {
     storage.stageWrite(name, { ...fields, id: name, sentBytes: 0, state: 'preparing' });
   }
   await storage.flushWrites();
-  // The restored queue is published during the first render, which already runs in `act`.
-  publishSpy.mockImplementationOnce(publishChanges);
   await renderApp({ server, services, route: { name: 'UploadsSheet' } });
 }
 
