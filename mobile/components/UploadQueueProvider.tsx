@@ -11,8 +11,6 @@ import { createInvalidationListener } from '@/lib/cache/invalidation';
 import { i18n } from '@/lib/i18n';
 import type { QueueOptions } from '@/lib/uploads/context';
 import { UploadQueue } from '@/lib/uploads/queue';
-import { isActive } from '@/lib/uploads/states';
-import { listBatchUploads } from '@/lib/uploads/summary';
 
 const RELOAD_DEBOUNCE_MILLISECONDS = 1000;
 
@@ -48,8 +46,9 @@ export function UploadQueueProvider({ children }: { children: ReactNode }): Reac
     const onUploaded = createCompletionListener(queryClient, userId);
     return new UploadQueue({ userId, rootFolderId, api, services, onUploaded });
   });
-  const hasActiveUpload = useStore(queue.repository.store, (state) =>
-    listBatchUploads(state).some(isActive),
+  const hasActiveUpload = useStore(
+    queue.repository.store,
+    (state) => state.summary.activeCount > 0,
   );
   const needsWakeLock = hasActiveUpload && isOnline && isForeground;
 

@@ -16,7 +16,8 @@ import { type UploadAction, useUploadActions } from '@/hooks/uploadActions';
 import { useUpload, useUploadQueue } from '@/hooks/uploads';
 import { getFileType } from '@/lib/fileTypes';
 import { hasNameConflict, isFailed, isPending } from '@/lib/uploads/states';
-import { computeUploadProgress, describeUpload } from '@/lib/uploads/status';
+import { describeUpload } from '@/lib/uploads/status';
+import { computeUploadProgress } from '@/lib/uploads/summary';
 import type { Upload } from '@/lib/uploads/types';
 
 function UploadTile({ upload }: { upload: Upload }): ReactElement {
@@ -35,6 +36,8 @@ function StatusLine({ upload }: { upload: Upload }): ReactElement {
       <Text
         variant="caption"
         color={isFailed(upload) ? 'warning' : 'mutedForeground'}
+        // A text that counts must not change the height of the row.
+        numberOfLines={upload.state === 'uploading' ? 1 : undefined}
         style={styles.statusText}
       >
         {description}

@@ -6,7 +6,7 @@ import type { FilePicker, PickedFile } from '@/lib/services/uploads/types';
 import type { UploadQueue } from '@/lib/uploads/queue';
 import type { QueueState } from '@/lib/uploads/repository';
 import { isCancelled, isUnfinished } from '@/lib/uploads/states';
-import { listBatchUploads, summarizeUploads, type UploadSummary } from '@/lib/uploads/summary';
+import type { UploadSummary } from '@/lib/uploads/summary';
 import type { Upload } from '@/lib/uploads/types';
 
 import { createRequiredContext } from './requiredContext';
@@ -33,11 +33,7 @@ export function useUpload(uploadId: string): Upload | undefined {
 
 /** Returns the ids of the current batch's uploads that match `predicate`. */
 export function useUploadIds(predicate: (upload: Upload) => boolean): string[] {
-  return useQueueSelector((state) =>
-    listBatchUploads(state)
-      .filter(predicate)
-      .map(({ id }) => id),
-  );
+  return useQueueSelector((state) => state.batchUploads.filter(predicate).map(({ id }) => id));
 }
 
 /**
@@ -52,11 +48,11 @@ export function useFolderUploadIds(folderId: string, listedAt = Infinity): strin
 }
 
 export function useUnfinishedUploadCount(): number {
-  return useQueueSelector((state) => listBatchUploads(state).filter(isUnfinished).length);
+  return useQueueSelector((state) => state.batchUploads.filter(isUnfinished).length);
 }
 
 export function useUploadSummary(): UploadSummary {
-  return useQueueSelector((state) => summarizeUploads(listBatchUploads(state)));
+  return useQueueSelector((state) => state.summary);
 }
 
 /** A picker that fails shows a toast and resolves with an empty list. */

@@ -116,6 +116,17 @@ describe('scheduling', () => {
     expect(states).toEqual(['preparing', 'done']);
   });
 
+  test.each([
+    [19, 19],
+    [20, 0],
+  ])('200 ms after a pick of %d files, observers see %d done', async (fileCount, doneCount) => {
+    await harness.enqueueFiles(fileCount);
+
+    await advanceTime(200);
+
+    expect(harness.queue.repository.store.getState().summary.doneCount).toBe(doneCount);
+  });
+
   test('1,000 files arrive with a constant number of writes each', async () => {
     const multiSet = jest.mocked(AsyncStorage.multiSet).mockClear();
 

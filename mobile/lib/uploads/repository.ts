@@ -1,19 +1,25 @@
 import { createStore } from 'zustand/vanilla';
 
-import { isDone, isPending } from './states';
+import { isDone, isPending, isUnfinished } from './states';
 import type { UploadStorage } from './storage';
+import { summarizeUploads, type UploadSummary } from './summary';
 import type { Upload } from './types';
 
 // Finished uploads outlast a restart, so that a chat draft can resolve its attachments.
 const MAX_RESTORED_DONE_COUNT = 500;
 // Small files cause hundreds of changes a second. Rendering each one would delay the transfers.
 const PUBLISH_DELAY_MILLISECONDS = 200;
+// In a long queue, finished uploads move every visible row, so each update renders the whole list.
+const LONG_QUEUE_PUBLISH_DELAY_MILLISECONDS = 1000;
+const MIN_LONG_QUEUE_LENGTH = 20;
 
 export interface QueueState {
   /** By id, in the order of processing: the smallest file first. */
   uploads: ReadonlyMap<string, Upload>;
-  /** When the queue last left the idle state. Uploads that finished earlier are not shown. */
-  batchStartedAt: number;
+  /** The unfinished uploads, and those that finished since the queue was last idle. */
+  batchUploads: Upload[];
+  /** The summary of `batchUploads`. */
+  summary: UploadSummary;
 }
 
 /** The list of uploads. A change goes to `storage` at once, and to `store` in a batch. */
@@ -88,11 +94,20 @@ export class UploadRepository {
   }
 
   private schedulePublish(): void {
-    this.publishTimer ??= setTimeout(() => this.publishChanges(), PUBLISH_DELAY_MILLISECONDS);
+    const isLongQueue = this.store.getState().summary.activeCount >= MIN_LONG_QUEUE_LENGTH;
+    const delay = isLongQueue ? LONG_QUEUE_PUBLISH_DELAY_MILLISECONDS : PUBLISH_DELAY_MILLISECONDS;
+    this.publishTimer ??= setTimeout(() => this.publishChanges(), delay);
   }
 
   private createSnapshot(): QueueState {
-    return { uploads: new Map(this.uploads), batchStartedAt: this.batchStartedAt };
+    const batchUploads = this.listUploads().filter(
+      (upload) => isUnfinished(upload) || (upload.finishedAt ?? 0) >= this.batchStartedAt,
+    );
+    return {
+      uploads: new Map(this.uploads),
+      batchUploads,
+      summary: summarizeUploads(batchUploads),
+    };
   }
 
   private insertUploads(newUploads: Upload[]): void {

@@ -4,10 +4,8 @@ import { translateErrorCode } from '@/lib/errorMessages';
 import { formatBytes, joinDetails } from '@/lib/formatting';
 import { i18n } from '@/lib/i18n';
 
-import type { UploadSummary } from './summary';
+import type { ByteCounts, UploadSummary } from './summary';
 import type { Upload, UploadErrorCode } from './types';
-
-type ByteCounts = Pick<Upload, 'sentBytes' | 'sizeBytes'>;
 
 export interface SummaryStatus {
   icon: IconName;
@@ -16,11 +14,6 @@ export interface SummaryStatus {
   details: string;
   /** From 0 to 1. Absent if no upload is pending. */
   progress?: number;
-}
-
-/** Returns a value from 0 to 1. */
-export function computeUploadProgress({ sentBytes, sizeBytes }: ByteCounts): number {
-  return sizeBytes === 0 ? 0 : sentBytes / sizeBytes;
 }
 
 export function translateUploadError(code: UploadErrorCode = 'internal_error'): string {
@@ -79,8 +72,7 @@ export function describeUpload(upload: Upload, isOnline: boolean, retrySeconds: 
 }
 
 export function describeSummary(summary: UploadSummary, isOnline: boolean): SummaryStatus {
-  const { activeCount, pausedCount, failedCount, doneCount } = summary;
-  const progress = computeUploadProgress(summary);
+  const { activeCount, pausedCount, failedCount, doneCount, progress } = summary;
   const details =
     failedCount > 0
       ? i18n.t('uploads.failedCount', { count: failedCount })

@@ -1,5 +1,6 @@
 import { hasErrorCode } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
+import { sumValues } from '@/lib/numbers';
 
 import type { UploadContext } from './context';
 import { type Part, uploadPart } from './parts';
@@ -9,10 +10,6 @@ import type { Upload } from './types';
 interface TransferOptions {
   signal: AbortSignal;
   onPartStored: () => void;
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 /** Returns the state of an existing upload, and starts an unknown or expired one. */

@@ -2,7 +2,7 @@ import type { ErrorCode } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 
 /** A `cancelled` upload is hidden, and is removed once the server has released its quota. */
-export type UploadState =
+type UploadState =
   'preparing' | 'queued' | 'uploading' | 'paused' | 'failed' | 'done' | 'cancelled';
 
 export type LocalErrorCode = 'copy_failed' | 'copy_changed';

@@ -12,7 +12,8 @@ import { formatFileError } from '@/lib/chat/attachments';
 import type { DraftAttachment } from '@/lib/chat/drafts';
 import { formatBytes } from '@/lib/formatting';
 import { isRetryable } from '@/lib/uploads/states';
-import { computeUploadProgress, translateUploadError } from '@/lib/uploads/status';
+import { translateUploadError } from '@/lib/uploads/status';
+import { computeUploadProgress } from '@/lib/uploads/summary';
 
 import { AttachmentChip } from '../AttachmentChip';
 
