@@ -39,7 +39,10 @@ async function runDevelopment(): Promise<void> {
   const browserBundler = startBundler('browser', previewPort, apiUrl);
   processes.push(
     browserBundler,
-    startBundler('phone', bundlerPort, `http://${phoneHost}:${apiPort}`, lanAddress && 'lan'),
+    startBundler('phone', bundlerPort, `http://${phoneHost}:${apiPort}`, {
+      host: lanAddress && 'lan',
+      args: ['--dev-client'],
+    }),
   );
   await Promise.all([
     ...processes.map(({ ready }) => ready),

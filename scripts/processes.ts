@@ -73,22 +73,17 @@ export function startServer(args: string[], previewUrl: string): ManagedProcess 
   });
 }
 
+/** `args` are options of `expo start`. */
 export function startBundler(
   entry: 'browser' | 'phone',
   port: number,
   serverUrl: string,
-  host = 'localhost',
+  { host = 'localhost', args = [] }: { host?: string; args?: string[] } = {},
 ): ManagedProcess {
   return startProcess({
     name: entry,
     command: 'node_modules/.bin/expo',
-    args: [
-      'start',
-      `dev/${entry}`,
-      `--port=${port}`,
-      `--host=${host}`,
-      ...(entry === 'phone' ? ['--dev-client'] : []),
-    ],
+    args: ['start', `dev/${entry}`, `--port=${port}`, `--host=${host}`, ...args],
     env: {
       EXPO_PUBLIC_SERVER_URL: serverUrl,
       // Lazy bundling cannot load a dynamic import from outside the project root.

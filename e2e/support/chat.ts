@@ -6,6 +6,7 @@ import type { Schemas } from '@/lib/api/types';
 import type { Chat, Message } from '@/lib/chat/types';
 
 import { getButton } from './fixtures';
+import { mockPages } from './pagination';
 import type { TestAccount } from './TestAccount';
 
 export async function openChatsTab(page: Page): Promise<void> {
@@ -51,13 +52,5 @@ export async function listLatestMessages(account: TestAccount): Promise<Message[
 
 /** Serves `messages`, given oldest first, as the thread of every chat. */
 export async function mockThread(page: Page, messages: Message[]): Promise<void> {
-  await page.route('**/chats/*/messages?*', (route) => {
-    const query = new URL(route.request().url()).searchParams;
-    const startIndex = Number(query.get('cursor'));
-    const endIndex = startIndex + Number(query.get('limit'));
-    const items = [...messages].reverse().slice(startIndex, endIndex);
-    return route.fulfill({
-      json: { items, nextCursor: endIndex < messages.length ? String(endIndex) : null },
-    });
-  });
+  await mockPages(page, '**/chats/*/messages?*', [...messages].reverse());
 }

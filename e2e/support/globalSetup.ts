@@ -1,30 +1,6 @@
+import { startServers } from './servers';
 import { probePort } from '../../scripts/ports';
-import {
-  buildBrowserBundle,
-  startBundler,
-  startServer,
-  stopProcesses,
-} from '../../scripts/processes';
 
-/**
- * Starts the real server on a temporary database, and the browser preview, on free ports.
- * With E2E_API_URL and E2E_APP_URL set, the tests use those running servers instead.
- */
-export default async function startServers(): Promise<(() => Promise<void>) | undefined> {
-  if (process.env.E2E_APP_URL) return undefined;
-  const [apiPort, previewPort] = await Promise.all([probePort(), probePort()]);
-  const apiUrl = `http://localhost:${apiPort}`;
-  const previewUrl = `http://localhost:${previewPort}`;
-  const server = startServer(['--temporary', `--port=${apiPort}`], previewUrl);
-  const bundler = startBundler('browser', previewPort, apiUrl);
-  const stopServers = (): Promise<void> => stopProcesses([server, bundler]);
-  try {
-    await Promise.all([server.ready, bundler.ready.then(() => buildBrowserBundle(previewUrl))]);
-  } catch (error) {
-    await stopServers();
-    throw error;
-  }
-  process.env.E2E_API_URL = apiUrl;
-  process.env.E2E_APP_URL = previewUrl;
-  return stopServers;
+export default async function startTestServers(): ReturnType<typeof startServers> {
+  return startServers({ apiPort: await probePort() });
 }
