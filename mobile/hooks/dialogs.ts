@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
-export interface DialogOptions {
+interface DialogOptions {
   title: string;
   message?: string;
   confirmLabel: string;

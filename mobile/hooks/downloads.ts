@@ -16,7 +16,7 @@ import { showErrorToast } from './toasts';
 
 const PREVIEW_KEY = 'preview';
 
-export interface DownloadSource {
+interface DownloadSource {
   url: string;
   fileName: string;
   mimeType: string;

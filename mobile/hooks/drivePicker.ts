@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import type { DriveFile, DriveFolder } from '@/lib/drive/items';
 
-export interface FolderPickerOptions {
+interface FolderPickerOptions {
   title: string;
   subtitle?: string;
   confirmLabel: string;

@@ -16,7 +16,7 @@ import { showErrorToast, showToast } from './toasts';
 type Outcome = Pick<BatchResult<unknown>, 'changedItems' | 'failures'>;
 
 /** Each action shows its own dialogs and toasts, and never rejects. */
-export interface ItemActions {
+interface ItemActions {
   setStarred: (items: DriveItem[], starred: boolean) => Promise<void>;
   renameItem: (item: DriveItem) => Promise<unknown>;
   /** `onStart` is called once the user has picked the destination. */

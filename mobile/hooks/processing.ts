@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { DriveFile } from './drive';
+import type { DriveFile } from '@/lib/drive/items';
+
 import { useApi } from './session';
 import { showErrorToast } from './toasts';
 

@@ -27,7 +27,7 @@ interface QuestionSenderOptions {
   onChatCreated: (chatId: string) => void;
 }
 
-export interface QuestionSender {
+interface QuestionSender {
   /** The draft is kept until the server has stored it. */
   sendDraft: () => void;
   pendingQuestion: PendingQuestion | null;

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { playLightHaptic } from '@/lib/haptics';
 
-export interface Toast {
+interface Toast {
   message: string;
   isError?: boolean;
   action?: { label: string; onPress: () => void };

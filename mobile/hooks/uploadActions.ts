@@ -82,7 +82,7 @@ export function useUploadActions(upload: Upload): {
   return { stateActions, cancelAction };
 }
 
-export type BulkActionName = keyof typeof ICONS;
+type BulkActionName = keyof typeof ICONS;
 
 /** An action that applies to no upload is disabled. */
 export function useBulkUploadActions(): Record<BulkActionName, MenuAction> {

@@ -4,7 +4,7 @@ import type { Schemas } from '@/lib/api/types';
 
 export type Hosting = Schemas['HostingResponse'];
 
-export interface HostingLocation {
+interface HostingLocation {
   isAustria: boolean;
   isVienna: boolean;
   city: string;

@@ -3,7 +3,7 @@ import type { Schemas } from '@/lib/api/types';
 import { computeBackoffDelay, waitForDelay } from '@/lib/timing';
 
 export type LiveEvent = Schemas['LiveEvent'];
-export type LiveEventListener = (event: LiveEvent) => void;
+type LiveEventListener = (event: LiveEvent) => void;
 
 /** One `GET /events` connection, shared by any number of listeners. */
 export class LiveEventSource {

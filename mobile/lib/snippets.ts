@@ -3,7 +3,7 @@ import type { Schemas } from '@/lib/api/types';
 // A row shows only the first lines of a snippet, and the first match must be among them.
 const MAX_LEADING_CHARACTER_COUNT = 40;
 
-export interface SnippetSegment {
+interface SnippetSegment {
   text: string;
   isHighlighted: boolean;
 }

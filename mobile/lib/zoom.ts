@@ -2,7 +2,7 @@ type Point = Record<'x' | 'y', number>;
 type Size = Record<'width' | 'height', number>;
 
 /** A scale around the frame's centre, followed by an offset. */
-export type Zoom = Record<'scale' | 'x' | 'y', number>;
+type Zoom = Record<'scale' | 'x' | 'y', number>;
 
 /** Limits the offset so that the scaled content still covers `frame`. */
 export function clampOffset({ scale, x, y }: Zoom, frame: Size): Zoom {

@@ -25,7 +25,7 @@ type Handler<Op> = (
 ) => HandlerResult<Op> | Promise<HandlerResult<Op>>;
 
 /** Wraps every request. Throwing simulates a lost connection, before or after `handleRequest`. */
-export type Interceptor = (
+type Interceptor = (
   request: FakeRequest,
   handleRequest: () => Promise<Response>,
 ) => Promise<Response>;

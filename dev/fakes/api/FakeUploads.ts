@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { parse as parsePath } from 'node:path';
 
 import mime from 'mime';
 
@@ -7,8 +6,7 @@ import type { Schemas } from '@/lib/api/types';
 
 import type { FakeDrive } from './FakeDrive';
 import { createErrorResponse, type FakeRequest, type FakeRouter } from './FakeRouter';
-
-const MAX_NAME_LENGTH = 255;
+import { findUnusedName, resolveName } from './itemNames';
 
 export const UPLOAD_ROUTES = {
   create: 'post /uploads',
@@ -22,10 +20,6 @@ type FakeUpload = Schemas['CreateUploadRequest'] & {
   /** Set on completion. */
   file?: Schemas['FileResponse'];
 };
-
-function computeNameKey(name: string): string {
-  return name.toLowerCase().normalize();
-}
 
 /** The upload routes with the server's rules, and faults on demand. */
 export class FakeUploads {
@@ -91,21 +85,6 @@ export class FakeUploads {
     return [...this.uploads.values()].filter((upload) => !upload.file);
   }
 
-  private hasNameConflict(folderId: string, name: string): boolean {
-    const nameKey = computeNameKey(name);
-    return this.drive.listChildren(folderId).some((item) => computeNameKey(item.name) === nameKey);
-  }
-
-  private findFreeName(folderId: string, name: string): string {
-    const { name: stem, ext: extension } = parsePath(name.normalize());
-    let freeName = stem + extension;
-    for (let copyNumber = 1; this.hasNameConflict(folderId, freeName); copyNumber += 1) {
-      const suffix = ` (${copyNumber})${extension}`;
-      freeName = stem.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
-    }
-    return freeName;
-  }
-
   private createUpload(
     request: Schemas['CreateUploadRequest'],
   ): Schemas['UploadResponse'] | Response {
@@ -117,9 +96,9 @@ export class FakeUploads {
       if (sizeBytes > storageQuotaBytes - storageUsedBytes - this.reservedBytes) {
         return createErrorResponse(413, 'quota_exceeded');
       }
-      if (conflictStrategy !== 'rename' && this.hasNameConflict(folderId, name)) {
-        return createErrorResponse(409, 'name_conflict');
-      }
+      const siblings = this.drive.listChildren(folderId);
+      const resolvedName = resolveName({ kind: 'file', name }, siblings, conflictStrategy);
+      if (resolvedName instanceof Response) return resolvedName;
       upload = { ...request, parts: new Map() };
       this.uploads.set(id, upload);
     }
@@ -162,7 +141,7 @@ export class FakeUploads {
     const folderId = hasFolder ? upload.folderId : this.drive.rootFolderId;
     upload.file = this.drive.addFile({
       folderId,
-      name: this.findFreeName(folderId, upload.name),
+      name: findUnusedName({ kind: 'file', name: upload.name }, this.drive.listChildren(folderId)),
       mimeType: mime.getType(upload.name) ?? 'application/octet-stream',
       sizeBytes: upload.sizeBytes,
     });

@@ -4,7 +4,7 @@ import mime from 'mime';
 
 import type { LocalCopyStore, PickedFile, UploadServices } from '@/lib/services/uploads/types';
 
-export interface FakeFile extends Partial<Omit<PickedFile, 'uri'>> {
+interface FakeFile extends Partial<Omit<PickedFile, 'uri'>> {
   name: string;
   content: Uint8Array;
 }

@@ -22,7 +22,7 @@ export interface ServerConnection {
 }
 
 /** Calls `sendRequest` with the Authorization header, and again if it throws `invalid_token`. */
-export type AuthorizeRequest = <Result>(
+type AuthorizeRequest = <Result>(
   sendRequest: (headers: Record<string, string>) => Promise<Result>,
 ) => Promise<Result>;
 

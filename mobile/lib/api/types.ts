@@ -48,7 +48,7 @@ export interface TransportOptions {
   responseType?: 'arraybuffer';
 }
 
-export type RequestOptions<Op> = UrlOptions<Op> &
+type RequestOptions<Op> = UrlOptions<Op> &
   RequiredUnlessNever<'body', RequestBody<Op>> &
   TransportOptions;
 

@@ -12,7 +12,7 @@ export type Session = Schemas['SessionResponse'] & { userId: string; rootFolderI
 
 export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
 
-export interface SessionState {
+interface SessionState {
   isRestored: boolean;
   session: Session | null;
   /** Why the previous session ended. */

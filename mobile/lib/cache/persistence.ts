@@ -15,7 +15,7 @@ const MAX_PERSISTED_PAGE_COUNT = 3;
 
 type DehydratedQuery = DehydratedState['queries'][number];
 
-export interface OfflineCache {
+interface OfflineCache {
   persistOptions: Omit<PersistQueryClientOptions, 'queryClient'>;
   /** Deletes the stored cache and ignores later writes. */
   deleteCache: () => Promise<void>;

@@ -26,7 +26,7 @@ export const SUGGESTIONS_BY_SCOPE = {
   ],
 } as const;
 
-export type QuestionScope = keyof typeof SUGGESTIONS_BY_SCOPE;
+type QuestionScope = keyof typeof SUGGESTIONS_BY_SCOPE;
 
 export function resolveQuestionScope(
   isHubChat: boolean,

@@ -9,7 +9,7 @@ export const MAX_PAGE_COUNT = 50;
 export type DetectionState = 'pending' | 'found' | 'notFound' | 'unavailable' | 'manual';
 
 /** The server renders a `corrected` page, and the phone a `cropped` one. */
-export type RenderState = 'pending' | 'corrected' | 'cropped' | 'failed';
+type RenderState = 'pending' | 'corrected' | 'cropped' | 'failed';
 
 export interface ScanPage {
   id: string;

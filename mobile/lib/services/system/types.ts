@@ -32,7 +32,7 @@ export interface MenuProps {
 }
 
 /** A `compact` sheet is as high as its content. A `full` sheet fills the screen. */
-export type SheetSize = 'compact' | 'full';
+type SheetSize = 'compact' | 'full';
 
 export interface SheetFrameProps {
   size: SheetSize;

@@ -13,7 +13,7 @@ export interface PhotoPickerOptions {
   allowsVideos?: boolean;
 }
 
-export interface LocalCopyInfo {
+interface LocalCopyInfo {
   sizeBytes: number;
   modifiedAt: number;
 }
