@@ -26,6 +26,9 @@ from kastl.tasks import run_task
 
 logger = logging.getLogger(__name__)
 
+# Without this delay, a series of uploads writes one shard for nearly every file.
+BATCH_DELAY_SECONDS = 0.5
+
 
 def read_available_texts(
     context: AppContext, user: User, files: Sequence[DriveItem]
@@ -130,12 +133,16 @@ async def update_index(context: AppContext, user_id: UUID) -> None:
     The lock holder looks for a job again after releasing the lock, so none is missed.
     """
     lock_key = func.hashtextextended(f"search-index:{user_id}", 0)
+    are_files_arriving = False
     while True:
         async with context.create_session() as lock_session:
             if not await lock_session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
                 return
+            if are_files_arriving:
+                await asyncio.sleep(BATCH_DELAY_SECONDS)
             user = await lock_session.get(User, user_id)
             if user and (job := await find_next_job(context, user_id)):
                 await run_job(context, user, job)
-        if await find_next_job(context, user_id) is None:
+        if (next_job := await find_next_job(context, user_id)) is None:
             return
+        are_files_arriving = bool(next_job.new_files)
