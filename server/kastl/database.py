@@ -2,7 +2,8 @@
 
 from collections.abc import Awaitable, Callable
 from select import POLLIN, poll
-from typing import cast
+from typing import Protocol, TypeVar, cast
+from uuid import UUID
 
 from psycopg import AsyncConnection
 from sqlalchemy import ARRAY, URL, Text, bindparam, event, func, make_url
@@ -21,13 +22,25 @@ NOTIFY_STATEMENT = select(
 )
 
 
+class DeferredWrite(Protocol):
+    async def execute(self, session: "DatabaseSession") -> None: ...
+
+
+WriteT = TypeVar("WriteT", bound=DeferredWrite)
+
+
 class DatabaseSession(AsyncSession):
-    """A session that sends notifications with its commit, and runs callbacks after it."""
+    """A commit includes the deferred writes and the notifications, and then runs the callbacks."""
 
     def __init__(self, engine: AsyncEngine) -> None:
         super().__init__(engine, expire_on_commit=False)
         self._commit_callbacks: list[CommitCallback] = []
         self._notification_payloads: list[str] = []
+        self._deferred_writes: dict[tuple[type, UUID], DeferredWrite] = {}
+
+    def defer_write(self, row_id: UUID, write: WriteT) -> WriteT:
+        """Return the transaction's one write of this type for `row_id`, to accumulate changes."""
+        return cast(WriteT, self._deferred_writes.setdefault((type(write), row_id), write))
 
     def add_notification(self, payload: str) -> None:
         self._notification_payloads.append(payload)
@@ -36,6 +49,9 @@ class DatabaseSession(AsyncSession):
         self._commit_callbacks.append(callback)
 
     async def commit(self) -> None:
+        writes, self._deferred_writes = self._deferred_writes, {}
+        for write in writes.values():
+            await write.execute(self)
         callbacks, self._commit_callbacks = self._commit_callbacks, []
         payloads, self._notification_payloads = self._notification_payloads, []
         if payloads:
@@ -47,6 +63,7 @@ class DatabaseSession(AsyncSession):
     async def rollback(self) -> None:
         self._commit_callbacks.clear()
         self._notification_payloads.clear()
+        self._deferred_writes.clear()
         await super().rollback()
 
 

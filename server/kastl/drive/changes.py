@@ -1,5 +1,6 @@
 """Propagation of a change to ancestor folders, hubs and connected apps."""
 
+from dataclasses import dataclass
 from functools import cache
 from uuid import UUID
 
@@ -42,14 +43,29 @@ def build_path_update() -> Update:
     )
 
 
-async def record_folder_change(
-    context: AppContext, session: DatabaseSession, folder_id: UUID, *, child_count_delta: int = 0
+@dataclass
+class FolderChange:
+    context: AppContext
+    folder_id: UUID
+    child_count_delta: int = 0
+
+    async def execute(self, session: DatabaseSession) -> None:
+        params = {
+            "folder_id": self.folder_id,
+            "delta": self.child_count_delta,
+            "time": get_current_time(),
+        }
+        for folder in (await session.exec(build_path_update(), params=params)).scalars().all():
+            if folder.id == self.folder_id:
+                await publish_item_change(session, folder)
+            if folder.is_hub:
+                await publish_event(session, folder.user_id, EventType.HUB_CHANGED, folder.id)
+                self.context.task_queue.enqueue_task(session, "hubs.refresh_hubs", folder.user_id)
+
+
+def record_folder_change(
+    context: AppContext, session: DatabaseSession, folder_id: UUID, *, child_count_delta: int
 ) -> None:
-    """Advance `content_version` from `folder_id` up to the root. Requires `lock_user`."""
-    params = {"folder_id": folder_id, "delta": child_count_delta, "time": get_current_time()}
-    for folder in (await session.exec(build_path_update(), params=params)).scalars().all():
-        if folder.id == folder_id:
-            await publish_item_change(session, folder)
-        if folder.is_hub:
-            await publish_event(session, folder.user_id, EventType.HUB_CHANGED, folder.id)
-            context.task_queue.enqueue_task(session, "hubs.refresh_hubs", folder.user_id)
+    """On commit, advance `content_version` from `folder_id` to the root. Requires `lock_user`."""
+    change = session.defer_write(folder_id, FolderChange(context, folder_id))
+    change.child_count_delta += child_count_delta

@@ -43,11 +43,11 @@ async def find_item(session: DatabaseSession, user_id: UUID, item_id: UUID) -> D
 
 
 async def get_item(
-    session: DatabaseSession, user_id: UUID, item_id: UUID, kind: ItemKind
+    session: DatabaseSession, user_id: UUID, item_id: UUID, kind: ItemKind | None = None
 ) -> DriveItem:
     item = await find_item(session, user_id, item_id)
-    if item is None or item.kind is not kind:
-        raise NotFoundError(kind, item_id)
+    if item is None or kind not in (None, item.kind):
+        raise NotFoundError(kind or "item", item_id)
     return item
 
 

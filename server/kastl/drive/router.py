@@ -3,12 +3,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response
 
+from kastl.accounts.service import lock_user
 from kastl.auth.dependencies import CurrentUser
 from kastl.columns import get_current_time
 from kastl.context import ContextDependency, ReadSessionDependency, SessionDependency
-from kastl.drive import listing, queries, service, trash
+from kastl.drive import batch_router, listing, queries, service, trash
 from kastl.drive.blobs import open_file_blob
-from kastl.drive.models import ItemKind
 from kastl.drive.schemas import (
     CreateFolderRequest,
     FileResponse,
@@ -27,6 +27,7 @@ from kastl.pagination import DEFAULT_PAGE_SIZE, PageSize
 from kastl.storage.responses import BINARY_RESPONSES, create_blob_response
 
 router = APIRouter(tags=["drive"])
+router.include_router(batch_router.router)
 
 ListQuery = Annotated[listing.ListOptions, Query()]
 
@@ -70,9 +71,9 @@ async def update_folder(
     context: ContextDependency,
     session: SessionDependency,
 ) -> FolderResponse:
-    folder = await service.update_item(
-        context, session, user.id, folder_id, ItemKind.FOLDER, body, body.parent_id
-    )
+    await lock_user(session, user.id)
+    folder = await queries.get_folder(session, user.id, folder_id)
+    await service.update_item(context, session, folder, body, body.parent_id)
     await session.commit()
     return FolderResponse.model_validate(folder)
 
@@ -81,7 +82,8 @@ async def update_folder(
 async def trash_folder(
     folder_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
 ) -> None:
-    await trash.trash_item(context, session, user.id, folder_id, ItemKind.FOLDER)
+    await lock_user(session, user.id)
+    await trash.trash_item(context, session, await queries.get_folder(session, user.id, folder_id))
     await session.commit()
 
 
@@ -115,9 +117,9 @@ async def update_file(
     context: ContextDependency,
     session: SessionDependency,
 ) -> FileResponse:
-    file = await service.update_item(
-        context, session, user.id, file_id, ItemKind.FILE, body, body.folder_id
-    )
+    await lock_user(session, user.id)
+    file = await queries.get_file(session, user.id, file_id)
+    await service.update_item(context, session, file, body, body.folder_id)
     await session.commit()
     return FileResponse.model_validate(file)
 
@@ -126,7 +128,8 @@ async def update_file(
 async def trash_file(
     file_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
 ) -> None:
-    await trash.trash_item(context, session, user.id, file_id, ItemKind.FILE)
+    await lock_user(session, user.id)
+    await trash.trash_item(context, session, await queries.get_file(session, user.id, file_id))
     await session.commit()
 
 
@@ -158,7 +161,7 @@ async def list_trash(
 async def restore_item(
     item_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
 ) -> ItemResponse:
-    item = await trash.restore_item(context, session, user.id, item_id)
+    item = await trash.restore_item(context, session, await lock_user(session, user.id), item_id)
     await session.commit()
     return build_item_response(item)
 

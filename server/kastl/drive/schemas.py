@@ -14,7 +14,10 @@ from kastl.drive.models import (
     PreviewState,
     SkipReason,
 )
+from kastl.errors import ErrorCode
 from kastl.schemas import ApiModel, CursorPage
+
+MAX_BATCH_SIZE = 200
 
 
 class ConflictStrategy(StrEnum):
@@ -102,6 +105,30 @@ class UpdateFolderRequest(UpdateItemRequest):
 
 class UpdateFileRequest(UpdateItemRequest):
     folder_id: UUID | None = None
+
+
+class ItemChange(UpdateItemRequest):
+    id: UUID
+    parent_id: UUID | None = None
+
+
+class UpdateItemsRequest(ApiModel):
+    changes: list[ItemChange] = Field(max_length=MAX_BATCH_SIZE)
+
+
+class ItemIdsRequest(ApiModel):
+    ids: list[UUID] = Field(max_length=MAX_BATCH_SIZE)
+
+
+class ItemFailure(ApiModel):
+    id: UUID
+    code: ErrorCode
+    message: str
+
+
+class BatchResponse(ApiModel):
+    items: list[ItemResponse] = Field(description="The changed items in their new state")
+    failures: list[ItemFailure]
 
 
 class StorageUsageResponse(ApiModel):

@@ -17,7 +17,6 @@ from kastl.drive.queries import (
     build_folder_tree_cte,
     find_item,
     get_folder,
-    get_item,
     list_path,
 )
 from kastl.drive.schemas import ConflictStrategy, CreateFolderRequest, UpdateItemRequest
@@ -101,9 +100,10 @@ async def attach_item(
     item.sort_key = compute_sort_key(item.name)
     item.parent_id = parent_id
     session.add(item)
-    await record_folder_change(context, session, parent_id, child_count_delta=int(has_new_parent))
+    await session.flush()
+    record_folder_change(context, session, parent_id, child_count_delta=int(has_new_parent))
     if has_new_parent and previous_parent_id is not None:
-        await record_folder_change(context, session, previous_parent_id, child_count_delta=-1)
+        record_folder_change(context, session, previous_parent_id, child_count_delta=-1)
 
 
 async def create_folder(
@@ -126,21 +126,17 @@ def get_parent_id(item: DriveItem) -> UUID:
 async def update_item(
     context: AppContext,
     session: DatabaseSession,
-    user_id: UUID,
-    item_id: UUID,
-    kind: ItemKind,
+    item: DriveItem,
     request: UpdateItemRequest,
     destination_id: UUID | None,
-) -> DriveItem:
-    await lock_user(session, user_id)
-    item = await get_item(session, user_id, item_id, kind)
+) -> None:
+    """Requires `lock_user`."""
     parent_id = get_parent_id(item)
     if destination_id is not None:
-        parent_id = (await get_folder(session, user_id, destination_id)).id
+        parent_id = (await get_folder(session, item.user_id, destination_id)).id
     name = item.name if request.name is None else normalize_name(request.name)
     if (parent_id, name) != (item.parent_id, item.name):
         await attach_item(context, session, item, parent_id, name, request.conflict_strategy)
     if request.starred is not None:
         item.starred = request.starred
     await publish_item_change(session, item)
-    return item

@@ -13,7 +13,7 @@ from kastl.context import AppContext
 from kastl.database import DatabaseSession, reuse_index_plans
 from kastl.drive.changes import publish_item_change, record_folder_change
 from kastl.drive.models import DriveItem, ItemKind
-from kastl.drive.queries import get_item, match_any_id, match_descendants, match_subtrees
+from kastl.drive.queries import match_any_id, match_descendants, match_subtrees
 from kastl.drive.schemas import ConflictStrategy, ItemPage, build_item_response
 from kastl.drive.service import attach_item, get_parent_id, resolve_destination
 from kastl.errors import NotFoundError
@@ -39,15 +39,12 @@ async def set_trashed_at(
     await publish_event(session, item.user_id, EventType.TRASH_CHANGED, item.id)
 
 
-async def trash_item(
-    context: AppContext, session: DatabaseSession, user_id: UUID, item_id: UUID, kind: ItemKind
-) -> None:
-    await lock_user(session, user_id)
-    item = await get_item(session, user_id, item_id, kind)
+async def trash_item(context: AppContext, session: DatabaseSession, item: DriveItem) -> None:
+    """Requires `lock_user`."""
     item.restore_parent_id = get_parent_id(item)
     item.parent_id = None
     await set_trashed_at(session, item, get_current_time())
-    await record_folder_change(context, session, item.restore_parent_id, child_count_delta=-1)
+    record_folder_change(context, session, item.restore_parent_id, child_count_delta=-1)
 
 
 async def get_trash_entry(session: DatabaseSession, user_id: UUID, item_id: UUID) -> DriveItem:
@@ -74,11 +71,10 @@ async def list_trash(
 
 
 async def restore_item(
-    context: AppContext, session: DatabaseSession, user_id: UUID, item_id: UUID
+    context: AppContext, session: DatabaseSession, locked_user: User, item_id: UUID
 ) -> DriveItem:
-    user = await lock_user(session, user_id)
-    item = await get_trash_entry(session, user_id, item_id)
-    parent_id = await resolve_destination(session, user, item.restore_parent_id)
+    item = await get_trash_entry(session, locked_user.id, item_id)
+    parent_id = await resolve_destination(session, locked_user, item.restore_parent_id)
     await attach_item(context, session, item, parent_id, item.name, ConflictStrategy.RENAME)
     item.restore_parent_id = None
     await set_trashed_at(session, item, None)
