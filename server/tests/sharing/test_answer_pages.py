@@ -31,7 +31,7 @@ async def test_page_shows_question_answer_and_citation(anonymous_client, answer_
     page = await anonymous_client.get(answer_url)
     for expected in (
         QUESTION,
-        "It ends in <strong>June</strong> <a",
+        "It ends in <strong>June</strong>\u00a0<a",
         "Lease.txt",
         "Page 7",
         SNIPPET,

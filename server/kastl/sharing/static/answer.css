@@ -38,6 +38,13 @@
   vertical-align: 1px;
 }
 
+/* A line can always break in front of an inline block. */
+.markdown .marker {
+  display: inline;
+  margin-right: 1px;
+  padding: 3px 7px;
+}
+
 .markdown :is(p, th, td) {
   white-space: pre-line;
 }
@@ -155,4 +162,5 @@
   margin-top: 6px;
   color: var(--muted-foreground);
   font-size: 0.875rem;
+  white-space: pre-line;
 }

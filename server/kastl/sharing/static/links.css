@@ -27,10 +27,6 @@
   color: var(--muted-foreground);
 }
 
-.error-card .tile {
-  color: var(--warning);
-}
-
 .breadcrumb {
   display: flex;
   flex-wrap: wrap;
@@ -69,6 +65,7 @@
 
 .item-heading h1 {
   margin-bottom: 2px;
+  -webkit-line-clamp: 4;
   font-size: 1.375rem;
 }
 

@@ -30,7 +30,7 @@
   <div class="item-heading">
     {{ type_tile(item) }}
     <div>
-      <h1>{{ item.name }}</h1>
+      <h1 class="item-name">{{ item.name }}</h1>
       <p class="caption">{{ item_details(item) }} · {{ format_date(item.modified_at) }}</p>
     </div>
   </div>

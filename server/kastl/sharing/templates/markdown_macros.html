@@ -1,9 +1,11 @@
 {% macro render_spans(spans) -%}
 {% for span in spans -%}
 {% set tags = {"strong": span.is_bold, "em": span.is_italic, "s": span.is_struck, "code": span.is_code} %}
+{# A no-break space keeps a marker on the line of the preceding word. #}
+{% set precedes_marker = not loop.last and loop.nextitem.citation_number and span.text.endswith(" ") %}
 {% set content %}
 {%- for tag in tags if tags[tag] %}<{{ tag }}>{% endfor %}
-{{- span.text -}}
+{{- span.text[:-1] ~ "\u00a0" if precedes_marker else span.text -}}
 {% for tag in tags|reverse if tags[tag] %}</{{ tag }}>{% endfor -%}
 {% endset %}
 {% if span.citation_number -%}

@@ -57,6 +57,11 @@
   color: var(--accent);
 }
 
+.tile-warning {
+  background: var(--warning-container);
+  color: var(--warning);
+}
+
 .tile-large {
   width: 76px;
   height: 76px;

@@ -11,7 +11,7 @@
 
 {% macro empty_state(icon_name, title, text) -%}
 <div class="empty-state">
-  <span class="tile tile-large">{{ icon(icon_name) }}</span>
+  <span class="tile tile-large{{ ' tile-warning' if icon_name == 'warning' }}">{{ icon(icon_name) }}</span>
   <h1>{{ title }}</h1>
   <p class="muted">{{ text }}</p>
 </div>
