@@ -27,6 +27,11 @@ textarea {
   field-sizing: content;
 }
 
+/* Chromium ignores a word joiner in front of an inline block. */
+[data-testid='citation-marker'] {
+  white-space: nowrap !important;
+}
+
 .long-press-target {
   display: flex;
   flex-direction: column;

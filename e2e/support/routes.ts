@@ -23,7 +23,7 @@ export async function mockErrorResponse(
 /** Leaves requests pending. The returned function aborts them and all later ones. */
 export async function suspendRequests(page: Page, url: UrlPattern): Promise<() => void> {
   let abortRequests = (): void => undefined;
-  const abortSignal = new Promise<void>((resolve) => (abortRequests = resolve));
-  await page.route(url, (route) => abortSignal.then(() => route.abort()));
+  const abortPromise = new Promise<void>((resolve) => (abortRequests = resolve));
+  await page.route(url, (route) => abortPromise.then(() => route.abort()));
   return abortRequests;
 }

@@ -35,7 +35,7 @@ export function Banner({
       style={[styles.banner, { backgroundColor: usePalette()[container] }, style]}
     >
       <Icon name={icon} size={18} color={content} />
-      <MessageWithAction action={action} actionColor={content}>
+      <MessageWithAction action={action} actionColor={tone === 'neutral' ? 'accent' : content}>
         <Text variant="label" color={content}>
           {title && <Text variant="label" weight="semibold" color={content}>{`${title} `}</Text>}
           {message}

@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW, GUTTER } from '@/constants/theme';
+import { useDialogStore } from '@/hooks/dialogs';
 import { createStyles } from '@/hooks/theme';
 import { dismissToast, useToastStore } from '@/hooks/toasts';
 
@@ -22,6 +23,7 @@ const TOP_OFFSET = 6;
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
+  const isDialogOpen = useDialogStore((state) => state.dialogs.length > 0);
   const keyboardHeight = useKeyboardState((state) => state.height);
   const insets = useSafeAreaInsets();
 
@@ -35,7 +37,8 @@ export function ToastHost(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
+  // A toast with an action would cover the buttons of a dialog.
+  if (!toast || (toast.action && isDialogOpen)) return null;
   const { message, isError, action } = toast;
   // Only an action needs to be within the thumb's reach. At the top, a toast covers no sheet.
   const offset = action

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { BlockSplitter } from './markdownBlocks';
+import { BlockSplitter, TASK_CHECKBOXES } from './markdownBlocks';
 
 function splitBlocks(markdown: string, isStreaming: boolean) {
   return new BlockSplitter().splitBlocks(markdown, isStreaming);
@@ -19,7 +19,9 @@ test('asterisks in streaming code stay unchanged', () => {
 });
 
 test('a task list keeps the state of its checkboxes', () => {
-  expect(splitBlocks('- [x] Sign\n- [ ] Pay', false)).toEqual(['- ☑\uFE0E Sign\n- ☐ Pay']);
+  expect(splitBlocks('- [x] Sign\n- [ ] Pay', false)).toEqual([
+    `- ${TASK_CHECKBOXES.done} Sign\n- ${TASK_CHECKBOXES.open} Pay`,
+  ]);
 });
 
 test('text that arrives character by character gives the same blocks as the whole text', () => {

@@ -1,5 +1,7 @@
 import { MarkedLexer, type Token } from 'react-native-marked';
 
+// The invisible U+2063 tells these from a checkbox that the answer quotes from a form.
+export const TASK_CHECKBOXES = { open: '☐\u2063', done: '☑\uFE0E\u2063' };
 const TASK_PATTERN = /^(\s*(?:[-*+]|\d+[.)]) +)\[([ x])\](?= )/gim;
 // An unfinished line can change earlier blocks: "-" underlines a heading, and "- a" starts a list.
 const OPEN_BLOCK_COUNT = 3;
@@ -14,7 +16,7 @@ function closeBoldText({ type, raw }: Token): string {
 function replaceCheckboxes(source: string): string {
   return source.replace(
     TASK_PATTERN,
-    (_, bullet: string, state: string) => bullet + (state === ' ' ? '☐' : '☑\uFE0E'),
+    (_, bullet: string, state: string) => bullet + TASK_CHECKBOXES[state === ' ' ? 'open' : 'done'],
   );
 }
 

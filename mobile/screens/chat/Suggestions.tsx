@@ -35,7 +35,6 @@ export function Suggestions({ draftKey, isHubChat, onSend }: SuggestionsProps): 
 
   return (
     <>
-      {' '}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -56,6 +56,16 @@ export function useAutoScroll<Item>(
       list.scrollToOffset({ offset: lastItemOffset, animated: false });
   }
 
+  /** A user who has scrolled to the end of a long answer stays there when the keyboard opens. */
+  function handleResize(newHeight: number): void {
+    const { offset, height } = viewport.current;
+    const wasAtEnd = measuredContentHeight.current - height - offset < RESUME_DISTANCE;
+    const isInLastItem = listRef.current && offset > computeLastItemOffset(listRef.current);
+    viewport.current.height = newHeight;
+    if (isActive.current && wasAtEnd && isInLastItem) scrollToEnd();
+    else followContent();
+  }
+
   function updateDistance(contentHeight: number): void {
     const { offset, height } = viewport.current;
     setIsFarFromEnd(!isActive.current && contentHeight - height - offset > FAR_DISTANCE);
@@ -84,10 +94,7 @@ export function useAutoScroll<Item>(
   const scrollProps: AutoScroll['scrollProps'] = {
     scrollEventThrottle: 16,
     onScroll: (event) => handleScroll(event.nativeEvent),
-    onLayout: (event) => {
-      viewport.current.height = event.nativeEvent.layout.height;
-      followContent();
-    },
+    onLayout: (event) => handleResize(event.nativeEvent.layout.height),
     onContentSizeChange: (_width, height) => {
       measuredContentHeight.current = height;
       followContent();

@@ -1,7 +1,8 @@
-import { Fragment, type ReactElement, useRef } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { EndAlignedScrollView } from '@/components/ui/EndAlignedScrollView';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -27,19 +28,10 @@ export function Breadcrumb({
   onOpenFolder,
 }: BreadcrumbProps): ReactElement {
   const { t } = useTranslation();
-  const scrollRef = useRef<ScrollView>(null);
-  const scrollToEnd = (): void => scrollRef.current?.scrollToEnd({ animated: false });
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
+    <EndAlignedScrollView
       role="navigation"
       aria-label={t('drive.breadcrumb')}
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      scrollsToTop={false}
-      onLayout={scrollToEnd}
-      onContentSizeChange={scrollToEnd}
       contentContainerStyle={styles.path}
     >
       {ancestors.map((folder) => (
@@ -60,7 +52,7 @@ export function Breadcrumb({
       <Text {...LABEL_PROPS} weight="semibold" style={styles.segment}>
         {currentName}
       </Text>
-    </ScrollView>
+    </EndAlignedScrollView>
   );
 }
 

@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingBottom: 10,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

@@ -19,6 +19,9 @@ import { type Hub, useRetryHub } from '@/hooks/hubs';
 import { createStyles } from '@/hooks/theme';
 import { joinDetails } from '@/lib/formatting';
 
+const MIN_NOTICE_MESSAGE_WIDTH = 190;
+const NOTICE_MESSAGE_GROW_FACTOR = 1000;
+
 const STATE_BADGES: Record<Hub['state'], Omit<BadgeProps, 'label'>> = {
   ready: { tone: 'success', icon: 'checkmark-circle' },
   indexing: { tone: 'accent' },
@@ -189,7 +192,7 @@ const useStyles = createStyles((palette) => ({
   progress: { gap: 6 },
   // Beside the message the button keeps its width. Wrapped below it, it fills the row.
   notice: { flexWrap: 'wrap' },
-  noticeMessage: { flexGrow: 1000, flexBasis: 190 },
+  noticeMessage: { flexGrow: NOTICE_MESSAGE_GROW_FACTOR, flexBasis: MIN_NOTICE_MESSAGE_WIDTH },
   noticeButton: { flexGrow: 1 },
   actions: { flexDirection: 'row', gap: 8 },
   askButton: {

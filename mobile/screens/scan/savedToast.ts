@@ -28,7 +28,8 @@ export function useSavedToast(): (uploadId: string) => void {
       const upload = uploads.get(uploadId);
       if (upload && !upload.fileId) return;
       unsubscribe();
-      if (upload?.fileId) showSavedToast(upload.fileId);
+      // A relocated upload has its own toast, which names the new folder.
+      if (upload?.fileId && !upload.isRelocated) showSavedToast(upload.fileId);
     });
   };
 }

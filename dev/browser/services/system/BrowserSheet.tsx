@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/hooks/theme';
 import type { SheetFrameProps } from '@/lib/services/system/types';
@@ -13,9 +14,10 @@ export const browserSheetOptions: NativeStackNavigationOptions = {
 
 export function BrowserSheetFrame({ size, children }: SheetFrameProps): ReactElement {
   const styles = useStyles();
+  const paddingTop = useSafeAreaInsets().top + 10;
   const navigation = useNavigation();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { paddingTop }]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -31,7 +33,7 @@ export function BrowserSheetFrame({ size, children }: SheetFrameProps): ReactEle
 }
 
 const useStyles = createStyles((palette) => ({
-  container: { flex: 1, justifyContent: 'flex-end', paddingTop: 36 },
+  container: { flex: 1, justifyContent: 'flex-end' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
   sheet: {
     flexShrink: 1,

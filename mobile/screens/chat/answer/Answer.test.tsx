@@ -261,3 +261,9 @@ test('a task has a checkbox in front of its text', async () => {
   expect(screen.getByRole('img', { name: 'Done' })).toBeOnTheScreen();
   expect(screen.getByText('Sign the lease')).toBeOnTheScreen();
 });
+
+test('checkboxes that are quoted from a form stay in the text', async () => {
+  await renderChat({ answer: { text: '- ☐ Smoker / **☑ Non-smoker**' } });
+
+  expect(screen.getByText('☐ Smoker / ☑ Non-smoker')).toBeOnTheScreen();
+});

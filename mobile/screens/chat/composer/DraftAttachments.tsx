@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { EndAlignedScrollView } from '@/components/ui/EndAlignedScrollView';
 import { IconButton } from '@/components/ui/IconButton';
 import { GUTTER } from '@/constants/theme';
 import { replaceDraftAttachment } from '@/hooks/chatDrafts';
@@ -119,16 +120,9 @@ export function DraftAttachments({
   draftKey: string;
   attachments: DraftAttachment[];
 }): ReactElement {
-  const scrollRef = useRef<ScrollView>(null);
-  const scrollToEnd = (): void => scrollRef.current?.scrollToEnd({ animated: false });
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
+    <EndAlignedScrollView
       keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      onLayout={scrollToEnd}
-      onContentSizeChange={scrollToEnd}
       style={styles.scrollView}
       contentContainerStyle={styles.row}
     >
@@ -136,7 +130,7 @@ export function DraftAttachments({
         const Chip = attachment.kind === 'file' ? FileChip : UploadChip;
         return <Chip key={attachment.id} draftKey={draftKey} attachment={attachment} />;
       })}
-    </ScrollView>
+    </EndAlignedScrollView>
   );
 }
 

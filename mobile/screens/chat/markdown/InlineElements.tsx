@@ -12,11 +12,11 @@ import { createStyles } from '@/hooks/theme';
 import { parseWebHost, splitMarkers } from '@/lib/chat/markdown';
 import type { Citation } from '@/lib/chat/types';
 
-import { IsTaskContext, removeCheckbox } from './tasks';
+import { removeCheckbox } from './tasks';
 import { useOpenCitation } from '../sources';
 
 const CAP_HEIGHT = 12;
-// Without it a line can break in front of an inline view, even after a no-break space.
+// Prevents a line break in front of a marker that follows a word or another marker directly.
 const WORD_JOINER = '\u2060';
 export const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
@@ -31,7 +31,7 @@ function CitationMarker({ number }: { number: number }): ReactNode {
   const citation = citations?.find((candidate) => candidate.number === number);
   if (citations && !citation) return `[${number}]`;
   return (
-    <>
+    <Span testID="citation-marker">
       {WORD_JOINER}
       <View style={styles.markerAnchor}>
         <Touchable
@@ -44,13 +44,12 @@ function CitationMarker({ number }: { number: number }): ReactNode {
           <CitationNumber number={number} />
         </Touchable>
       </View>
-    </>
+    </Span>
   );
 }
 
 export function TextWithMarkers({ children }: { children: string }): ReactNode {
-  const text = use(IsTaskContext) ? removeCheckbox(children) : children;
-  return splitMarkers(text).map((part, index) =>
+  return splitMarkers(removeCheckbox(children)).map((part, index) =>
     typeof part === 'string' ? part : <CitationMarker key={index} number={part} />,
   );
 }

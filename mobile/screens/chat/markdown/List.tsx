@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
 import { extractText } from './extractText';
-import { IsTaskContext, parseTaskState, type TaskState } from './tasks';
+import { parseTaskState, type TaskState } from './tasks';
 
 function Checkbox({ state }: { state: TaskState }): ReactElement {
   const { t } = useTranslation();
@@ -39,9 +39,7 @@ function ListItem({
         </Text>
       )}
       {taskState && <Checkbox state={taskState} />}
-      <View style={styles.content}>
-        <IsTaskContext value={taskState !== null}>{children}</IsTaskContext>
-      </View>
+      <View style={styles.content}>{children}</View>
     </View>
   );
 }

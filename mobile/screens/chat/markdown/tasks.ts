@@ -1,19 +1,14 @@
-import { createContext } from 'react';
+import { TASK_CHECKBOXES } from '@/lib/chat/markdownBlocks';
 
-// `splitBlocks` puts this glyph in front of the text of a task.
-const CHECKBOX_PATTERN = /^(☐|☑)\uFE0E? /;
-
-export type TaskState = 'open' | 'done';
-
-/** True inside a list item that draws its checkbox as an icon. */
-export const IsTaskContext = createContext(false);
+export type TaskState = keyof typeof TASK_CHECKBOXES;
 
 export function parseTaskState(text: string): TaskState | null {
-  const glyph = CHECKBOX_PATTERN.exec(text)?.[1];
-  if (!glyph) return null;
-  return glyph === '☐' ? 'open' : 'done';
+  if (text.startsWith(TASK_CHECKBOXES.open)) return 'open';
+  return text.startsWith(TASK_CHECKBOXES.done) ? 'done' : null;
 }
 
+/** The list draws the checkbox of a task as an icon. */
 export function removeCheckbox(text: string): string {
-  return text.replace(CHECKBOX_PATTERN, '');
+  const state = parseTaskState(text);
+  return state ? text.slice(TASK_CHECKBOXES[state].length).trimStart() : text;
 }
