@@ -58,8 +58,8 @@ def create_context(settings: Settings) -> AppContext:
     previous_master_keys = [decode_secret(key) for key in settings.previous_master_keys]
     return AppContext(
         settings=settings,
-        engine=create_database_engine(settings.database_url, "READ COMMITTED", pool_size=10),
-        read_engine=create_database_engine(settings.database_url, "AUTOCOMMIT", pool_size=5),
+        engine=create_database_engine(settings.database_url, is_read_only=False, pool_size=10),
+        read_engine=create_database_engine(settings.database_url, is_read_only=True, pool_size=5),
         keyring=Keyring(decode_secret(settings.master_key), previous_master_keys),
         blob_store=BlobStore(settings.storage_directory),
         task_queue=TaskQueue(settings.broker_url),

@@ -12,7 +12,7 @@ from celery.signals import beat_init, setup_logging, worker_ready
 from kastl.context import create_context
 from kastl.settings import Settings
 from kastl.task_queue import QueueName, create_celery_app
-from kastl.tasks import TASK_DEFINITIONS
+from kastl.tasks import TASK_DEFINITIONS, run_task
 
 logger = logging.getLogger(__name__)
 
@@ -44,9 +44,9 @@ def create_worker_app(settings: Settings) -> Celery:
 
     def add_task(task_name: str) -> None:
         @celery_app.task(name=task_name, shared=False)
-        def run_task(*ids: str) -> None:
+        def handle_message(*ids: str) -> None:
             try:
-                runner.run(TASK_DEFINITIONS[task_name].handler(get_context(), *map(UUID, ids)))
+                runner.run(run_task(get_context(), task_name, *map(UUID, ids)))
             except Exception:
                 # Celery's own failure log would include the exception's text.
                 logger.exception("task failed: task_name=%s ids=%s", task_name, ids)

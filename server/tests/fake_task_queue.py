@@ -1,7 +1,7 @@
 from typing import NamedTuple
 
 from kastl.task_queue import QueueName, TaskQueue
-from kastl.tasks import TASK_DEFINITIONS
+from kastl.tasks import run_task
 from kastl.worker import import_task_modules
 
 import_task_modules()
@@ -25,4 +25,4 @@ class FakeTaskQueue(TaskQueue):
     async def run_pending_tasks(self, context):
         while self.pending_tasks:
             task = self.pending_tasks.pop(0)
-            await TASK_DEFINITIONS[task.task_name].handler(context, *task.ids)
+            await run_task(context, task.task_name, *task.ids)

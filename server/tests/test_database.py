@@ -2,7 +2,10 @@ import asyncio
 from uuid import uuid4
 
 import psycopg
+import pytest
+from sqlalchemy.exc import InternalError
 
+from kastl.accounts.service import lock_user
 from kastl.notifications import publish_notification
 
 
@@ -15,6 +18,12 @@ async def test_request_succeeds_after_database_closed_idle_connections(context, 
         )
 
     assert (await client.create_folder("After"))["name"] == "After"
+
+
+async def test_read_session_rejects_a_lock(context, user):
+    async with context.create_read_session() as session:
+        with pytest.raises(InternalError, match="read-only"):
+            await lock_user(session, user.id)
 
 
 async def test_rollback_discards_notifications(context, session):

@@ -4,9 +4,10 @@ from fastapi import APIRouter, Request, Response
 
 from kastl.accounts.service import lock_user
 from kastl.auth.dependencies import CurrentUser
-from kastl.context import ContextDependency, ReadSessionDependency, SessionDependency
+from kastl.context import ContextDependency, SessionDependency
 from kastl.documents.previews import create_preview_response, create_thumbnail_response
 from kastl.documents.service import prioritize_processing, retry_processing
+from kastl.drive.dependencies import OwnedFile
 from kastl.drive.queries import get_file
 from kastl.drive.schemas import FileResponse
 from kastl.storage.responses import BINARY_RESPONSES
@@ -16,27 +17,17 @@ router = APIRouter(tags=["documents"])
 
 @router.get("/files/{file_id}/preview", response_class=Response, responses=BINARY_RESPONSES)
 async def get_file_preview(
-    file_id: UUID,
-    request: Request,
-    user: CurrentUser,
-    context: ContextDependency,
-    session: ReadSessionDependency,
+    file: OwnedFile, request: Request, user: CurrentUser, context: ContextDependency
 ) -> Response:
     """Return a PDF or an upright JPEG, as the file's `previewState` says."""
-    file = await get_file(session, user.id, file_id)
     return await create_preview_response(request, context, user, file)
 
 
 @router.get("/files/{file_id}/thumbnail", response_class=Response, responses=BINARY_RESPONSES)
 async def get_file_thumbnail(
-    file_id: UUID,
-    request: Request,
-    user: CurrentUser,
-    context: ContextDependency,
-    session: ReadSessionDependency,
+    file: OwnedFile, request: Request, user: CurrentUser, context: ContextDependency
 ) -> Response:
     """Return the first page or the photo as a small JPEG."""
-    file = await get_file(session, user.id, file_id)
     return await create_thumbnail_response(request, context, user, file)
 
 

@@ -9,6 +9,7 @@ from kastl.columns import get_current_time
 from kastl.context import ContextDependency, ReadSessionDependency, SessionDependency
 from kastl.drive import batch_router, listing, queries, service, trash
 from kastl.drive.blobs import open_file_blob
+from kastl.drive.dependencies import OwnedFile
 from kastl.drive.schemas import (
     CreateFolderRequest,
     FileResponse,
@@ -88,21 +89,14 @@ async def trash_folder(
 
 
 @router.get("/files/{file_id}")
-async def get_file(
-    file_id: UUID, user: CurrentUser, session: ReadSessionDependency
-) -> FileResponse:
-    return FileResponse.model_validate(await queries.get_file(session, user.id, file_id))
+async def get_file(file: OwnedFile) -> FileResponse:
+    return FileResponse.model_validate(file)
 
 
 @router.get("/files/{file_id}/content", response_class=Response, responses=BINARY_RESPONSES)
 async def download_file(
-    file_id: UUID,
-    request: Request,
-    user: CurrentUser,
-    context: ContextDependency,
-    session: ReadSessionDependency,
+    file: OwnedFile, request: Request, user: CurrentUser, context: ContextDependency
 ) -> Response:
-    file = await queries.get_file(session, user.id, file_id)
     reader = await open_file_blob(context, user, file)
     return await create_blob_response(
         request, reader, media_type=file.mime_type, file_name=file.name

@@ -54,3 +54,20 @@ async def test_truncated_blob_is_reported_as_corrupted(client, context, user, fi
     os.truncate(context.blob_store.get_path(BlobId(user.id, UUID(file["id"]), "content")), 1000)
 
     assert_error(await client.get(f"/files/{file['id']}/content"), 500, "file_corrupted")
+
+
+async def test_download_holds_no_connection_while_it_reads(client, context, monkeypatch):
+    file = await client.upload_file("a.bin", b"data")
+    open_blob = context.blob_store.open_blob
+    connection_counts = []
+
+    def count_connections(*arguments):
+        pools = (context.engine.pool, context.read_engine.pool)
+        connection_counts.append(sum(pool.checkedout() for pool in pools))
+        return open_blob(*arguments)
+
+    monkeypatch.setattr(context.blob_store, "open_blob", count_connections)
+
+    await client.get(f"/files/{file['id']}/content")
+
+    assert connection_counts == [0]
