@@ -6,7 +6,13 @@ import type { DriveFile } from '@/lib/drive/items';
 
 import { sendQuestion } from './support/chat';
 import { expect, getButton, test } from './support/fixtures';
-import { capturePages, openScan, setCameraState, startDrag } from './support/scan';
+import {
+  capturePages,
+  openScan,
+  setCameraState,
+  startDrag,
+  waitUntilScanStored,
+} from './support/scan';
 import type { TestAccount } from './support/TestAccount';
 
 async function scanPages(page: Page, t: TFunction, pageCount: number) {
@@ -122,4 +128,20 @@ test('a scan that is cropped offline uploads on reconnection', async ({
   const response = await account.http.get(`/files/${(await waitForScan(account)).id}/content`);
   const { width, height } = (await PDFDocument.load(await response.body())).getPage(0).getSize();
   expect(width).toBeGreaterThan(height);
+});
+
+test('a scan that was interrupted by a restart can be saved', async ({
+  page,
+  account,
+  openApp,
+  t,
+}) => {
+  await openApp(account);
+  await scanPages(page, t, 2);
+  await waitUntilScanStored(page, 2);
+
+  await page.reload();
+  await saveScan(page);
+
+  expect(await waitForScan(account)).toMatchObject({ pageCount: 2, ocrState: 'done' });
 });

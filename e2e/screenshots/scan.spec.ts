@@ -1,5 +1,11 @@
 import { expect, getButton } from '../support/fixtures';
-import { capturePages, openScan, setCameraState, startDrag } from '../support/scan';
+import {
+  capturePages,
+  openScan,
+  setCameraState,
+  startDrag,
+  waitUntilScanStored,
+} from '../support/scan';
 import { test } from '../support/screenshots';
 
 test('camera', async ({ page, account, openApp, captureScreen, t }) => {
@@ -91,3 +97,13 @@ for (const [state, titleKey] of [
     await captureScreen(`scan-camera-${state}`);
   });
 }
+
+test('restored scan', async ({ page, account, openApp, captureScreen, t }) => {
+  await openApp(account);
+  await openScan(page, t);
+  await capturePages(page, t, 2);
+  await waitUntilScanStored(page, 2);
+  await page.reload();
+  await expect(page.getByText(t('scan.restored'))).toBeVisible();
+  await captureScreen('scan-restored');
+});

@@ -31,3 +31,10 @@ export async function startDrag(page: Page, target: Locator, offset: { x: number
   await page.waitForTimeout(600);
   await page.mouse.move(x + width / 2 + offset.x, y + height / 2 + offset.y, { steps: 10 });
 }
+
+export async function waitUntilScanStored(page: Page, pageCount: number): Promise<void> {
+  await page.waitForFunction(
+    (expectedCount) => JSON.stringify(localStorage).match(/photoSize/g)?.length === expectedCount,
+    pageCount,
+  );
+}
