@@ -6,7 +6,7 @@ import { FakeApiServer } from '@dev/fakes/api/FakeApiServer';
 import { createErrorResponse } from '@dev/fakes/api/FakeRouter';
 import { registerScanRoutes } from '@dev/fakes/api/scanRoutes';
 import type { FakeServices } from '@dev/fakes/services';
-import { pressButton, renderApp } from '@dev/testing/renderApp';
+import { pressButton, renderApp, selectMenuItem } from '@dev/testing/renderApp';
 
 let server: FakeApiServer;
 let services: FakeServices;
@@ -24,13 +24,9 @@ beforeEach(async () => {
   await pressButton('Done');
 });
 
-/** Like a kill, it discards whatever the app deletes while it unmounts. The cache is cleared. */
+/** The system clears the cache, and the account is signed in again if its session has ended. */
 async function restartApp() {
-  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  const localCopies = new Map(services.localCopies);
   await screen.unmountAsync();
-  await AsyncStorage.multiSet(entries as [string, string][]);
-  localCopies.forEach((copy, copyId) => services.localCopies.set(copyId, copy));
   services.scanFiles.clear();
   await renderApp({ server, services });
 }
@@ -80,7 +76,7 @@ test('a discarded scan leaves no photo to restore', async () => {
   expect(services.localCopies.size).toBe(0);
 });
 
-test('an unsaved scan reopens at the sign-in after an expired session', async () => {
+test('an unsaved scan outlasts an expired session', async () => {
   const endRejection = server.addInterceptor(async () => createErrorResponse(401, 'invalid_token'));
   await pressButton('Add page');
   await pressButton('Capture page');
@@ -90,4 +86,32 @@ test('an unsaved scan reopens at the sign-in after an expired session', async ()
   await restartApp();
 
   expect(await screen.findByText(/Page 1 of/)).toBeOnTheScreen();
+});
+
+describe('after a failed recovery', () => {
+  beforeEach(async () => {
+    jest.spyOn(services.scanImages, 'writeImage').mockRejectedValueOnce(new Error('disk full'));
+    await restartApp();
+  });
+
+  test('saving another scan keeps the stored pages', async () => {
+    await selectMenuItem('Add', 'Scan document');
+    await pressButton('Capture page');
+    await pressButton('Done');
+    await saveScan();
+
+    await restartApp();
+
+    expect(await screen.findByText('Page 1 of 2')).toBeOnTheScreen();
+  });
+
+  test('signing out deletes the stored scan', async () => {
+    await pressButton('Settings');
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+
+    await screen.findByLabelText('Email');
+    expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringMatching(/scan/));
+    expect(services.localCopies.size).toBe(0);
+  });
 });

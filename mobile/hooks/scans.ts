@@ -1,5 +1,5 @@
 import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
-import { use, useEffect, useRef, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { i18n } from '@/lib/i18n';
@@ -21,31 +21,28 @@ function useScanStorage(): ScanStorage {
 }
 
 /**
- * Holds a scan and stores each change. Unmounting deletes the scan, but like a queued upload it
- * outlasts an expired session.
+ * Holds a scan and stores each change until `finishScan`. Unmounting keeps the stored scan, because
+ * an expired session and the end of an Android activity also unmount the screen.
  */
 export function useScanDraft({ folderId, pages }: RootStackParams['Scan']): {
   draft: ScanDraft;
   pages: ScanPage[];
+  finishScan: () => void;
 } {
   const api = useApi();
   const { scanImages } = useServices();
   const storage = useScanStorage();
   const [draft] = useState(() => new ScanDraft({ api, images: scanImages }, pages));
-  const isSessionExpired = useRef(false);
-  useSessionEnd((reason) => {
-    isSessionExpired.current = reason === 'expired';
-  });
   useEffect(() => {
-    const unsubscribe = draft.store.subscribe(() => {
-      if (!isSessionExpired.current) void storage.storeScan({ folderId, pages: draft.pages });
-    });
+    const storeScan = (): void => storage.storeScan({ folderId, pages: draft.pages });
+    storeScan();
+    const unsubscribe = draft.store.subscribe(storeScan);
     return () => {
-      draft.discardPages();
       unsubscribe();
+      draft.discardPages();
     };
   }, [draft, folderId, storage]);
-  return { draft, pages: useStore(draft.store).pages };
+  return { draft, pages: useStore(draft.store).pages, finishScan: () => storage.finishScan() };
 }
 
 /** Deletes the temporary photos of a scan during which the app was killed, and reopens the scan. */
@@ -61,6 +58,9 @@ export function useScanRecovery(): void {
       showToast({ message: i18n.t('scan.restored') });
     }, showErrorToast);
   }, [navigation, scanImages, storage]);
+  useSessionEnd((reason) => {
+    if (reason !== 'expired') storage.deleteRecord();
+  });
 }
 
 /** Requests access on mount. Returns `undefined` until the user has decided. */

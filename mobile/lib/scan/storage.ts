@@ -27,18 +27,24 @@ function subtractPages<Page extends { id: string }>(
   return pages.filter((page) => others.every(({ id }) => id !== page.id));
 }
 
-function serializeScan({ folderId, pages }: UnsavedScan): string {
-  const storedPages = pages.map(({ id, corners, detectionState, rotationDegrees, photo }) => {
-    const photoSize = { width: photo.width, height: photo.height };
-    return { id, corners, detectionState, rotationDegrees, photoSize };
-  });
-  return JSON.stringify({ folderId, pages: storedPages } satisfies StoredScan);
+function serializePage({
+  id,
+  corners,
+  detectionState,
+  rotationDegrees,
+  photo,
+}: ScanPage): StoredPage {
+  const photoSize = { width: photo.width, height: photo.height };
+  return { id, corners, detectionState, rotationDegrees, photoSize };
 }
 
 /** Keeps one account's unsaved scan outside the cache, so that it outlasts an app kill. */
 export class ScanStorage {
   private readonly key: string;
+  /** Any other stored page belongs to a scan that could not be restored yet, and is kept. */
+  private readonly ownPageIds = new Set<string>();
   private lastWrite = Promise.resolve();
+  private isFinished = false;
 
   constructor(
     userId: string,
@@ -63,10 +69,26 @@ export class ScanStorage {
     return pages.length > 0 ? { ...storedScan, pages } : null;
   }
 
-  /** A scan without pages is deleted. After a failure, the next call writes what is missing. */
-  storeScan(scan: UnsavedScan): Promise<void> {
-    this.lastWrite = this.lastWrite.then(() => this.writeScan(scan)).catch(() => undefined);
-    return this.lastWrite;
+  /** After a failure, the next call writes what is missing. */
+  storeScan({ folderId, pages }: UnsavedScan): void {
+    if (this.isFinished) return;
+    pages.forEach(({ id }) => this.ownPageIds.add(id));
+    this.scheduleWrite(() => this.writePages(pages, folderId));
+  }
+
+  /** Deletes the pages of a saved or discarded scan, and ignores later changes. */
+  finishScan(): void {
+    this.isFinished = true;
+    this.scheduleWrite(() => this.writePages([]));
+  }
+
+  /** For a sign-out, at which the upload queue deletes the account's local copies. */
+  deleteRecord(): void {
+    this.scheduleWrite(() => AsyncStorage.removeItem(this.key));
+  }
+
+  private scheduleWrite(runWrite: () => Promise<void>): void {
+    this.lastWrite = this.lastWrite.then(runWrite).catch(() => undefined);
   }
 
   private async readScan(): Promise<StoredScan | null> {
@@ -75,14 +97,23 @@ export class ScanStorage {
   }
 
   /** In this order, every stored page has its photo whenever the app is killed. */
-  private async writeScan(scan: UnsavedScan): Promise<void> {
-    const { pages } = scan;
-    const storedPages = (await this.readScan())?.pages ?? [];
-    for (const { id, photo } of subtractPages(pages, storedPages)) {
+  private async writePages(pages: ScanPage[], folderId?: string): Promise<void> {
+    const oldScan = await this.readScan();
+    const oldPages = oldScan?.pages ?? [];
+    for (const { id, photo } of subtractPages(pages, oldPages)) {
       await this.localCopies.writeBytes(id, new Uint8Array(await this.images.readImage(photo.uri)));
     }
-    if (pages.length > 0) await AsyncStorage.setItem(this.key, serializeScan(scan));
+    const newScan = {
+      folderId: folderId ?? oldScan?.folderId,
+      pages: [
+        ...oldPages.filter(({ id }) => !this.ownPageIds.has(id)),
+        ...pages.map(serializePage),
+      ],
+    };
+    if (newScan.pages.length > 0) await AsyncStorage.setItem(this.key, JSON.stringify(newScan));
     else await AsyncStorage.removeItem(this.key);
-    for (const { id } of subtractPages(storedPages, pages)) await this.localCopies.deleteCopy(id);
+    for (const { id } of subtractPages(oldPages, newScan.pages)) {
+      await this.localCopies.deleteCopy(id);
+    }
   }
 }

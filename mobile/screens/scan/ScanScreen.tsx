@@ -20,7 +20,7 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const { draft, pages } = useScanDraft(route.params);
+  const { draft, pages, finishScan } = useScanDraft(route.params);
   const form = useSaveForm(draft, route.params.folderId);
   const [step, setStep] = useState<Step>(route.params.pages ? 'review' : 'camera');
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -45,13 +45,18 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
       confirmLabel: t('scan.discard.confirm'),
       cancelLabel: t('scan.discard.cancel'),
     });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (!isConfirmed) return;
+    finishScan();
+    navigation.dispatch(data.action);
   });
 
   // This effect follows `usePreventRemove`, which would otherwise still ask for confirmation.
-  const openTargetFolder = useEffectEvent(form.openTargetFolder);
+  const closeSavedScan = useEffectEvent(() => {
+    finishScan();
+    form.openTargetFolder();
+  });
   useEffect(() => {
-    if (isSaved) openTargetFolder();
+    if (isSaved) closeSavedScan();
   }, [isSaved]);
 
   // A retry replaces the pages' files, so it must not start while the PDF is being built.
