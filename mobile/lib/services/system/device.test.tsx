@@ -54,22 +54,45 @@ test('a link is shared in the field that the platform reads', async () => {
 });
 
 describe('a native menu', () => {
-  function renderMenu(actions: MenuAction[]) {
-    render(
+  function Menu({ actions }: { actions: MenuAction[] }) {
+    return (
       <services.Menu trigger="press" label="More" actions={actions}>
         <View />
-      </services.Menu>,
+      </services.Menu>
     );
+  }
+
+  function renderMenu(actions: MenuAction[]) {
+    render(<Menu actions={actions} />);
     return screen.getByRole('button', { name: 'More' });
   }
 
-  test('runs the action whose entry is selected', () => {
-    const actions = ['Rename', 'Delete'].map((title) => ({ title, onSelect: jest.fn() }));
+  function buildActions(...titles: string[]) {
+    return titles.map((title) => ({ title, onSelect: jest.fn() }));
+  }
+
+  test('runs the selected action although its index has changed', () => {
+    const actions = buildActions('Offline', 'Rename', 'Delete');
     const menu = renderMenu(actions);
+    const shownEntries = menu.props.actions;
+    fireEvent(menu, 'openMenu');
+    screen.rerender(<Menu actions={actions.slice(1)} />);
 
-    fireEvent(menu, 'pressAction', { nativeEvent: { event: menu.props.actions[1].id } });
+    // Android reads the index of the shown entry from the current prop.
+    const { id } = (Platform.OS === 'android' ? menu.props.actions : shownEntries)[1];
+    fireEvent(menu, 'pressAction', { nativeEvent: { event: id } });
 
-    expect(actions.map(({ onSelect }) => onSelect.mock.calls.length)).toEqual([0, 1]);
+    expect(actions.map(({ onSelect }) => onSelect.mock.calls.length)).toEqual([0, 1, 0]);
+  });
+
+  test('has the current entries after it closes', () => {
+    const menu = renderMenu(buildActions('Star'));
+    fireEvent(menu, 'openMenu');
+    screen.rerender(<Menu actions={buildActions('Remove star')} />);
+
+    fireEvent(menu, 'closeMenu');
+
+    expect(menu.props.actions).toMatchObject([{ title: 'Remove star' }]);
   });
 
   test('gets an SF Symbol only on iOS', () => {
