@@ -52,19 +52,27 @@ export function useQuestionSender({
     if (messageId && isStored) clearSentDraft(draftKey, messageId);
   }, [draftKey, messageId, isStored]);
 
-  async function createChat(id: string): Promise<void> {
-    cacheNewChat(queryClient, await api.post('/chats', { body: { id, hubId } }));
+  async function createChat(id: string): Promise<string> {
+    const chat = await api.post('/chats', { body: { id, hubId } });
+    // After a lost response the chat is listed, so the user can have used it meanwhile.
+    if (chat.title) {
+      const unusedId = randomUUID();
+      updateDraft(draftKey, { ...getDraft(draftKey), chatId: unusedId });
+      return createChat(unusedId);
+    }
+    cacheNewChat(queryClient, chat);
     moveDraft(draftKey, buildDraftKey(userId, { chatId: id }));
     onChatCreated(id);
+    return id;
   }
 
   async function sendQuestion({
     messageId: id,
-    chatId: targetChatId,
+    chatId: newChatId,
     attachments,
     ...fields
   }: PendingQuestion): Promise<void> {
-    if (!chatId) await createChat(targetChatId);
+    const targetChatId = chatId ?? (await createChat(newChatId));
     const attachmentFileIds = attachments.map((attachment) => attachment.id);
     try {
       const { userMessage, assistantMessage } = await api.post('/chats/{chat_id}/messages', {

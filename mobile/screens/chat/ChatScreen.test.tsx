@@ -129,18 +129,33 @@ describe('after a lost response', () => {
     expect(new Set(listSentIds()).size).toBe(2);
   });
 
-  test('a new chat is created only once, even if the question is edited', async () => {
+  async function loseChatResponse() {
     const server = new FakeApiServer();
     const chats = new FakeChats(server);
     await renderApp({ server, route: { name: 'Chat', params: {} } });
     server.dropNextResponse('post /chats');
     await sendQuestion('When can we leave?');
     await screen.findByText(/Kastl can’t be reached/);
+    return chats;
+  }
+
+  test('a new chat is created only once, even if the question is edited', async () => {
+    const chats = await loseChatResponse();
 
     await sendQuestion('When can we move out?');
 
     await waitForStream(chats);
     expect(chats.chats.size).toBe(1);
+  });
+
+  test('a new chat that was used meanwhile does not get the question', async () => {
+    const chats = await loseChatResponse();
+    const [usedChat] = chats.chats.values();
+    usedChat!.title = 'Invoices';
+
+    await pressButton('Send');
+
+    expect((await getSentQuestion(chats))?.chatId).not.toBe(usedChat!.id);
   });
 
   test('the draft is cleared once the question appears in the thread', async () => {
