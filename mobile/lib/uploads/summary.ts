@@ -30,7 +30,9 @@ export function summarizeUploads(uploads: Upload[]): UploadSummary {
   const sizeBytes = sumValues(countedUploads.map((upload) => upload.sizeBytes));
   const sentBytes = sumValues(countedUploads.map((upload) => upload.sentBytes));
   const fileProgress =
-    sumValues(countedUploads.map(computeUploadProgress)) / Math.max(countedUploads.length, 1);
+    sumValues(
+      countedUploads.map((upload) => (isDone(upload) ? 1 : computeUploadProgress(upload))),
+    ) / Math.max(countedUploads.length, 1);
   return {
     activeCount: uploads.filter(isActive).length,
     pausedCount: uploads.filter(isPaused).length,
