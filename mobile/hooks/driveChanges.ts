@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import type { DriveItem } from '@/lib/drive/items';
 import type { ChangeType, PendingChange } from '@/lib/drive/pendingChanges';
-import { type BatchResult, sendBatch } from '@/lib/drive/requests';
+import { type BatchResult, sendBatch, type SendItems } from '@/lib/drive/requests';
 
 /** The prefix of every query of files, folders and the trash. */
 export const DRIVE_KEY = ['drive'];
@@ -24,19 +24,19 @@ function replaceChange(oldChange: PendingChange, newChanges: PendingChange[]): v
   );
 }
 
-type SendChange = <Response>(
+type SendChange = (
   type: ChangeType,
   items: DriveItem[],
-  sendRequest: (item: DriveItem) => Promise<Response>,
-) => Promise<BatchResult<Response>>;
+  sendItems: SendItems,
+) => Promise<BatchResult>;
 
 /** The returned function shows a change at once, sends it, and rolls back the items that fail. */
 export function useOptimisticChange(): SendChange {
   const queryClient = useQueryClient();
-  return async (type, items, sendRequest) => {
+  return async (type, items, sendItems) => {
     const sentChange = createChange(type, items);
     usePendingChanges.setState((changes) => [...changes, sentChange], true);
-    const result = await sendBatch(items, sendRequest);
+    const result = await sendBatch(items, sendItems);
     const confirmedChange = createChange(type, result.changedItems);
     replaceChange(sentChange, [confirmedChange]);
     void queryClient

@@ -59,7 +59,7 @@ test('offline, the menu disables changes and says why', async () => {
 });
 
 test('a star appears before the server responds', async () => {
-  const failRequest = delayFailure('patch /files/{file_id}');
+  const failRequest = delayFailure('patch /items');
   await renderApp({ server });
 
   await selectMenuItem('Actions for Lease.pdf', 'Star');
@@ -157,7 +157,7 @@ describe('move', () => {
 
 describe('delete', () => {
   test('a row that disappeared at once returns when the request fails', async () => {
-    const failRequest = delayFailure('delete /files/{file_id}');
+    const failRequest = delayFailure('post /items/trash');
     await renderApp({ server });
     await selectMenuItem('Actions for Lease.pdf', 'Delete');
     expect(screen.queryByText('Lease.pdf')).not.toBeOnTheScreen();
@@ -169,7 +169,7 @@ describe('delete', () => {
   });
 
   test('a reload during the request does not bring the row back', async () => {
-    const failRequest = delayFailure('delete /files/{file_id}');
+    const failRequest = delayFailure('post /items/trash');
     await renderApp({ server });
     await selectMenuItem('Actions for Lease.pdf', 'Delete');
 
@@ -181,9 +181,10 @@ describe('delete', () => {
   });
 
   test('a partial failure names both outcomes', async () => {
-    server.setHandler('delete', '/files/{file_id}', () =>
-      createErrorResponse(503, 'service_unavailable'),
-    );
+    server.setHandler('post', '/items/trash', () => ({
+      items: [folder],
+      failures: [{ id: file.id, code: 'internal_error', message: '' }],
+    }));
     await renderApp({ server });
     await selectBothItems();
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/lib/api/errors';
 import { abbreviateName, type DriveItem, getParentId, summarizeItems } from '@/lib/drive/items';
-import { type BatchResult, restoreItem, trashItem, updateItem } from '@/lib/drive/requests';
+import { type BatchResult, createTrashSender, createUpdateSender } from '@/lib/drive/requests';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { playLightHaptic } from '@/lib/haptics';
 import { i18n } from '@/lib/i18n';
@@ -13,7 +13,7 @@ import { confirmKeepBoth, useNamePrompts } from './namePrompts';
 import { useApi } from './session';
 import { showErrorToast, showToast } from './toasts';
 
-type Outcome = Pick<BatchResult<unknown>, 'changedItems' | 'failures'>;
+type Outcome = Pick<BatchResult, 'changedItems' | 'failures'>;
 
 /** Each action shows its own dialogs and toasts, and never rejects. */
 interface ItemActions {
@@ -56,15 +56,21 @@ function useMoveItems(): ItemActions['moveItems'] {
   const { pickFolder } = useDrivePicker();
 
   async function moveOrKeepBoth(items: DriveItem[], parentId: string): Promise<Outcome> {
-    const moved = await sendChange('move', items, (item) => updateItem(api, item, { parentId }));
+    const moved = await sendChange(
+      'move',
+      items,
+      createUpdateSender(api, () => ({ parentId })),
+    );
     const conflicts = moved.failures.filter(({ error }) => hasErrorCode(error, 'name_conflict'));
     const otherFailures = moved.failures.filter((failure) => !conflicts.includes(failure));
     const conflictingItems = conflicts.map(({ item }) => item);
     if (conflicts.length === 0 || !(await confirmKeepBoth(conflictingItems))) {
       return { changedItems: moved.changedItems, failures: otherFailures };
     }
-    const renamed = await sendChange('move', conflictingItems, (item) =>
-      updateItem(api, item, { parentId, conflictStrategy: 'rename' }),
+    const renamed = await sendChange(
+      'move',
+      conflictingItems,
+      createUpdateSender(api, () => ({ parentId, conflictStrategy: 'rename' })),
     );
     return {
       changedItems: [...moved.changedItems, ...renamed.changedItems],
@@ -73,12 +79,14 @@ function useMoveItems(): ItemActions['moveItems'] {
   }
 
   function undoMove(originalItems: DriveItem[]): Promise<Outcome> {
-    return sendChange('move', [...originalItems].reverse(), (item) =>
-      updateItem(api, item, {
+    return sendChange(
+      'move',
+      [...originalItems].reverse(),
+      createUpdateSender(api, (item) => ({
         parentId: getParentId(item),
         name: item.name,
         conflictStrategy: 'rename',
-      }),
+      })),
     );
   }
 
@@ -118,18 +126,24 @@ export function useItemActions(): ItemActions {
   async function setStarred(items: DriveItem[], starred: boolean): Promise<void> {
     playLightHaptic();
     const type = starred ? 'star' : 'unstar';
-    reportFailure(await sendChange(type, items, (item) => updateItem(api, item, { starred })));
+    reportFailure(
+      await sendChange(
+        type,
+        items,
+        createUpdateSender(api, () => ({ starred })),
+      ),
+    );
   }
 
   async function trashItems(items: DriveItem[]): Promise<boolean> {
-    const result = await sendChange('trash', items, (item) => trashItem(api, item));
+    const result = await sendChange('trash', items, createTrashSender(api, 'trash'));
     const { changedItems } = result;
     // An item is not found if it went to the trash with a folder of the same batch.
     const failures = result.failures.filter(({ error }) => !hasErrorCode(error, 'not_found'));
     reportWithUndo(
       { changedItems, failures },
       t('drive.toasts.trashed', summarizeItems(changedItems)),
-      () => sendChange('restore', [...changedItems].reverse(), (item) => restoreItem(api, item)),
+      () => sendChange('restore', [...changedItems].reverse(), createTrashSender(api, 'restore')),
     );
     return failures.length === 0;
   }

@@ -10,7 +10,7 @@ import {
   MAX_NAME_LENGTH,
   summarizeItems,
 } from '@/lib/drive/items';
-import { updateItem } from '@/lib/drive/requests';
+import { updateItemName } from '@/lib/drive/requests';
 import { playLightHaptic } from '@/lib/haptics';
 import { i18n } from '@/lib/i18n';
 
@@ -87,7 +87,7 @@ export function useNamePrompts(): NamePrompts {
           initialValue: item.name,
           selectionLength: getStemLength(item),
         },
-        (fields) => updateItem(api, item, fields),
+        (fields) => updateItemName(api, item, fields),
       ),
   };
 }

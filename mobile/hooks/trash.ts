@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { abbreviateName, type DriveItem, getParentId } from '@/lib/drive/items';
-import { fetchFolderDetails, restoreItem } from '@/lib/drive/requests';
+import { createTrashSender, fetchFolderDetails } from '@/lib/drive/requests';
 
 import { showDialog } from './dialogs';
 import { DRIVE_KEY, useOptimisticChange } from './driveChanges';
@@ -35,9 +35,9 @@ export function useTrashActions(): TrashActions {
 
   async function restoreEntry(item: DriveItem): Promise<void> {
     const {
-      responses: [restoredItem],
+      updatedItems: [restoredItem],
       failures,
-    } = await sendChange('restore', [item], () => restoreItem(api, item));
+    } = await sendChange('restore', [item], createTrashSender(api, 'restore'));
     if (!restoredItem) return showErrorToast(failures[0]?.error);
     const name = abbreviateName(restoredItem.name);
     try {
@@ -61,9 +61,10 @@ export function useTrashActions(): TrashActions {
     if (!isConfirmed) return;
     const {
       failures: [failure],
-    } = await sendChange('purge', [item], () =>
-      api.delete('/trash/{item_id}', { path: { item_id: item.id } }),
-    );
+    } = await sendChange('purge', [item], async () => {
+      await api.delete('/trash/{item_id}', { path: { item_id: item.id } });
+      return { items: [], failures: [] };
+    });
     if (failure) showErrorToast(failure.error);
     else showToast({ message: t('drive.trash.purged', { name }) });
   }

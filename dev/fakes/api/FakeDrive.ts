@@ -3,6 +3,7 @@ import { type DriveFile, type DriveFolder, type DriveItem, getParentId } from '@
 
 import type { FakeEventStream } from './FakeEventStream';
 import { createErrorResponse, type FakeRouter } from './FakeRouter';
+import { applyBatch } from './itemBatches';
 import { resolveName } from './itemNames';
 import { buildPage, buildSortedPage } from './itemPages';
 
@@ -133,11 +134,10 @@ export class FakeDrive {
         this.updateItem(file, { ...body, parentId: body.folderId }),
       ),
     );
-    router.setHandler('delete', '/folders/{folder_id}', ({ path }) =>
-      this.handleLiveItem(this.folders.get(path.folder_id), (folder) => this.trashItem(folder)),
-    );
-    router.setHandler('delete', '/files/{file_id}', ({ path }) =>
-      this.handleLiveItem(this.files.get(path.file_id), (file) => this.trashItem(file)),
+    router.setHandler('patch', '/items', ({ body }) =>
+      applyBatch(body.changes, (change) =>
+        this.handleLiveItem(this.findItem(change.id), (item) => this.updateItem(item, change)),
+      ),
     );
   }
 
@@ -150,10 +150,29 @@ export class FakeDrive {
       const item = this.listTrash().find(({ id }) => id === path.item_id);
       return item ? this.purgeItem(item) : createErrorResponse(404, 'not_found');
     });
-    router.setHandler('post', '/trash/{item_id}/restore', ({ path }) => {
-      const item = this.listTrash().find(({ id }) => id === path.item_id);
-      return item ? this.restoreItem(item) : createErrorResponse(404, 'not_found');
-    });
+    router.setHandler('post', '/items/trash', ({ body }) =>
+      applyBatch(
+        body.ids.map((id) => ({ id })),
+        ({ id }) =>
+          this.handleLiveItem(this.findItem(id), (item) => {
+            this.trashItem(item);
+            return item;
+          }),
+      ),
+    );
+    router.setHandler('post', '/items/restore', ({ body }) =>
+      applyBatch(
+        body.ids.map((id) => ({ id })),
+        ({ id }) => {
+          const item = this.findItem(id);
+          return item?.trashedAt ? this.restoreItem(item) : createErrorResponse(404, 'not_found');
+        },
+      ),
+    );
+  }
+
+  private findItem(itemId: string): DriveItem | undefined {
+    return this.files.get(itemId) ?? this.folders.get(itemId);
   }
 
   private listItems(): DriveItem[] {

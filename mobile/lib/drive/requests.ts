@@ -1,12 +1,13 @@
 import type { ApiClient } from '@/lib/api/client';
-import { isTransientError } from '@/lib/api/errors';
+import { ApiError } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
-import { runConcurrently } from '@/lib/concurrency';
 import { i18n } from '@/lib/i18n';
 
-import { type DriveItem, type FolderDetails, getParentId } from './items';
+import type { DriveItem, FolderDetails } from './items';
 
-const MAX_CONCURRENT_REQUEST_COUNT = 4;
+const MAX_ITEM_COUNT_PER_REQUEST = 200;
+
+type BatchResponse = Schemas['BatchResponse'];
 
 /** Gives the root folder, which has no name on the server, the name of its tab. */
 export async function fetchFolderDetails(
@@ -22,56 +23,61 @@ export async function fetchFolderDetails(
     : { ...folder, name };
 }
 
-export function updateItem(
+export function updateItemName(
   api: ApiClient,
   { kind, id }: DriveItem,
-  { parentId, ...fields }: Schemas['UpdateFolderRequest'],
+  body: Pick<Schemas['ItemChange'], 'name' | 'conflictStrategy'>,
 ): Promise<DriveItem> {
   return kind === 'folder'
-    ? api.patch('/folders/{folder_id}', { path: { folder_id: id }, body: { ...fields, parentId } })
-    : api.patch('/files/{file_id}', {
-        path: { file_id: id },
-        body: { ...fields, folderId: parentId },
-      });
+    ? api.patch('/folders/{folder_id}', { path: { folder_id: id }, body })
+    : api.patch('/files/{file_id}', { path: { file_id: id }, body });
 }
 
-export function trashItem(api: ApiClient, { kind, id }: DriveItem): Promise<void> {
-  return kind === 'folder'
-    ? api.delete('/folders/{folder_id}', { path: { folder_id: id } })
-    : api.delete('/files/{file_id}', { path: { file_id: id } });
+export type SendItems = (items: DriveItem[]) => Promise<BatchResponse>;
+
+export function createUpdateSender(
+  api: ApiClient,
+  buildFields: (item: DriveItem) => Omit<Schemas['ItemChange'], 'id'>,
+): SendItems {
+  return (items) => {
+    const changes = items.map((item) => ({ id: item.id, ...buildFields(item) }));
+    return api.patch('/items', { body: { changes } });
+  };
 }
 
-export function restoreItem(api: ApiClient, { id }: DriveItem): Promise<DriveItem> {
-  return api.post('/trash/{item_id}/restore', { path: { item_id: id } });
+export function createTrashSender(api: ApiClient, action: 'trash' | 'restore'): SendItems {
+  return (items) => api.post(`/items/${action}`, { body: { ids: items.map(({ id }) => id) } });
 }
 
-export interface BatchResult<Response> {
+export interface BatchResult {
   /** In their state before the request. */
   changedItems: DriveItem[];
-  responses: Response[];
+  /** The same items in their new state. */
+  updatedItems: DriveItem[];
   failures: { item: DriveItem; error: unknown }[];
 }
 
 /**
- * Sends one request for each item. Items of different folders are sent in sequence, because one
- * can contain another. After a transient error the remaining items fail without a request.
+ * Sends the items in order, because one can contain another. The server can refuse single items.
+ * After a failed request the remaining items fail without one.
  */
-export async function sendBatch<Response>(
-  items: DriveItem[],
-  sendRequest: (item: DriveItem) => Promise<Response>,
-): Promise<BatchResult<Response>> {
-  const result: BatchResult<Response> = { changedItems: [], responses: [], failures: [] };
-  const areSiblings = new Set(items.map(getParentId)).size === 1;
-  let transientError: unknown;
-  await runConcurrently(items, areSiblings ? MAX_CONCURRENT_REQUEST_COUNT : 1, async (item) => {
+export async function sendBatch(items: DriveItem[], sendItems: SendItems): Promise<BatchResult> {
+  const result: BatchResult = { changedItems: [], updatedItems: [], failures: [] };
+  for (let offset = 0; offset < items.length; offset += MAX_ITEM_COUNT_PER_REQUEST) {
+    const sentItems = items.slice(offset, offset + MAX_ITEM_COUNT_PER_REQUEST);
     try {
-      if (transientError) throw transientError;
-      result.responses.push(await sendRequest(item));
-      result.changedItems.push(item);
+      const response = await sendItems(sentItems);
+      result.updatedItems.push(...response.items);
+      for (const item of sentItems) {
+        const failure = response.failures.find(({ id }) => id === item.id);
+        if (!failure) result.changedItems.push(item);
+        else
+          result.failures.push({ item, error: new ApiError(failure.code, 200, failure.message) });
+      }
     } catch (error) {
-      if (isTransientError(error)) transientError = error;
-      result.failures.push({ item, error });
+      items.slice(offset).forEach((item) => result.failures.push({ item, error }));
+      break;
     }
-  });
+  }
   return result;
 }

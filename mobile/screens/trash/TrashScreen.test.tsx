@@ -69,7 +69,7 @@ test('pressing a row offers to restore it', async () => {
 });
 
 test('a failed restore keeps the row', async () => {
-  server.setHandler('post', '/trash/{item_id}/restore', () =>
+  server.setHandler('post', '/items/restore', () =>
     createErrorResponse(503, 'service_unavailable'),
   );
   await renderTrash();
