@@ -12,7 +12,7 @@ from kastl.accounts.models import User
 from kastl.assistant.completion import ToolCall
 from kastl.assistant.page_selection import PageTextReader
 from kastl.assistant.sources import Source
-from kastl.assistant.tables.aggregation import aggregate_table, get_table
+from kastl.assistant.tables.aggregation import aggregate_table
 from kastl.assistant.tables.cache import load_cached_tables
 from kastl.assistant.tables.description import describe_tables
 from kastl.assistant.tables.excerpt import quote_rows
@@ -81,9 +81,9 @@ async def load_spreadsheets(
     return spreadsheets
 
 
-def create_result_source(spreadsheet: Spreadsheet, table: Table, result: AggregateResult) -> Source:
+def create_result_source(spreadsheet: Spreadsheet, result: AggregateResult) -> Source:
     """Cite the cell range, and quote rows that went into the result."""
-    page, text = quote_rows(spreadsheet.page_texts, spreadsheet.tables, table, result.quoted_rows)
+    page, text = quote_rows(spreadsheet.page_texts, spreadsheet.tables, result.sample)
     return Source(
         title=spreadsheet.file.name,
         text=text,
@@ -108,5 +108,4 @@ def run_tool_call(
     except (TableError, ValidationError) as error:
         return json.dumps({"error": str(error)}, ensure_ascii=False), None
     fields = {"source": source_number, **result.model_dump(exclude_defaults=True)}
-    source = create_result_source(spreadsheet, get_table(spreadsheet.tables, arguments), result)
-    return json.dumps(fields, ensure_ascii=False), source
+    return json.dumps(fields, ensure_ascii=False), create_result_source(spreadsheet, result)

@@ -22,7 +22,7 @@ from kastl.assistant.tables.selection import (
     find_column,
     get_column,
 )
-from kastl.assistant.tables.table import Column, Row, Table
+from kastl.assistant.tables.table import Column, Row, RowSample, Table
 
 MAX_GROUP_COUNT = 60
 MAX_QUOTED_ROW_COUNT = 3
@@ -207,5 +207,5 @@ def aggregate_table(tables: list[Table], arguments: AggregateArguments) -> Aggre
         groups=groups[:MAX_GROUP_COUNT],
         excluded_rows=selection.excluded_rows,
         notes=notes,
-        quoted_rows=quoted_rows,
+        sample=RowSample(table, column, quoted_rows),
     )

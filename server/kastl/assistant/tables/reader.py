@@ -19,15 +19,18 @@ def count_characters(rows: list[Row]) -> int:
 
 
 def parse_tables(workbook: bytes) -> list[Table]:
+    reader = WorkbookReader(workbook)
     tables = []
     character_count = 0
-    for sheet_name, rows in WorkbookReader(workbook).read_sheets():
+    for sheet_name, rows in reader.read_sheets():
         character_count += count_characters(rows)
         if character_count > MAX_CHARACTER_COUNT:
             raise ProcessingError(
                 SkipReason.TOO_LARGE, f"{character_count=} exceeds {MAX_CHARACTER_COUNT}"
             )
-        tables += detect_tables(sheet_name, rows)
+        for table in detect_tables(sheet_name, rows):
+            table.is_hidden = sheet_name in reader.hidden_sheet_names
+            tables.append(table)
     return tables
 
 

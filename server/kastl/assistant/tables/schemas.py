@@ -6,7 +6,7 @@ from pydantic import BaseModel, ConfigDict, Field, SkipValidation
 
 from kastl.assistant.tables.dates import DateOrder
 from kastl.assistant.tables.numbers import DecimalSeparator
-from kastl.assistant.tables.table import Row
+from kastl.assistant.tables.table import RowSample
 
 TOOL_NAME = "aggregate_table"
 TOOL_DESCRIPTION = (
@@ -77,5 +77,5 @@ class AggregateResult(BaseModel):
     groups: list[GroupResult] = []
     excluded_rows: list[ExcludedRows] = []
     notes: list[str] = []
-    # For the citation. The model does not receive them.
-    quoted_rows: SkipValidation[list[Row]] = Field(default=[], exclude=True)
+    # For the citation. The model does not receive it.
+    sample: SkipValidation[RowSample] = Field(exclude=True, repr=False)

@@ -43,6 +43,8 @@ class Table:
     suspected_total_rows: list[Row]
     # The first of `rows`, if the table has no header and the row's numbers can be years.
     suspected_header_rows: list[Row]
+    # The preview omits a hidden sheet.
+    is_hidden: bool = False
 
     @property
     def cell_range(self) -> str:
@@ -51,3 +53,11 @@ class Table:
     def format_range(self, first_column: Column, last_column: Column) -> str:
         start = first_column.format_address(self.rows[0].number)
         return f"{start}:{last_column.format_address(self.rows[-1].number)}"
+
+
+class RowSample(NamedTuple):
+    """Some of the rows that went into an aggregation of `column`."""
+
+    table: Table
+    column: Column | None
+    rows: list[Row]

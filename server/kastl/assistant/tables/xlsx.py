@@ -6,7 +6,7 @@ the number formats that name a currency. Formulas are read from their cached val
 
 import posixpath
 import string
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from datetime import date, datetime
 from decimal import Decimal
 from functools import cache
@@ -31,6 +31,8 @@ from kastl.documents.spreadsheets import (
 
 RELATIONSHIPS_ENTRY_NAME = "xl/_rels/workbook.xml.rels"
 INVALID_DATE_TEXT = "#VALUE!"
+
+CellConverter = Callable[[str, str, str], tuple[CellValue, str]]
 
 
 def read_number_formats(package: ZipFile) -> dict[int, str]:
@@ -77,7 +79,11 @@ class WorkbookReader:
             for properties in self._workbook.iterfind("{*}workbookPr")
         )
         self._epoch = MAC_EPOCH if has_mac_epoch else WINDOWS_EPOCH
-        self._convert_cached_cell = cache(self._convert_cell)
+        self.hidden_sheet_names = {
+            sheet.attrib["name"]
+            for sheet in self._workbook.iterfind("{*}sheets/{*}sheet")
+            if sheet.get("state", "visible") != "visible"
+        }
 
     def read_sheets(self) -> Iterator[tuple[str, list[Row]]]:
         """Yield the name and the non-empty rows of each sheet."""
@@ -92,18 +98,20 @@ class WorkbookReader:
                     yield sheet.attrib["name"], self._read_rows(entry_name)
 
     def _read_rows(self, entry_name: str) -> list[Row]:
+        # As an attribute, this would form a cycle that keeps the workbook in the parser process.
+        convert_cell = cache(self._convert_cell)
         rows_by_number = {}
         row_number = 0
         with self._package.open(entry_name) as stream:
             for _, element in iterparse(stream):
                 if element.tag == self._row_tag:
                     row_number = int(float(element.get("r", row_number + 1)))
-                    if (row := self._read_row(row_number, element)).cells:
+                    if (row := self._read_row(row_number, element, convert_cell)).cells:
                         rows_by_number[row_number] = row
                     element.clear()
         return [rows_by_number[number] for number in sorted(rows_by_number)]
 
-    def _read_row(self, row_number: int, row_element: Element) -> Row:
+    def _read_row(self, row_number: int, row_element: Element, convert_cell: CellConverter) -> Row:
         cells, currencies = {}, {}
         column_number = 0
         for element in row_element:
@@ -113,7 +121,7 @@ class WorkbookReader:
                 cell_type, text = "inlineStr", self._read_string(inline_string)
             else:
                 cell_type, text = element.get("t", "n"), element.findtext(self._value_tag, "")
-            value, currency = self._convert_cached_cell(cell_type, element.get("s") or "0", text)
+            value, currency = convert_cell(cell_type, element.get("s") or "0", text)
             if value != "":
                 cells[column_number] = value
             if currency:

@@ -1,3 +1,4 @@
+import weakref
 from datetime import date, datetime, time, timedelta
 from decimal import Decimal
 from io import BytesIO
@@ -53,3 +54,13 @@ def test_shared_strings_are_resolved():
         workbook.add_worksheet().write_row("A1", ["Miete", "Strom", "Miete"])
 
     assert read_cells(output.getvalue()) == {1: {1: "Miete", 2: "Strom", 3: "Miete"}}
+
+
+def test_reader_is_released_without_a_garbage_collection():
+    reader = WorkbookReader(build_xlsx([["Miete"]]))
+    list(reader.read_sheets())
+    reference = weakref.ref(reader)
+
+    del reader
+
+    assert reference() is None
