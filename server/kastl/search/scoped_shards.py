@@ -42,7 +42,8 @@ class ShardEntries(NamedTuple):
 
 
 def count_files(scope_entries: list[ShardEntries]) -> int:
-    return sum(len(entries.file_names) for entries in scope_entries)
+    """Count an empty scope too, so that the cache's size bounds its number of keys."""
+    return 1 + sum(len(entries.file_names) for entries in scope_entries)
 
 
 SCOPE_CACHE = ExpiringCache(MAX_CACHED_FILE_COUNT, count_files)
@@ -70,6 +71,8 @@ async def load_entries(context: AppContext, user: User, scope: SearchScope) -> l
     async with context.create_read_session() as session:
         params = {"root_folder_id": user.root_folder_id}
         drive_version = tuple(await session.exec(DRIVE_VERSION_QUERY, params=params))
+    if not drive_version:
+        return []
     key = (user.id, drive_version, scope.folder_id, frozenset(scope.file_ids))
     return await SCOPE_CACHE.get_value(key, partial(query_entries, context, user, scope))
 

@@ -65,7 +65,7 @@ async def test_stored_shard_is_encrypted(context, user, index_pdf):
     assert b"deposit" not in path.read_bytes()
 
 
-async def test_small_shards_are_merged(context, index_pdf, search_pages):
+async def test_files_added_one_by_one_share_a_shard(context, index_pdf, search_pages):
     for name in ("a.pdf", "b.pdf", "c.pdf"):
         await index_pdf(name, "Cover", "The deposit is 900.")
 
