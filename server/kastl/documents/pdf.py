@@ -1,7 +1,7 @@
 """Extraction and rendering of PDF files. Runs in a parser process."""
 
 from collections.abc import Iterator
-from contextlib import closing, contextmanager
+from contextlib import closing, contextmanager, suppress
 
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
@@ -64,10 +64,14 @@ def extract_pdf(content: bytes, *, is_table: bool = False) -> tuple[DocumentText
         return extract_text(pdf, is_table=is_table), thumbnail
 
 
-def render_page_jpegs(content: bytes, page_indexes: range, long_side_pixels: int) -> list[bytes]:
-    images = []
+def render_page_jpegs(
+    content: bytes, page_indexes: range, long_side_pixels: int
+) -> dict[int, bytes]:
+    """Return the images by page index, without the pages that are damaged or have no area."""
+    images = {}
     with open_pdf(content) as pdf:
         for page_index in page_indexes:
-            with closing(pdf[page_index]) as page:
-                images.append(encode_jpeg(render_page(page, long_side_pixels)))
+            with suppress(pdfium.PdfiumError), closing(pdf[page_index]) as page:
+                if min(page.get_size()) > 0:
+                    images[page_index] = encode_jpeg(render_page(page, long_side_pixels))
     return images

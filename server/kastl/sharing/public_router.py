@@ -129,8 +129,9 @@ async def get_shared_page_image(
     context: ContextDependency,
 ) -> Response:
     """Phone browsers do not display an embedded PDF, so a preview is a list of images."""
-    async with render_semaphore:
-        image = await page_images.render_page_image(context, access.owner, path[-1], page_number)
+    image = await page_images.render_page_image(
+        context, access.owner, path[-1], page_number, render_semaphore
+    )
     return Response(image, media_type=MimeType.JPEG)
 
 
