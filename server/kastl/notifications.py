@@ -20,7 +20,7 @@ MAX_QUEUE_SIZE = 1_000
 PayloadQueue = asyncio.Queue[str | None]
 
 
-async def publish_notification(session: DatabaseSession, topic_id: UUID, payload: str = "") -> None:
+def publish_notification(session: DatabaseSession, topic_id: UUID, payload: str = "") -> None:
     """Deliver `payload` to the subscribers of `topic_id` when `session` commits."""
     session.add_notification(f"{topic_id} {payload}")
 

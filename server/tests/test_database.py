@@ -29,9 +29,9 @@ async def test_read_session_rejects_a_lock(context, user):
 async def test_rollback_discards_notifications(context, session):
     topic_id = uuid4()
     with context.notification_listener.subscribe(topic_id) as queue:
-        await publish_notification(session, topic_id, "rolled back")
+        publish_notification(session, topic_id, "rolled back")
         await session.rollback()
-        await publish_notification(session, topic_id, "committed")
+        publish_notification(session, topic_id, "committed")
         await session.commit()
 
         assert await asyncio.wait_for(queue.get(), 30) == "committed"

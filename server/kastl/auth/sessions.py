@@ -161,7 +161,7 @@ async def revoke_sessions(
     statement = delete(DeviceSession).where(col(DeviceSession.user_id) == user_id, *conditions)
     result = await session.exec(statement.returning(DeviceSession))
     # An event stream checks its session with each notification, and closes if it is gone.
-    await publish_notification(session, user_id)
+    publish_notification(session, user_id)
     return result.scalars().all()
 
 

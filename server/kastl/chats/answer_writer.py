@@ -146,5 +146,5 @@ class AnswerWriter:
                 build_citation(self._user_key, self._answer, number, quotation)
                 for number, quotation in enumerate(rendered.quotations, start=1)
             )
-        await publish_notification(session, self._answer.id)
+        publish_notification(session, self._answer.id)
         return True

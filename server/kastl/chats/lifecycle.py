@@ -44,10 +44,10 @@ async def end_answers(
         .returning(col(Message.id), col(Message.chat_id), col(Chat.user_id))
     )
     for message_id, chat_id, user_id in (await session.exec(statement)).all():
-        await publish_notification(session, message_id)
-        await publish_event(session, user_id, EventType.CHAT_CHANGED, chat_id)
+        publish_notification(session, message_id)
+        publish_event(session, user_id, EventType.CHAT_CHANGED, chat_id)
         if state is MessageState.COMPLETE:
-            await publish_event(session, user_id, EventType.ANSWER_READY, chat_id)
+            publish_event(session, user_id, EventType.ANSWER_READY, chat_id)
 
 
 async def stop_answer(session: DatabaseSession, user_id: UUID, message_id: UUID) -> None:

@@ -63,7 +63,7 @@ async def start_answer(
     answer.attempt_number += 1
     answer.heartbeat_at = chat.last_message_at = get_current_time()
     session.add(answer)
-    await publish_event(session, user.id, EventType.CHAT_CHANGED, chat.id)
+    publish_event(session, user.id, EventType.CHAT_CHANGED, chat.id)
     draft = AnswerDraft(question, answer.phase)
     writer = AnswerWriter(context, user, answer, draft)
 

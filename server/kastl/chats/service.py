@@ -116,7 +116,7 @@ async def create_chat(
     chat = Chat(id=chat_id, user_id=user.id, hub_id=hub_id)
     chat.encrypted_title = encrypt_title(unwrap_user_key(context, user), chat, "")
     await session.exec(insert(Chat).values(chat.model_dump()).on_conflict_do_nothing())
-    await publish_event(session, user.id, EventType.CHAT_CHANGED, chat.id)
+    publish_event(session, user.id, EventType.CHAT_CHANGED, chat.id)
 
 
 async def rename_chat(
@@ -125,12 +125,12 @@ async def rename_chat(
     await lock_user(session, user.id)
     chat = await get_chat(session, user.id, chat_id)
     chat.encrypted_title = encrypt_title(unwrap_user_key(context, user), chat, title)
-    await publish_event(session, user.id, EventType.CHAT_CHANGED, chat.id)
+    publish_event(session, user.id, EventType.CHAT_CHANGED, chat.id)
 
 
 async def delete_chat(session: DatabaseSession, user_id: UUID, chat_id: UUID) -> None:
     """Messages, citations and share links cascade. A running answer ends at its next save."""
     await lock_user(session, user_id)
     await session.delete(await get_chat(session, user_id, chat_id))
-    await publish_event(session, user_id, EventType.CHAT_CHANGED, chat_id)
-    await publish_event(session, user_id, EventType.SHARE_LINK_CHANGED, chat_id)
+    publish_event(session, user_id, EventType.CHAT_CHANGED, chat_id)
+    publish_event(session, user_id, EventType.SHARE_LINK_CHANGED, chat_id)

@@ -120,9 +120,9 @@ async def store_outcome(
             await asyncio.to_thread(job.blobs.write_blobs, outcome.blobs_by_name | text_blob)
             advance_stage(document, file, outcome.text)
             if outcome.text.is_scan and file.ocr_state is OcrState.DONE:
-                await publish_event(session, file.user_id, EventType.OCR_DONE, file.id)
+                publish_event(session, file.user_id, EventType.OCR_DONE, file.id)
         await schedule_next_task(context, session, document, file)
-        await publish_item_change(session, file)
+        publish_item_change(session, file)
         await session.commit()
 
 

@@ -110,6 +110,6 @@ async def retry_processing(
         if file.preview_state is PreviewState.UNAVAILABLE:
             file.preview_state = PreviewState.PENDING
         await enqueue_job(context, session, document, file)
-        await publish_item_change(session, file)
+        publish_item_change(session, file)
     for user_id in {file.user_id for _, file in rows}:
         context.task_queue.enqueue_task(session, "hubs.refresh_hubs", user_id)

@@ -16,13 +16,13 @@ from kastl.events.schemas import EventType
 from kastl.events.service import publish_event
 
 
-async def publish_item_change(session: DatabaseSession, item: DriveItem) -> None:
+def publish_item_change(session: DatabaseSession, item: DriveItem) -> None:
     """Tell the owner's apps to reload the item and the folder that lists it."""
     is_folder = item.kind is ItemKind.FOLDER
     event_type = EventType.FOLDER_CHANGED if is_folder else EventType.FILE_CHANGED
-    await publish_event(session, item.user_id, event_type, item.id)
+    publish_event(session, item.user_id, event_type, item.id)
     if item.parent_id is not None:
-        await publish_event(session, item.user_id, EventType.FOLDER_CHANGED, item.parent_id)
+        publish_event(session, item.user_id, EventType.FOLDER_CHANGED, item.parent_id)
 
 
 @cache
@@ -57,9 +57,9 @@ class FolderChange:
         }
         for folder in (await session.exec(build_path_update(), params=params)).scalars().all():
             if folder.id == self.folder_id:
-                await publish_item_change(session, folder)
+                publish_item_change(session, folder)
             if folder.is_hub:
-                await publish_event(session, folder.user_id, EventType.HUB_CHANGED, folder.id)
+                publish_event(session, folder.user_id, EventType.HUB_CHANGED, folder.id)
                 self.context.task_queue.enqueue_task(session, "hubs.refresh_hubs", folder.user_id)
 
 

@@ -139,4 +139,4 @@ async def update_item(
         await attach_item(context, session, item, parent_id, name, request.conflict_strategy)
     if request.starred is not None:
         item.starred = request.starred
-    await publish_item_change(session, item)
+    publish_item_change(session, item)

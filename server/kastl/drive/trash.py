@@ -35,8 +35,8 @@ async def set_trashed_at(
             update(DriveItem).where(match_descendants(item.id)).values(trashed_at=trashed_at)
         )
         await session.exec(statement.execution_options(synchronize_session=False))
-    await publish_item_change(session, item)
-    await publish_event(session, item.user_id, EventType.TRASH_CHANGED, item.id)
+    publish_item_change(session, item)
+    publish_event(session, item.user_id, EventType.TRASH_CHANGED, item.id)
 
 
 async def trash_item(context: AppContext, session: DatabaseSession, item: DriveItem) -> None:
@@ -98,8 +98,8 @@ async def purge_subtrees(
     user_id = locked_user.id
     await schedule_blob_deletion(context.task_queue, session, user_id, [file.id for file in files])
     context.task_queue.enqueue_task(session, "search.update_index", user_id)
-    await publish_event(session, user_id, EventType.TRASH_CHANGED, user_id)
-    await publish_event(session, user_id, EventType.ACCOUNT_CHANGED, user_id)
+    publish_event(session, user_id, EventType.TRASH_CHANGED, user_id)
+    publish_event(session, user_id, EventType.ACCOUNT_CHANGED, user_id)
 
 
 async def purge_item(

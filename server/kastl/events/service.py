@@ -8,12 +8,12 @@ from kastl.events.schemas import EventType, LiveEvent
 from kastl.notifications import publish_notification
 
 
-async def publish_event(
+def publish_event(
     session: DatabaseSession, user_id: UUID, event_type: EventType, resource_id: UUID
 ) -> None:
     """Send the event to the user's open streams when `session` commits."""
     event = LiveEvent(type=event_type, id=resource_id)
-    await publish_notification(session, user_id, event.model_dump_json())
+    publish_notification(session, user_id, event.model_dump_json())
 
 
 async def stream_events(

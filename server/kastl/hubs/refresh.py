@@ -58,10 +58,10 @@ async def refresh_hub(session: DatabaseSession, hub: Hub, folder: DriveItem) -> 
     if not session.is_modified(hub):
         return
     hub.updated_at = get_current_time()
-    await publish_event(session, hub.user_id, EventType.HUB_CHANGED, hub.id)
+    publish_event(session, hub.user_id, EventType.HUB_CHANGED, hub.id)
     # A stale hub was usable all along, so its return to ready is not worth a notification.
     if hub.state is HubState.READY and previous_state in {HubState.INDEXING, HubState.FAILED}:
-        await publish_event(session, hub.user_id, EventType.HUB_READY, hub.id)
+        publish_event(session, hub.user_id, EventType.HUB_READY, hub.id)
 
 
 async def has_reprocessed_file(session: DatabaseSession, user_id: UUID) -> bool:

@@ -106,10 +106,10 @@ async def list_hubs(
     return page
 
 
-async def set_hub_flag(session: DatabaseSession, folder: DriveItem, *, is_hub: bool) -> None:
+def set_hub_flag(session: DatabaseSession, folder: DriveItem, *, is_hub: bool) -> None:
     folder.is_hub = is_hub
-    await publish_item_change(session, folder)
-    await publish_event(session, folder.user_id, EventType.HUB_CHANGED, folder.id)
+    publish_item_change(session, folder)
+    publish_event(session, folder.user_id, EventType.HUB_CHANGED, folder.id)
 
 
 async def create_hub(
@@ -129,7 +129,7 @@ async def create_hub(
             excess_page_count=hub.excess_page_count,
         )
     session.add(hub)
-    await set_hub_flag(session, folder, is_hub=True)
+    set_hub_flag(session, folder, is_hub=True)
     context.task_queue.enqueue_task(session, "hubs.refresh_hubs", user_id)
 
 
@@ -151,4 +151,4 @@ async def delete_hub(session: DatabaseSession, user_id: UUID, hub_id: UUID) -> N
     await lock_user(session, user_id)
     hub, folder = await get_hub_and_folder(session, user_id, hub_id)
     await session.delete(hub)
-    await set_hub_flag(session, folder, is_hub=False)
+    set_hub_flag(session, folder, is_hub=False)

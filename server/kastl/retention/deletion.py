@@ -33,7 +33,7 @@ async def request_deletion(
         request = DeletionRequest(user_id=user.id, email=user.email, language=language)
         session.add(request)
         context.task_queue.enqueue_task(session, "retention.delete_account", user.id)
-        await publish_event(session, user.id, EventType.ACCOUNT_CHANGED, user.id)
+        publish_event(session, user.id, EventType.ACCOUNT_CHANGED, user.id)
     return request
 
 
@@ -43,7 +43,7 @@ async def mark_processing(session: DatabaseSession, request: DeletionRequest) ->
         .where(col(DeletionRequest.id) == request.id)
         .values(state=DeletionState.PROCESSING)
     )
-    await publish_event(session, request.user_id, EventType.ACCOUNT_CHANGED, request.user_id)
+    publish_event(session, request.user_id, EventType.ACCOUNT_CHANGED, request.user_id)
 
 
 async def delete_user_rows(session: DatabaseSession, user_id: UUID) -> None:

@@ -98,7 +98,7 @@ async def update_index_states(
             file.index_state = IndexState.DONE
         else:
             file.index_state, file.skip_reason = IndexState.SKIPPED, SkipReason.PROCESSING_FAILED
-        await publish_item_change(session, file)
+        publish_item_change(session, file)
 
 
 async def run_job(context: AppContext, user: User, job: IndexJob) -> None:

@@ -95,7 +95,7 @@ async def create_link(
         item = await get_item(session, user_id, request.target_id, ItemKind(request.target_type))
         link.item_id = item.id
     session.add(link)
-    await publish_event(session, user_id, EventType.SHARE_LINK_CHANGED, link.id)
+    publish_event(session, user_id, EventType.SHARE_LINK_CHANGED, link.id)
     return build_link_response(context, user_key, link, item)
 
 
@@ -128,7 +128,7 @@ async def delete_links(session: DatabaseSession, *conditions: ColumnElement[bool
     )
     rows = (await session.exec(statement)).all()
     for user_id, link_id in rows:
-        await publish_event(session, user_id, EventType.SHARE_LINK_CHANGED, link_id)
+        publish_event(session, user_id, EventType.SHARE_LINK_CHANGED, link_id)
     return len(rows)
 
 

@@ -178,7 +178,7 @@ async def complete_upload(
     await schedule_processing(context, session, file)
     await session.delete(upload)
     user.storage_used_bytes += file.size_bytes
-    await publish_event(session, user_id, EventType.ACCOUNT_CHANGED, user_id)
+    publish_event(session, user_id, EventType.ACCOUNT_CHANGED, user_id)
     return file
 
 

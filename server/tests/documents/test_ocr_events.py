@@ -12,7 +12,7 @@ from kastl.notifications import publish_notification
 def list_ocr_done_ids(context, session, user):
     async def list_ocr_done_ids():
         # Notifications arrive in order, so the empty payload follows every earlier event.
-        await publish_notification(session, user.id)
+        publish_notification(session, user.id)
         await session.commit()
         events = []
         while (payload := await asyncio.wait_for(queue.get(), timeout=30)) != "":

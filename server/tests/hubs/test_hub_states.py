@@ -21,7 +21,7 @@ def read_event_types(context, session, user):
     with context.notification_listener.subscribe(user.id) as queue:
 
         async def read_event_types():
-            await publish_notification(session, user.id, "end")
+            publish_notification(session, user.id, "end")
             await session.commit()
             event_types = []
             while (payload := await asyncio.wait_for(queue.get(), 10)) != "end":
