@@ -60,6 +60,11 @@ test('review and save', async ({ page, account, openApp, captureScreen, t }) => 
   await page.getByRole('textbox', { name: t('drive.nameLabel') }).fill('2026/11');
   await expect(page.getByText(t('errors.invalid_name'))).toBeVisible();
   await captureScreen('scan-save-invalid');
+
+  await page.getByRole('textbox', { name: t('drive.nameLabel') }).fill('Warranty');
+  await getButton(page, t('common.save')).click();
+  await expect(page.getByText(t('scan.save.saved'))).toBeVisible();
+  await captureScreen('scan-saved');
 });
 
 test('without the server', async ({ page, context, account, openApp, captureScreen, t }) => {

@@ -16,17 +16,20 @@ import { Text } from './Text';
 import { TextField } from './TextField';
 
 export function DialogHost(): ReactElement | null {
+  const styles = useStyles();
   const dialogs = useDialogStore((state) => state.dialogs);
   if (dialogs.length === 0) return null;
   return (
     <Overlay isModal>
-      {dialogs.map(({ id, options, closeDialog }) =>
-        'submitValue' in options ? (
-          <PromptDialog key={id} options={options} closeDialog={closeDialog} />
-        ) : (
-          <DialogFrame key={id} options={options} closeDialog={closeDialog} />
-        ),
-      )}
+      {dialogs.map(({ id, options, closeDialog }, index) => (
+        <View key={id} style={[styles.layer, index < dialogs.length - 1 && styles.coveredLayer]}>
+          {'submitValue' in options ? (
+            <PromptDialog options={options} closeDialog={closeDialog} />
+          ) : (
+            <DialogFrame options={options} closeDialog={closeDialog} />
+          )}
+        </View>
+      ))}
     </Overlay>
   );
 }
@@ -140,6 +143,9 @@ function PromptDialog({ options, closeDialog }: PromptDialogProps): ReactElement
 }
 
 const useStyles = createStyles((palette) => ({
+  layer: { position: 'absolute', inset: 0 },
+  // A covered dialog stays mounted, so that it keeps its typed text.
+  coveredLayer: { opacity: 0 },
   scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
   viewport: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 24 },
   dialog: {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FloatingBar } from '@/components/ui/FloatingBar';
@@ -28,6 +28,7 @@ export function PreviewToolbar({ file, onDownload }: PreviewToolbarProps): React
   const navigation = useNavigation();
   const { setStarred, trashItems } = useItemActions();
   const isOffline = !useIsOnline();
+  const { fontScale } = useWindowDimensions();
   const [isNarrow, setIsNarrow] = useState(false);
 
   const askAssistant = (): void => {
@@ -49,7 +50,9 @@ export function PreviewToolbar({ file, onDownload }: PreviewToolbarProps): React
 
   return (
     <FloatingBar
-      onLayout={(event) => setIsNarrow(event.nativeEvent.layout.width < MIN_WIDTH_FOR_FULL_LABEL)}
+      onLayout={(event) =>
+        setIsNarrow(event.nativeEvent.layout.width < MIN_WIDTH_FOR_FULL_LABEL * fontScale)
+      }
     >
       <Button
         isCompact

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -11,6 +11,7 @@ import { createStyles, usePalette } from '@/hooks/theme';
 import { formatBytes } from '@/lib/formatting';
 
 const WARNING_USAGE_RATIO = 0.9;
+const MIN_LEGEND_ENTRY_WIDTH = 150;
 
 interface Category {
   name: keyof StorageUsage;
@@ -38,8 +39,9 @@ function BarSegment({ ratio, color }: { ratio: number; color: string }): ReactEl
 function LegendEntry({ name, color, sizeBytes }: Category & { sizeBytes?: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const flexBasis = MIN_LEGEND_ENTRY_WIDTH * useWindowDimensions().fontScale;
   return (
-    <View accessible style={styles.legendEntry}>
+    <View accessible style={[styles.legendEntry, { flexBasis }]}>
       <View style={[styles.swatch, { backgroundColor: color }]} />
       <Text variant="caption">{t(`account.storage.${name}`)}</Text>
       {sizeBytes !== undefined && (
@@ -111,7 +113,7 @@ const useStyles = createStyles((palette) => ({
   },
   segment: { minWidth: 7, flexShrink: 1, borderRightWidth: 2, borderColor: palette.surface },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, rowGap: 4 },
-  legendEntry: { flexBasis: 150, flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legendEntry: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 9, height: 9, borderRadius: 5 },
   size: { flexGrow: 1 },
 }));

@@ -1,7 +1,7 @@
 .web-viewer {
   flex: 1;
   border: 0;
-  background: white;
+  background: Canvas;
 }
 
 .pdf-viewer {
