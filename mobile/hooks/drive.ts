@@ -8,8 +8,6 @@ import { fetchFolderDetails } from '@/lib/drive/requests';
 import { DRIVE_KEY, usePendingChanges } from './driveChanges';
 import { useApi } from './session';
 
-export type { DriveFile, DriveFolder, DriveItem } from '@/lib/drive/items';
-
 export function useFile(fileId: string): UseQueryResult<DriveFile> {
   const api = useApi();
   const changes = usePendingChanges();

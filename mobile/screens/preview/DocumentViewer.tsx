@@ -8,10 +8,10 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { radii } from '@/constants/theme';
 import { usePreviewDownload } from '@/hooks/downloads';
-import type { DriveFile } from '@/hooks/drive';
 import { useServices } from '@/hooks/services';
 import { createStyles } from '@/hooks/theme';
 import { ApiError } from '@/lib/api/errors';
+import type { DriveFile } from '@/lib/drive/items';
 
 import { ZoomableImage } from './ZoomableImage';
 

@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
 import { useIsOnline } from '@/hooks/connectivity';
-import type { DriveFile } from '@/hooks/drive';
 import { useReprocessAction } from '@/hooks/processing';
+import type { DriveFile } from '@/lib/drive/items';
 import { getFileType } from '@/lib/fileTypes';
 
 interface PreviewPlaceholderProps {

@@ -12,11 +12,12 @@ import { Screen } from '@/components/ui/Screen';
 import { MENU_ICONS } from '@/constants/icons';
 import { useIsOnline } from '@/hooks/connectivity';
 import { useShareDownload } from '@/hooks/downloads';
-import { type DriveFile, useFile } from '@/hooks/drive';
+import { useFile } from '@/hooks/drive';
 import { useOpenFolder } from '@/hooks/driveNavigation';
 import { useItemActions } from '@/hooks/itemActions';
 import { useApi } from '@/hooks/session';
 import { hasErrorCode } from '@/lib/api/errors';
+import type { DriveFile } from '@/lib/drive/items';
 import { formatBytes, joinDetails } from '@/lib/formatting';
 import type { RootScreenProps } from '@/lib/routes';
 

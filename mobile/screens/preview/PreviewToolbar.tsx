@@ -10,10 +10,10 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { fileTypeColors } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/connectivity';
-import type { DriveFile } from '@/hooks/drive';
 import { useItemActions } from '@/hooks/itemActions';
 import { showToast } from '@/hooks/toasts';
 import { validateAttachment } from '@/lib/chat/attachments';
+import type { DriveFile } from '@/lib/drive/items';
 import { translateErrorCode } from '@/lib/errorMessages';
 
 const MIN_WIDTH_FOR_FULL_LABEL = 350;
