@@ -56,7 +56,7 @@ function checkBundles(outputDirectory: string): void {
 }
 
 function generateNativeProjects(projectDirectory: string): void {
-  for (const name of ['app.json', 'package.json', 'mobile', 'plugins']) {
+  for (const name of ['app.json', 'app.config.js', 'package.json', 'mobile', 'plugins']) {
     cpSync(name, path.join(projectDirectory, name), { recursive: true });
   }
   symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
@@ -97,6 +97,7 @@ function checkIosProject(sourceDirectory: string): void {
   assert.deepEqual(listIosPermissions(infoPlist), EXPECTED_IOS_PERMISSIONS);
   assert.deepEqual(listIosPermissions(germanTexts), EXPECTED_IOS_PERMISSIONS);
   assert.match(infoPlist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+  assert.match(infoPlist, /NSAllowsLocalNetworking<\/key>\s*<false\/>/);
   assert.doesNotMatch(readText(sourceDirectory, 'Kastl.entitlements'), /<key>/);
   assert.match(
     readText(sourceDirectory, 'PrivacyInfo.xcprivacy'),
