@@ -145,3 +145,14 @@ test('a scan that was interrupted by a restart can be saved', async ({
 
   expect(await waitForScan(account)).toMatchObject({ pageCount: 2, ocrState: 'done' });
 });
+
+test('a page is still shown after it was cropped', async ({ page, account, openApp, t }) => {
+  await openApp(account);
+  await scanPages(page, t, 3);
+  await page.getByRole('tab', { name: 'Page 2' }).click();
+
+  await getButton(page, 'Crop').click();
+  await getButton(page, 'Done').click();
+
+  await expect(page.getByTestId('carousel-page').nth(1)).toBeInViewport({ ratio: 0.9 });
+});

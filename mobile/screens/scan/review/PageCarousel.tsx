@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { GUTTER } from '@/constants/theme';
 import { clampValue } from '@/lib/scan/geometry';
@@ -20,16 +20,19 @@ export function PageCarousel({
   onSelect,
   size,
 }: PageSelectionProps & { size: Size }): ReactElement {
-  const list = useRef<FlatList<ScanPage>>(null);
-  const [initialIndex] = useState(selectedIndex);
+  const scrollView = useRef<ScrollView>(null);
   const visibleIndex = useRef(selectedIndex);
   const bounds = { width: size.width - 2 * GUTTER, height: size.height - GUTTER };
 
+  const scrollToSelection = useCallback(
+    () => scrollView.current?.scrollTo({ x: selectedIndex * size.width, animated: false }),
+    [selectedIndex, size.width],
+  );
   useEffect(() => {
     if (visibleIndex.current === selectedIndex) return;
     visibleIndex.current = selectedIndex;
-    list.current?.scrollToIndex({ index: selectedIndex, animated: false });
-  }, [selectedIndex]);
+    scrollToSelection();
+  }, [selectedIndex, scrollToSelection]);
 
   const handleScroll = (offset: number): void => {
     const index = clampValue(Math.round(offset / size.width), 0, pages.length - 1);
@@ -39,27 +42,23 @@ export function PageCarousel({
   };
 
   return (
-    <FlatList
-      ref={list}
-      data={pages}
-      // Index keys keep the scroll offset in place when pages are reordered.
-      keyExtractor={(_, index) => String(index)}
-      renderItem={({ item }) => (
-        <View style={[styles.item, size]}>
-          <PageImage page={item} bounds={bounds} />
-        </View>
-      )}
-      getItemLayout={(_, index) => ({ index, length: size.width, offset: index * size.width })}
-      initialScrollIndex={Math.min(initialIndex, pages.length - 1)}
-      initialNumToRender={1}
-      windowSize={3}
+    <ScrollView
+      ref={scrollView}
+      onContentSizeChange={scrollToSelection}
       horizontal
       pagingEnabled
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.x)}
       style={size}
-    />
+    >
+      {pages.map((page, index) => (
+        // Index keys keep the scroll offset in place when pages are reordered.
+        <View key={index} testID="carousel-page" style={[styles.item, size]}>
+          {Math.abs(index - selectedIndex) <= 1 && <PageImage page={page} bounds={bounds} />}
+        </View>
+      ))}
+    </ScrollView>
   );
 }
 
