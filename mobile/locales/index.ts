@@ -11,7 +11,7 @@ export const translationOptions = {
   fallbackLng: 'en',
   initAsync: false,
   // React Native renders strings as text, so HTML escaping would only corrupt them.
-  interpolation: { escapeValue: false },
+  interpolation: { escapeValue: false, defaultVariables: { maxHubPageCount: 10_000 } },
 } satisfies InitOptions;
 
 declare module 'i18next' {

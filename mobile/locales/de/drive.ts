@@ -24,7 +24,7 @@ export const drive: typeof english = {
   },
   status: {
     processing: 'Wird verarbeitet …',
-    recognizingText: 'Text wird erkannt …',
+    recognizingText: 'Texterkennung …',
     textRecognized: 'Text erkannt',
     recognitionFailed: 'Text nicht erkannt',
     passwordProtected: 'Passwortgeschützt',

@@ -38,7 +38,7 @@ export const errors: typeof english = {
   preview_pending: 'Die Vorschau wird noch vorbereitet.',
   preview_unavailable: 'Für diese Datei gibt es keine Vorschau.',
   invalid_image: 'Dieses Foto ließ sich nicht lesen. Bitte nehmen Sie es erneut auf.',
-  hub_too_large: 'Ein Hub fasst höchstens 10.000 Seiten.',
+  hub_too_large: 'Ein Hub fasst höchstens {{maxHubPageCount, number}} Seiten.',
   hub_not_ready: 'Dieser Hub ist noch nicht bereit.',
   hub_removed: 'Der Hub dieses Chats wurde entfernt.',
   question_too_long:

@@ -26,9 +26,9 @@ export const hubs: typeof english = {
   noReadableFiles: 'Keine der Dateien ließ sich lesen.',
   tooLargeTitle: 'Zu groß für einen Hub',
   tooLarge_one:
-    '{{count, number}} Seite über der Grenze von 10.000. Verschieben Sie Dateien aus diesem Ordner.',
+    '{{count, number}} Seite über der Grenze von {{maxHubPageCount, number}}. Verschieben Sie Dateien aus diesem Ordner.',
   tooLarge_other:
-    '{{count, number}} Seiten über der Grenze von 10.000. Verschieben Sie Dateien aus diesem Ordner.',
+    '{{count, number}} Seiten über der Grenze von {{maxHubPageCount, number}}. Verschieben Sie Dateien aus diesem Ordner.',
   skipped_one: '{{count, number}} Datei übersprungen',
   skipped_other: '{{count, number}} Dateien übersprungen',
   skippedFooter: 'Diese Dateien bleiben in Ihrem Drive, fließen aber nicht in Antworten ein.',

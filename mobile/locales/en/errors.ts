@@ -33,7 +33,7 @@ export const errors = {
   preview_pending: 'The preview is still being prepared.',
   preview_unavailable: 'There is no preview for this file.',
   invalid_image: 'This photo couldn’t be read. Please take it again.',
-  hub_too_large: 'A hub holds at most 10,000 pages.',
+  hub_too_large: 'A hub holds at most {{maxHubPageCount, number}} pages.',
   hub_not_ready: 'This hub isn’t ready yet.',
   hub_removed: 'This chat’s hub has been removed.',
   question_too_long: 'This question is too long. Shorten it, or attach the text as a file.',

@@ -23,9 +23,9 @@ export const hubs = {
   noReadableFiles: 'None of the files could be read.',
   tooLargeTitle: 'Too large for a hub',
   tooLarge_one:
-    '{{count, number}} page over the limit of 10,000. Move some files out of this folder.',
+    '{{count, number}} page over the limit of {{maxHubPageCount, number}}. Move some files out of this folder.',
   tooLarge_other:
-    '{{count, number}} pages over the limit of 10,000. Move some files out of this folder.',
+    '{{count, number}} pages over the limit of {{maxHubPageCount, number}}. Move some files out of this folder.',
   skipped_one: '{{count, number}} file skipped',
   skipped_other: '{{count, number}} files skipped',
   skippedFooter: 'These files stay in your Drive, but answers can’t use them.',

@@ -90,7 +90,8 @@ export function FolderContent({
     );
   }
 
-  const isEmptyFolder = !isStarredOnly && items !== undefined && entries.length === 0;
+  const isLoading = items === undefined && !listing.query.isError;
+  const hasControls = isStarredOnly || isLoading || entries.length > 0;
   return (
     <PaginatedItemList
       ref={listRef}
@@ -103,7 +104,7 @@ export function FolderContent({
       overrideItemLayout={(layout, entry, _index, columnCount) => {
         layout.span = entry.kind === 'upload' ? columnCount : 1;
       }}
-      ListHeaderComponent={isEmptyFolder ? null : <ListControls {...controlProps} />}
+      ListHeaderComponent={hasControls ? <ListControls {...controlProps} /> : null}
       skeleton={isGrid ? <SkeletonCells /> : undefined}
       emptyState={
         isStarredOnly ? (

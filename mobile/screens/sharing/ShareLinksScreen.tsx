@@ -12,13 +12,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { RecyclingList } from '@/components/ui/RecyclingList';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { MENU_ICONS } from '@/constants/icons';
 import { useIsOnline } from '@/hooks/connectivity';
 import { useNextPageRequest } from '@/hooks/pagination';
 import { useServices } from '@/hooks/services';
 import { type ShareLink, useShareLinks } from '@/hooks/shareLinks';
 import { showErrorToast } from '@/hooks/toasts';
-import { formatDate, joinDetails } from '@/lib/formatting';
+import { formatDate } from '@/lib/formatting';
 import type { RootScreenProps } from '@/lib/routes';
 import type { MenuAction } from '@/lib/services/system/types';
 
@@ -31,6 +32,7 @@ function ShareLinkRow({ link }: { link: ShareLink }): ReactElement {
   const copyLink = useCopyLink();
   const { confirmRevocation, isRevoking } = useRevokeConfirmation(link);
   const isOnline = useIsOnline();
+  const creationText = t('sharing.createdOn', { date: formatDate(link.createdAt) });
   const handleCopy = (): void => void copyLink(link.url).catch(showErrorToast);
   const actions: MenuAction[] = [
     {
@@ -55,10 +57,7 @@ function ShareLinkRow({ link }: { link: ShareLink }): ReactElement {
     <ListRow
       leading={<ShareTargetTile targetType={link.targetType} mimeType={link.targetMimeType} />}
       title={link.targetName}
-      subtitle={joinDetails(
-        describeExpiry(link),
-        t('sharing.createdOn', { date: formatDate(link.createdAt) }),
-      )}
+      subtitle={describeExpiry(link)}
       controls={
         <MenuButton
           label={t('drive.actions.label', { name: link.targetName })}
@@ -68,8 +67,13 @@ function ShareLinkRow({ link }: { link: ShareLink }): ReactElement {
         />
       }
       longPressActions={actions}
+      stateLabel={creationText}
       onPress={handleCopy}
-    />
+    >
+      <Text variant="caption" color="mutedForeground">
+        {creationText}
+      </Text>
+    </ListRow>
   );
 }
 
