@@ -36,6 +36,14 @@ async def stream_events(client: ApiClient, path: str) -> AsyncGenerator[JsonObje
                 yield json.loads(line.removeprefix("data:"))
 
 
+async def stream_complete_answer(client: ApiClient, chat_id: str, question: str) -> None:
+    """Send `question` and read its stream. Raises unless the answer ends as `complete`."""
+    answer = await send_question(client, chat_id, question)
+    async for event in stream_events(client, f"/messages/{answer['id']}/stream"):
+        if event["type"] == "state" and event["state"] != "complete":
+            raise RuntimeError(f"answer has errorCode={event['message']['errorCode']}")
+
+
 async def create_hub_chat(client: ApiClient, folder_id: str) -> JsonObject:
     """Make the folder a hub, wait until it is ready, and return a new chat in it."""
     hub = await client.post_json("/hubs", folderId=folder_id)
