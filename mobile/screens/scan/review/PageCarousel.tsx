@@ -35,6 +35,8 @@ export function PageCarousel({
   }, [selectedIndex, scrollToSelection]);
 
   const handleScroll = (offset: number): void => {
+    // A throttled event can arrive after unmounting, when the next step already edits the selection.
+    if (!scrollView.current) return;
     const index = clampValue(Math.round(offset / size.width), 0, pages.length - 1);
     if (index === visibleIndex.current) return;
     visibleIndex.current = index;
