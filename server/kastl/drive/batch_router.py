@@ -1,7 +1,9 @@
-"""Changes to several items, in order and in one transaction. A refused item stays unchanged."""
+"""Changes to several items, in order and in one transaction. A refused item stays unchanged.
+
+Each route loads the rows and checks the names in advance, so that a file costs no further query.
+"""
 
 from collections.abc import Awaitable, Callable, Sequence
-from functools import partial
 from typing import TypeVar
 from uuid import UUID
 
@@ -12,8 +14,8 @@ from kastl.auth.dependencies import CurrentUser
 from kastl.context import ContextDependency, SessionDependency
 from kastl.database import DatabaseSession
 from kastl.drive import service, trash
-from kastl.drive.models import DriveItem
-from kastl.drive.queries import get_item
+from kastl.drive.models import DriveItem, ItemKind
+from kastl.drive.queries import load_items, require_live_item
 from kastl.drive.schemas import (
     BatchResponse,
     ItemChange,
@@ -53,12 +55,24 @@ async def update_items(
     context: ContextDependency,
     session: SessionDependency,
 ) -> BatchResponse:
+    await lock_user(session, user.id)
+    item_ids = [item_id for change in body.changes for item_id in (change.id, change.parent_id)]
+    items = await load_items(session, user.id, item_ids)
+    slots = [
+        (change.parent_id, items[change.id].name_key)
+        for change in body.changes
+        if change.parent_id and change.id in items
+    ]
+    free_slots = await service.find_free_slots(session, slots)
+
     async def update_item(change: ItemChange) -> DriveItem:
-        item = await get_item(session, user.id, change.id)
-        await service.update_item(context, session, item, change, change.parent_id)
+        item = require_live_item(items.get(change.id), change.id)
+        destination = None
+        if parent_id := change.parent_id:
+            destination = require_live_item(items.get(parent_id), parent_id, ItemKind.FOLDER)
+        await service.update_item(context, session, item, change, destination, free_slots)
         return item
 
-    await lock_user(session, user.id)
     return await commit_batch(session, body.changes, update_item)
 
 
@@ -66,12 +80,14 @@ async def update_items(
 async def trash_items(
     body: ItemIdsRequest, user: CurrentUser, context: ContextDependency, session: SessionDependency
 ) -> BatchResponse:
+    await lock_user(session, user.id)
+    items = await load_items(session, user.id, body.ids)
+
     async def trash_item(item_id: UUID) -> DriveItem:
-        item = await get_item(session, user.id, item_id)
+        item = require_live_item(items.get(item_id), item_id)
         await trash.trash_item(context, session, item)
         return item
 
-    await lock_user(session, user.id)
     return await commit_batch(session, body.ids, trash_item)
 
 
@@ -79,5 +95,22 @@ async def trash_items(
 async def restore_items(
     body: ItemIdsRequest, user: CurrentUser, context: ContextDependency, session: SessionDependency
 ) -> BatchResponse:
-    restore_item = partial(trash.restore_item, context, session, await lock_user(session, user.id))
+    await lock_user(session, user.id)
+    items = await load_items(session, user.id, body.ids)
+    folders = await load_items(
+        session, user.id, [item.restore_parent_id for item in items.values()]
+    )
+
+    def get_parent_id(item: DriveItem) -> UUID:
+        folder = folders.get(item.restore_parent_id) if item.restore_parent_id else None
+        return service.get_destination_id(user, folder)
+
+    slots = [(get_parent_id(item), item.name_key) for item in items.values()]
+    free_slots = await service.find_free_slots(session, slots)
+
+    async def restore_item(item_id: UUID) -> DriveItem:
+        item = trash.require_trash_entry(items.get(item_id), item_id)
+        await trash.restore_item(context, session, item, get_parent_id(item), free_slots)
+        return item
+
     return await commit_batch(session, body.ids, restore_item)

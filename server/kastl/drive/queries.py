@@ -1,6 +1,6 @@
 """Lookups and traversals of the tree."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import (
@@ -23,7 +23,9 @@ from kastl.drive.models import DriveItem, ItemKind
 from kastl.errors import NotFoundError
 
 
-def match_any_id(column: Mapped[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
+def match_any_id(
+    column: Mapped[UUID] | Mapped[UUID | None], ids: Collection[UUID]
+) -> ColumnElement[bool]:
     """Like `column.in_(ids)`, with one bind parameter for any number of ids."""
     return column == any_(literal(list(ids), ARRAY(Uuid)))
 
@@ -42,13 +44,28 @@ async def find_item(session: DatabaseSession, user_id: UUID, item_id: UUID) -> D
     return (await session.exec(LIVE_ITEM_QUERY, params={"user_id": user_id, "id": item_id})).first()
 
 
+async def load_items(
+    session: DatabaseSession, user_id: UUID, item_ids: Iterable[UUID | None]
+) -> dict[UUID, DriveItem]:
+    """Return the user's items among `item_ids` by id, including those in the trash."""
+    statement = select(DriveItem).where(
+        DriveItem.user_id == user_id, match_any_id(col(DriveItem.id), set(filter(None, item_ids)))
+    )
+    return {item.id: item for item in await session.exec(statement)}
+
+
+def require_live_item(
+    item: DriveItem | None, item_id: UUID, kind: ItemKind | None = None
+) -> DriveItem:
+    if item is None or item.trashed_at is not None or kind not in (None, item.kind):
+        raise NotFoundError(kind or "item", item_id)
+    return item
+
+
 async def get_item(
     session: DatabaseSession, user_id: UUID, item_id: UUID, kind: ItemKind | None = None
 ) -> DriveItem:
-    item = await find_item(session, user_id, item_id)
-    if item is None or kind not in (None, item.kind):
-        raise NotFoundError(kind or "item", item_id)
-    return item
+    return require_live_item(await find_item(session, user_id, item_id), item_id, kind)
 
 
 async def get_file(session: DatabaseSession, user_id: UUID, file_id: UUID) -> DriveItem:

@@ -7,9 +7,11 @@ from kastl.accounts.service import lock_user
 from kastl.auth.dependencies import CurrentUser
 from kastl.columns import get_current_time
 from kastl.context import ContextDependency, ReadSessionDependency, SessionDependency
+from kastl.database import DatabaseSession
 from kastl.drive import batch_router, listing, queries, service, trash
 from kastl.drive.blobs import open_file_blob
 from kastl.drive.dependencies import OwnedFile
+from kastl.drive.models import DriveItem
 from kastl.drive.schemas import (
     CreateFolderRequest,
     FileResponse,
@@ -31,6 +33,12 @@ router = APIRouter(tags=["drive"])
 router.include_router(batch_router.router)
 
 ListQuery = Annotated[listing.ListOptions, Query()]
+
+
+async def get_optional_folder(
+    session: DatabaseSession, user_id: UUID, folder_id: UUID | None
+) -> DriveItem | None:
+    return await queries.get_folder(session, user_id, folder_id) if folder_id else None
 
 
 @router.post("/folders", status_code=201)
@@ -74,7 +82,8 @@ async def update_folder(
 ) -> FolderResponse:
     await lock_user(session, user.id)
     folder = await queries.get_folder(session, user.id, folder_id)
-    await service.update_item(context, session, folder, body, body.parent_id)
+    destination = await get_optional_folder(session, user.id, body.parent_id)
+    await service.update_item(context, session, folder, body, destination, free_slots=set())
     await session.commit()
     return FolderResponse.model_validate(folder)
 
@@ -113,7 +122,8 @@ async def update_file(
 ) -> FileResponse:
     await lock_user(session, user.id)
     file = await queries.get_file(session, user.id, file_id)
-    await service.update_item(context, session, file, body, body.folder_id)
+    destination = await get_optional_folder(session, user.id, body.folder_id)
+    await service.update_item(context, session, file, body, destination, free_slots=set())
     await session.commit()
     return FileResponse.model_validate(file)
 
@@ -155,7 +165,10 @@ async def list_trash(
 async def restore_item(
     item_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
 ) -> ItemResponse:
-    item = await trash.restore_item(context, session, await lock_user(session, user.id), item_id)
+    await lock_user(session, user.id)
+    item = await trash.get_trash_entry(session, user.id, item_id)
+    parent_id = await service.resolve_destination(session, user, item.restore_parent_id)
+    await trash.restore_item(context, session, item, parent_id, free_slots=set())
     await session.commit()
     return build_item_response(item)
 

@@ -140,4 +140,5 @@ class StorageUsageResponse(ApiModel):
 
 def build_item_response(item: DriveItem) -> ItemResponse:
     response_type = FolderResponse if item.kind is ItemKind.FOLDER else FileResponse
-    return response_type.model_validate(item)
+    # On a row, the failed lookup of each camelCase alias costs more than the dump.
+    return response_type.model_validate(item.model_dump())

@@ -1,10 +1,11 @@
 """Creating, renaming, moving and starring. Every change holds the user's lock."""
 
+from collections.abc import Collection
 from itertools import count
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, any_, bindparam
-from sqlmodel import func, select
+from sqlmodel import col, func, select
 
 from kastl.accounts.models import User
 from kastl.accounts.service import lock_user
@@ -18,6 +19,7 @@ from kastl.drive.queries import (
     find_item,
     get_folder,
     list_path,
+    match_any_id,
 )
 from kastl.drive.schemas import ConflictStrategy, CreateFolderRequest, UpdateItemRequest
 from kastl.errors import ApiError, ErrorCode
@@ -29,6 +31,20 @@ USED_NAME_KEYS_QUERY = select(DriveItem.name_key).where(
     DriveItem.id != bindparam("item_id"),
     DriveItem.name_key == any_(bindparam("name_keys", type_=ARRAY(Text))),
 )
+
+# A folder's id and a name key.
+NameSlot = tuple[UUID, str]
+
+
+async def find_free_slots(session: DatabaseSession, slots: Collection[NameSlot]) -> set[NameSlot]:
+    """Return the `slots` that no item occupies."""
+    if not slots:
+        return set()
+    statement = select(DriveItem.parent_id, DriveItem.name_key).where(
+        match_any_id(col(DriveItem.parent_id), {parent_id for parent_id, _ in slots}),
+        col(DriveItem.name_key).in_({name_key for _, name_key in slots}),
+    )
+    return set(slots).difference(await session.exec(statement))
 
 
 async def resolve_name(
@@ -58,10 +74,14 @@ async def resolve_name(
         ]
 
 
+def get_destination_id(user: User, folder: DriveItem | None) -> UUID:
+    """Return the id of `folder`, or of the root folder if `folder` is trashed or purged."""
+    return folder.id if folder and folder.trashed_at is None else user.root_folder_id
+
+
 async def resolve_destination(session: DatabaseSession, user: User, folder_id: UUID | None) -> UUID:
-    """Return `folder_id`, or the root folder's id if that folder is trashed or purged."""
     folder = await find_item(session, user.id, folder_id) if folder_id else None
-    return folder.id if folder else user.root_folder_id
+    return get_destination_id(user, folder)
 
 
 async def validate_folder_destination(
@@ -80,6 +100,38 @@ async def validate_folder_destination(
         raise ApiError(ErrorCode.FOLDER_TOO_DEEP, f"depth={depth} exceeds {MAX_FOLDER_DEPTH}")
 
 
+async def set_item_location(
+    context: AppContext,
+    session: DatabaseSession,
+    item: DriveItem,
+    parent_id: UUID,
+    name: str,
+    strategy: ConflictStrategy,
+    free_slots: set[NameSlot],
+) -> None:
+    """Make `item` a child of `parent_id`. Requires `lock_user`.
+
+    Moving a file to one of `free_slots` costs no query. Any other name is looked up, which flushes
+    the earlier changes, so the updates of one flush satisfy the unique index in any order.
+    """
+    previous_parent_id = item.parent_id
+    has_new_parent = parent_id != previous_parent_id
+    if has_new_parent and item.kind is ItemKind.FOLDER:
+        await validate_folder_destination(session, item.id, parent_id)
+    if (parent_id, compute_name_key(name)) not in free_slots:
+        name = await resolve_name(
+            session, parent_id, name, strategy, item_id=item.id, kind=item.kind
+        )
+    item.name = name
+    item.name_key = compute_name_key(name)
+    item.sort_key = compute_sort_key(name)
+    item.parent_id = parent_id
+    free_slots.discard((parent_id, item.name_key))
+    record_folder_change(context, session, parent_id, child_count_delta=int(has_new_parent))
+    if has_new_parent and previous_parent_id is not None:
+        record_folder_change(context, session, previous_parent_id, child_count_delta=-1)
+
+
 async def attach_item(
     context: AppContext,
     session: DatabaseSession,
@@ -88,22 +140,10 @@ async def attach_item(
     name: str,
     strategy: ConflictStrategy,
 ) -> None:
-    """Make a new, restored or existing item a child of `parent_id`. Requires `lock_user`."""
-    previous_parent_id = item.parent_id
-    has_new_parent = parent_id != previous_parent_id
-    if has_new_parent and item.kind is ItemKind.FOLDER:
-        await validate_folder_destination(session, item.id, parent_id)
-    item.name = await resolve_name(
-        session, parent_id, name, strategy, item_id=item.id, kind=item.kind
-    )
-    item.name_key = compute_name_key(item.name)
-    item.sort_key = compute_sort_key(item.name)
-    item.parent_id = parent_id
+    """Insert the new `item` as a child of `parent_id`. Requires `lock_user`."""
+    await set_item_location(context, session, item, parent_id, name, strategy, free_slots=set())
     session.add(item)
     await session.flush()
-    record_folder_change(context, session, parent_id, child_count_delta=int(has_new_parent))
-    if has_new_parent and previous_parent_id is not None:
-        record_folder_change(context, session, previous_parent_id, child_count_delta=-1)
 
 
 async def create_folder(
@@ -128,15 +168,17 @@ async def update_item(
     session: DatabaseSession,
     item: DriveItem,
     request: UpdateItemRequest,
-    destination_id: UUID | None,
+    destination: DriveItem | None,
+    free_slots: set[NameSlot],
 ) -> None:
     """Requires `lock_user`."""
     parent_id = get_parent_id(item)
-    if destination_id is not None:
-        parent_id = (await get_folder(session, item.user_id, destination_id)).id
+    if destination is not None:
+        parent_id = destination.id
     name = item.name if request.name is None else normalize_name(request.name)
     if (parent_id, name) != (item.parent_id, item.name):
-        await attach_item(context, session, item, parent_id, name, request.conflict_strategy)
+        strategy = request.conflict_strategy
+        await set_item_location(context, session, item, parent_id, name, strategy, free_slots)
     if request.starred is not None:
         item.starred = request.starred
     publish_item_change(session, item)

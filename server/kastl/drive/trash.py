@@ -13,9 +13,9 @@ from kastl.context import AppContext
 from kastl.database import DatabaseSession, reuse_index_plans
 from kastl.drive.changes import publish_item_change, record_folder_change
 from kastl.drive.models import DriveItem, ItemKind
-from kastl.drive.queries import match_any_id, match_descendants, match_subtrees
+from kastl.drive.queries import load_items, match_any_id, match_descendants, match_subtrees
 from kastl.drive.schemas import ConflictStrategy, ItemPage, build_item_response
-from kastl.drive.service import attach_item, get_parent_id, resolve_destination
+from kastl.drive.service import NameSlot, get_parent_id, set_item_location
 from kastl.errors import NotFoundError
 from kastl.events.schemas import EventType
 from kastl.events.service import publish_event
@@ -34,7 +34,8 @@ async def set_trashed_at(
         statement = (
             update(DriveItem).where(match_descendants(item.id)).values(trashed_at=trashed_at)
         )
-        await session.exec(statement.execution_options(synchronize_session=False))
+        # A batch has loaded its items in advance, and some can be descendants.
+        await session.exec(statement.execution_options(synchronize_session="fetch"))
     publish_item_change(session, item)
     publish_event(session, item.user_id, EventType.TRASH_CHANGED, item.id)
 
@@ -47,14 +48,15 @@ async def trash_item(context: AppContext, session: DatabaseSession, item: DriveI
     record_folder_change(context, session, item.restore_parent_id, child_count_delta=-1)
 
 
-async def get_trash_entry(session: DatabaseSession, user_id: UUID, item_id: UUID) -> DriveItem:
-    statement = select(DriveItem).where(
-        DriveItem.user_id == user_id, DriveItem.id == item_id, IS_TRASH_ENTRY
-    )
-    item = (await session.exec(statement)).first()
-    if item is None:
+def require_trash_entry(item: DriveItem | None, item_id: UUID) -> DriveItem:
+    if item is None or item.trashed_at is None or item.parent_id is not None:
         raise NotFoundError("trash entry", item_id)
     return item
+
+
+async def get_trash_entry(session: DatabaseSession, user_id: UUID, item_id: UUID) -> DriveItem:
+    items = await load_items(session, user_id, [item_id])
+    return require_trash_entry(items.get(item_id), item_id)
 
 
 async def list_trash(
@@ -71,14 +73,17 @@ async def list_trash(
 
 
 async def restore_item(
-    context: AppContext, session: DatabaseSession, locked_user: User, item_id: UUID
-) -> DriveItem:
-    item = await get_trash_entry(session, locked_user.id, item_id)
-    parent_id = await resolve_destination(session, locked_user, item.restore_parent_id)
-    await attach_item(context, session, item, parent_id, item.name, ConflictStrategy.RENAME)
+    context: AppContext,
+    session: DatabaseSession,
+    item: DriveItem,
+    parent_id: UUID,
+    free_slots: set[NameSlot],
+) -> None:
+    """Requires `lock_user`."""
+    strategy = ConflictStrategy.RENAME
+    await set_item_location(context, session, item, parent_id, item.name, strategy, free_slots)
     item.restore_parent_id = None
     await set_trashed_at(session, item, None)
-    return item
 
 
 async def purge_subtrees(

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import event
 
 from kastl.drive.schemas import MAX_BATCH_SIZE
 from tests.assertions import assert_error
@@ -23,6 +24,36 @@ async def move_items(client, item_ids, folder, **fields):
 
 def list_failures(result):
     return [(failure["id"], failure["code"]) for failure in result["failures"]]
+
+
+async def count_queries(context, request):
+    statements = []
+
+    def record_statement(statement, **_):
+        statements.append(statement)
+
+    engine = context.engine.sync_engine
+    event.listen(engine, "before_cursor_execute", record_statement, named=True)
+    try:
+        assert (await request)["failures"] == []
+    finally:
+        event.remove(engine, "before_cursor_execute", record_statement)
+    return len(statements)
+
+
+async def test_query_count_does_not_depend_on_file_count(client, context, folder):
+    query_counts = []
+    for names in ("a", "bcdef"):
+        ids = [(await client.upload_file(name, b""))["id"] for name in names]
+        query_counts.append(
+            [
+                await count_queries(context, move_items(client, ids, folder)),
+                await count_queries(context, client.post_json("/items/trash", ids=ids)),
+                await count_queries(context, client.post_json("/items/restore", ids=ids)),
+            ]
+        )
+
+    assert query_counts[0] == query_counts[1]
 
 
 async def test_move_updates_item_counts_of_both_folders(client, folder, file_ids):
@@ -63,6 +94,74 @@ async def test_equal_names_within_a_batch_are_numbered(client, folder, file_ids)
     assert await client.list_names(folder["id"]) == ["c.bin", "c (1).bin"]
 
 
+async def test_second_file_with_the_same_name_is_refused(client, folder, file_ids):
+    source = await client.create_folder("Source")
+    namesake = await client.upload_file("A.BIN", b"else", source["id"])
+
+    result = await move_items(client, [file_ids[0], namesake["id"]], folder)
+
+    assert list_failures(result) == [(namesake["id"], "name_conflict")]
+
+
+async def test_numbered_copy_occupies_its_name(client, folder, file_ids):
+    await client.upload_file("a.bin", b"else", folder["id"])
+    copy = await client.upload_file("a (1).bin", b"copy")
+
+    await move_items(client, [file_ids[0], copy["id"]], folder, conflictStrategy="rename")
+
+    assert await client.list_names(folder["id"]) == ["a.bin", "a (1).bin", "a (1) (1).bin"]
+
+
+@pytest.mark.parametrize("is_id_order_reversed", [False, True])
+async def test_name_that_an_earlier_change_vacated_is_free(client, is_id_order_reversed):
+    folders = [await client.create_folder(name) for name in "ABC"]
+    files = [await client.upload_file("a.bin", b"", folder["id"]) for folder in folders[:2]]
+    first, second = sorted(files, key=lambda file: file["id"], reverse=is_id_order_reversed)
+    changes = [
+        {"id": first["id"], "parentId": folders[2]["id"]},
+        {"id": second["id"], "parentId": first["folderId"]},
+    ]
+
+    assert list_failures(await client.patch_json("/items", changes=changes)) == []
+
+
+async def test_opposite_moves_create_no_cycle(client, folder):
+    other = await client.create_folder("Other")
+    changes = [
+        {"id": folder["id"], "parentId": other["id"]},
+        {"id": other["id"], "parentId": folder["id"]},
+    ]
+
+    result = await client.patch_json("/items", changes=changes)
+
+    assert list_failures(result) == [(other["id"], "invalid_move")]
+
+
+async def test_repeated_id_is_trashed_once(client, file_ids):
+    await client.post_json("/items/trash", ids=[file_ids[0]] * 2)
+
+    assert (await client.get_json(f"/folders/{client.root_folder_id}"))["itemCount"] == 1
+
+
+async def test_repeated_id_is_restored_once(client, file_ids):
+    await client.post_json("/items/trash", ids=file_ids)
+
+    await client.post_json("/items/restore", ids=[file_ids[0]] * 2)
+
+    assert (await client.get_json(f"/folders/{client.root_folder_id}"))["itemCount"] == 1
+
+
+async def test_restored_files_with_the_same_name_are_numbered(client):
+    item_ids = []
+    for _ in range(2):
+        item_ids.append((await client.upload_file("a.bin", b""))["id"])
+        await client.delete(f"/files/{item_ids[-1]}")
+
+    await client.post_json("/items/restore", ids=item_ids)
+
+    assert await client.list_names() == ["a.bin", "a (1).bin"]
+
+
 async def test_restore_reverses_trash(client, folder, file_ids):
     item_ids = [folder["id"], *file_ids]
     await client.post_json("/items/trash", ids=item_ids)
@@ -88,6 +187,16 @@ async def test_file_is_restored_into_a_folder_of_the_same_batch(client, folder):
     await client.post_json("/items/restore", ids=[folder["id"], file["id"]])
 
     assert await client.list_names(folder["id"]) == ["a.bin"]
+
+
+async def test_file_is_restored_into_a_subfolder_of_the_same_batch(client, folder):
+    subfolder = await client.create_folder("2026", folder["id"])
+    file = await client.upload_file("a.bin", b"data", subfolder["id"])
+    await client.post_json("/items/trash", ids=[file["id"], folder["id"]])
+
+    await client.post_json("/items/restore", ids=[folder["id"], file["id"]])
+
+    assert await client.list_names(subfolder["id"]) == ["a.bin"]
 
 
 async def test_item_of_another_user_cannot_be_changed(other_client, folder):
