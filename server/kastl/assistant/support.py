@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from kastl.assistant.sources import Source
-from kastl.search.snippets import select_snippet, split_long_span
+from kastl.search.snippets import select_snippet
 from kastl.search.stopwords import STOPWORDS
 from kastl.search.words import compute_stems, extract_words
 
@@ -42,9 +42,7 @@ def find_quotation(
 ) -> Quotation:
     """Search adjacent pages too: a model often cites the page on which a table or clause starts."""
     if cited_source.sheet_range:
-        text = cited_source.text
-        start, end = next(split_long_span(text, (0, len(text)), MAX_SNIPPET_LENGTH), (0, 0))
-        return Quotation(cited_source, text[start:end])
+        return Quotation(cited_source, cited_source.text)
     quotation = quote_source(cited_source, claim)
     if compute_support(quotation.snippet, claim) == 1:
         return quotation

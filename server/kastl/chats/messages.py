@@ -10,6 +10,7 @@ from sqlmodel import ARRAY, Uuid, any_, bindparam, col, select
 
 from kastl.accounts.models import User
 from kastl.accounts.service import unwrap_user_key
+from kastl.assistant.tables.excerpt import shorten_quoted_rows
 from kastl.chats import queries
 from kastl.chats.encryption import (
     decrypt_content,
@@ -46,9 +47,12 @@ def build_citation_response(
     user_key: bytes, citation: Citation, file: DriveItem | None
 ) -> CitationResponse:
     reference = decrypt_reference(user_key, citation)
+    excerpt = decrypt_excerpt(user_key, citation, file)
+    if excerpt.sheet_range:
+        excerpt.snippet = shorten_quoted_rows(excerpt.snippet)
     return CitationResponse(
         **citation.model_dump(),
-        **decrypt_excerpt(user_key, citation, file).model_dump(),
+        **excerpt.model_dump(),
         title=file.name if file else reference.title,
         url=reference.url,
         file_gone=citation.file_id is not None and is_item_deleted(file),
@@ -142,7 +146,7 @@ async def load_finished_answer(
 async def load_cited_passage(
     context: AppContext, session: DatabaseSession, user: User, citation_id: UUID
 ) -> tuple[DriveItem, int, str]:
-    """Return the live file, the page and the snippet of a file citation."""
+    """Return the live file, the page and the unshortened snippet of a file citation."""
     citation = await queries.get_citation(session, user.id, citation_id)
     if citation.file_id is None or citation.page is None:
         raise NotFoundError("file citation", citation_id)

@@ -3,6 +3,9 @@
 from dataclasses import dataclass
 from typing import NamedTuple
 
+# Separates the parts of a snippet that are not adjacent on their page.
+PASSAGE_SEPARATOR = "\n\n"
+
 Point = tuple[float, float]
 
 

@@ -10,7 +10,7 @@ import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 from PIL import Image, ImageChops, ImageDraw
 
-from kastl.documents.content import Point, TextBox
+from kastl.documents.content import PASSAGE_SEPARATOR, Point, TextBox
 from kastl.documents.images import encode_jpeg, open_image
 from kastl.documents.pdf import open_pdf
 from kastl.documents.pdf_text import Bounds, read_form_entries
@@ -26,22 +26,23 @@ def normalize_text(text: str) -> str:
     return "".join(filter(str.isalnum, unicodedata.normalize("NFKD", text)))
 
 
-def find_snippet_boxes(boxes: Sequence[TextBox], snippet: str) -> Sequence[TextBox]:
+def find_passage(boxes: Sequence[TextBox], passage: str) -> tuple[int, int]:
+    """Return the start and the end index in `boxes`, or (0, 0)."""
     box_texts = [normalize_text(box.text) for box in boxes]
     box_indexes = [index for index, text in enumerate(box_texts) for _ in text]
-    page_text, query = "".join(box_texts), normalize_text(snippet)
+    page_text, query = "".join(box_texts), normalize_text(passage)
     offset, length = page_text.find(query), len(query)
     if offset < 0:
         offset, _, length = SequenceMatcher(None, page_text, query, False).find_longest_match()
     if length <= MIN_PARTIAL_MATCH_RATIO * len(query):
-        return []
+        return 0, 0
     start, end = box_indexes[offset], box_indexes[offset + length - 1] + 1
-    # Include the punctuation at both ends of the snippet.
-    if start > 0 and not box_texts[start - 1] and snippet.startswith(boxes[start - 1].text):
+    # Include the punctuation at both ends of the passage.
+    if start > 0 and not box_texts[start - 1] and passage.startswith(boxes[start - 1].text):
         start -= 1
-    while end < len(boxes) and not box_texts[end] and boxes[end].text in snippet[-3:]:
+    while end < len(boxes) and not box_texts[end] and boxes[end].text in passage[-3:]:
         end += 1
-    return boxes[start:end]
+    return start, end
 
 
 def merge_into_lines(boxes: Sequence[TextBox]) -> list[list[Point]]:
@@ -57,6 +58,16 @@ def merge_into_lines(boxes: Sequence[TextBox]) -> list[list[Point]]:
         [run[0].top_left, run[-1].top_right, run[-1].bottom_right, run[0].bottom_left]
         for run in runs
     ]
+
+
+def find_snippet_polygons(boxes: Sequence[TextBox], snippet: str) -> list[list[Point]]:
+    """Search each passage of `snippet` after the previous one."""
+    polygons = []
+    for passage in snippet.split(PASSAGE_SEPARATOR):
+        start, end = find_passage(boxes, passage)
+        polygons += merge_into_lines(boxes[start:end])
+        boxes = boxes[end:]
+    return polygons
 
 
 def create_text_box(text: str, bounds: Bounds, quarter_turn_count: int = 0) -> TextBox:
@@ -109,7 +120,7 @@ def highlight_pdf(
             *(create_text_box(text, bounds) for text, bounds in read_form_entries(page)),
             *(convert_to_pdf_coordinates(page, word_box) for word_box in word_boxes),
         ]
-        for polygon in merge_into_lines(find_snippet_boxes(boxes, snippet)):
+        for polygon in find_snippet_polygons(boxes, snippet):
             draw_polygon(page, polygon)
         page.gen_content()
         output = BytesIO()
@@ -120,7 +131,7 @@ def highlight_pdf(
 def highlight_image(content: bytes, word_boxes: list[TextBox], snippet: str) -> bytes:
     image = open_image(content)
     overlay = Image.new("RGB", image.size, "white")
-    for polygon in merge_into_lines(find_snippet_boxes(word_boxes, snippet)):
+    for polygon in find_snippet_polygons(word_boxes, snippet):
         points = [(x * image.width, y * image.height) for x, y in polygon]
         ImageDraw.Draw(overlay).polygon(points, HIGHLIGHT_COLOR)
     return encode_jpeg(ImageChops.multiply(image, overlay))

@@ -1,5 +1,7 @@
 import threading
 
+import pypdfium2 as pdfium
+import pypdfium2.raw as pdfium_c
 import pytest
 
 from dev.chat_client import ask_question
@@ -66,6 +68,57 @@ async def test_grouped_total_is_a_table(ask_about_rows):
 )
 async def test_calculation_quotes_rows_of_its_result(ask_about_rows, question, expected_snippet):
     [citation] = (await ask_about_rows(question, EXPENSES))["citations"]
+
+    assert citation["snippet"] == expected_snippet
+
+
+async def list_highlighted_words(client, citation):
+    preview = (await client.get(f"/citations/{citation['id']}/preview")).content
+    with pdfium.PdfDocument(preview) as pdf:
+        page = pdf[citation["page"] - 1]
+        text_page = page.get_textpage()
+        words = []
+        for path in page.get_objects([pdfium_c.FPDF_PAGEOBJ_PATH]):
+            if pdfium_c.FPDFPageObj_HasTransparency(path):
+                left, bottom, right, top = path.get_bounds()
+                words += text_page.get_text_bounded(
+                    left + 1, bottom + 3, right - 1, top - 3
+                ).split()
+        return words
+
+
+async def test_total_highlights_every_row_of_the_cited_page(client, ask_about_rows):
+    rows = [EXPENSES[0], *(["Rent", amount] for amount in range(100, 200))]
+
+    [citation] = (await ask_about_rows("What is the total?", rows))["citations"]
+
+    preview = (await client.get(f"/files/{citation['fileId']}/preview")).content
+    page_text = pdfium.PdfDocument(preview)[0].get_textpage().get_text_range()
+    assert await list_highlighted_words(client, citation) == page_text.split()
+
+
+async def test_filtered_total_highlights_only_included_rows(client, ask_about_rows):
+    rows = [*EXPENSES, ["Rent", 80], ["Travel", 80], ["Rent", 910]]
+
+    [citation] = (await ask_about_rows("What is the total for travel?", rows))["citations"]
+
+    expected_words = ["Travel", "120.5", "Travel", "80", "Travel", "80"]
+    assert await list_highlighted_words(client, citation) == expected_words
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_snippet"),
+    [
+        ("What is the total?", "Category Amount\nRent 900\nTravel 120.5\nTravel 80"),
+        ("What is the total for travel?", "Travel 120.5\nTravel 80"),
+    ],
+)
+async def test_snippet_is_limited_to_leading_adjacent_rows(
+    ask_about_rows, question, expected_snippet
+):
+    rows = [*EXPENSES, ["Rent", 910], ["Travel", 60]]
+
+    [citation] = (await ask_about_rows(question, rows))["citations"]
 
     assert citation["snippet"] == expected_snippet
 

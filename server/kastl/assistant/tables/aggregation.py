@@ -25,7 +25,8 @@ from kastl.assistant.tables.selection import (
 from kastl.assistant.tables.table import Column, Row, RowSample, Table
 
 MAX_GROUP_COUNT = 60
-MAX_QUOTED_ROW_COUNT = 3
+# More than a page of the preview holds.
+MAX_QUOTED_ROW_COUNT = 200
 AVERAGE_DECIMAL_PLACES = 6
 EMPTY_GROUP_KEY = "(empty)"
 

@@ -1,22 +1,33 @@
 """Finding the rows of a table in the text of the spreadsheet's preview."""
 
 import re
+from bisect import bisect_left
 from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cached_property
 from itertools import takewhile
-from typing import NamedTuple
 
+from kastl.assistant.support import MAX_SNIPPET_LENGTH
 from kastl.assistant.tables.cells import format_cell
 from kastl.assistant.tables.table import RowSample, Table
+from kastl.documents.content import PASSAGE_SEPARATOR
+from kastl.search.snippets import split_long_span
 
 TOKEN_PATTERN = re.compile(r"([0-9]+(?:\.[0-9]+)?)|([^\W\d]+)")
 # Titles, wrapped cells and hidden rows move a row away from its expected line.
 MAX_LINE_DISTANCE = 500
 MIN_TOKEN_SHARE = 0.5
+MAX_SNIPPET_LINE_COUNT = 4
 
 
-class Line(NamedTuple):
+@dataclass
+class Line:
     page: int
     text: str
+
+    @cached_property
+    def tokens(self) -> set[str | float]:
+        return extract_tokens(self.text)
 
 
 def extract_tokens(text: str) -> set[str | float]:
@@ -41,7 +52,7 @@ def find_line(
     )
     scores = {}
     for index in indexes:
-        matches = tokens & extract_tokens(lines[index].text)
+        matches = tokens & lines[index].tokens
         if matches >= required_tokens and len(matches) > MIN_TOKEN_SHARE * len(tokens):
             scores[index] = (len(matches), -abs(index - expected_index))
     return max(scores, key=lambda index: scores[index], default=None)
@@ -67,37 +78,60 @@ def locate_table(
     return header_index, first_row_index
 
 
-def quote_rows(
-    page_texts: Sequence[str], tables: Sequence[Table], sample: RowSample
-) -> tuple[int, str]:
-    """Return a page and its verbatim lines for the leading rows of `sample` that are adjacent.
+def locate_rows(lines: Sequence[Line], tables: Sequence[Table], sample: RowSample) -> list[int]:
+    """Return the line indexes of the rows of `sample` that are on the page of its first row.
 
     The header is included if it directly precedes them, or if the first row is not found.
     """
     table, column, rows = sample
-    if table.is_hidden:
+    header_index, first_row_index = locate_table(lines, tables, table)
+    indexes = [] if header_index is None else [header_index]
+    row_numbers = sorted(list_row_numbers(table))
+    for row in rows:
+        row_offset = bisect_left(row_numbers, row.number)
+        index = find_line(
+            lines,
+            " ".join(map(format_cell, row.cells.values())),
+            min_index=indexes[-1] + 1 if indexes else 0,
+            expected_index=first_row_index + row_offset,
+            required_text=format_cell(row.cells[column.number]) if column else "",
+        )
+        if index is None:
+            if row is rows[0]:
+                break
+            continue
+        is_on_same_page = bool(indexes) and lines[indexes[-1]].page == lines[index].page
+        if row is rows[0] and not (is_on_same_page and indexes == [index - 1]):
+            indexes = []
+        elif not is_on_same_page:
+            break
+        indexes.append(index)
+        first_row_index = index - row_offset
+    return indexes
+
+
+def quote_rows(
+    page_texts: Sequence[str], tables: Sequence[Table], sample: RowSample
+) -> tuple[int, str]:
+    """Return a page and its verbatim lines for `sample`. Adjacent lines form one passage."""
+    if sample.table.is_hidden:
         return 1, ""
     lines = [
         Line(page, text)
         for page, page_text in enumerate(page_texts, start=1)
         for text in page_text.split("\n")
     ]
-    header_index, first_row_index = locate_table(lines, tables, table)
-    indexes = [] if header_index is None else [header_index]
-    row_numbers = list_row_numbers(table)
-    for row in rows:
-        index = find_line(
-            lines,
-            " ".join(map(format_cell, row.cells.values())),
-            min_index=indexes[-1] + 1 if indexes else 0,
-            expected_index=first_row_index + sum(number < row.number for number in row_numbers),
-            required_text=format_cell(row.cells[column.number]) if column else "",
-        )
-        if index is None:
-            break
-        if indexes[-1:] == [index - 1] and lines[index - 1].page == lines[index].page:
-            indexes.append(index)
-        elif row is rows[0]:
-            indexes = [index]
-    page = lines[indexes[0]].page if indexes else 1
-    return page, "\n".join(lines[index].text for index in indexes)
+    indexes = locate_rows(lines, tables, sample)
+    text = "".join(
+        ("\n" if index - 1 in indexes else PASSAGE_SEPARATOR) + lines[index].text
+        for index in indexes
+    )
+    return lines[indexes[0]].page if indexes else 1, text.removeprefix(PASSAGE_SEPARATOR)
+
+
+def shorten_quoted_rows(text: str) -> str:
+    """Return the start of the first passage of a result of `quote_rows`."""
+    first_passage = text.partition(PASSAGE_SEPARATOR)[0]
+    text = "\n".join(first_passage.split("\n")[:MAX_SNIPPET_LINE_COUNT])
+    start, end = next(split_long_span(text, (0, len(text)), MAX_SNIPPET_LENGTH), (0, 0))
+    return text[start:end]

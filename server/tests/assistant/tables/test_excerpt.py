@@ -29,6 +29,17 @@ def test_hidden_row_is_not_replaced_by_a_similar_one(build_workbook):
     assert quote_maximum(workbook, [PAGE_TEXT]) == (1, "Posten Name Betrag")
 
 
+def test_row_of_the_next_page_is_not_replaced_by_a_similar_one(build_workbook):
+    tables = parse_tables(build_workbook(Belege=[*ROWS, ["Miete", "Gruber", 900], ROWS[1]]))
+    row_filter = {"column": "Name", "operator": "eq", "value": "Huber"}
+    arguments = AggregateArguments(operation="sum", column="Betrag", filters=[row_filter])
+    page_texts = [f"{PAGE_TEXT}\nMiete Gruber 900", "Miete Huber 900"]
+
+    result = quote_rows(page_texts, tables, aggregate_table(tables, arguments).sample)
+
+    assert result == (1, PAGE_TEXT)
+
+
 @pytest.mark.parametrize(("table_name", "expected"), [("Sheet", (1, "")), ("M1", (1, PAGE_TEXT))])
 def test_hidden_sheet_has_no_page(table_name, expected):
     workbook = create_workbook(ROWS)
