@@ -10,7 +10,10 @@ from starlette.types import ASGIApp
 
 
 def find_free_port() -> int:
+    """Leave the port in TIME_WAIT, in which only an explicit bind with SO_REUSEADDR can take it."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
+        with socket.create_connection(listener.getsockname()):
+            listener.accept()[0].close()
         return int(listener.getsockname()[1])
 
 

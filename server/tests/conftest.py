@@ -1,5 +1,6 @@
 """Fixtures for an in-process API on a temporary PostgreSQL database."""
 
+import asyncio
 from contextlib import AsyncExitStack, aclosing
 from dataclasses import replace
 from uuid import UUID, uuid4
@@ -43,6 +44,9 @@ async def base_context(base_settings):
         aclosing(create_context(base_settings)) as context,
         context.notification_listener.run_in_background(),
     ):
+        # The listener reports its connection with None. It misses every earlier notification.
+        with context.notification_listener.subscribe(uuid4()) as queue:
+            await asyncio.wait_for(queue.get(), 60)
         yield context
 
 

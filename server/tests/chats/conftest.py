@@ -73,7 +73,8 @@ async def hub_chat(create_hub_chat):
 @pytest.fixture
 async def paused_answer(client, chat_id, model):
     """An answer whose first sentence is saved, and whose second waits for `resume_stream`."""
-    model.add_text("First sentence. ", PAUSE, "Second sentence.")
+    # Without the space after a sentence, a save in mid-stream would withhold its last word.
+    model.add_text("First sentence. ", PAUSE, "Second sentence. ")
     answer = await send_question(client, chat_id, "Hello")
     return await client.wait_until(f"/messages/{answer['id']}", lambda message: message["text"])
 

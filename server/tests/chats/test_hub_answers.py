@@ -1,10 +1,8 @@
-import asyncio
-
 import pytest
 
 from dev.chat_client import ask_question, send_question, wait_for_answer
 from dev.samples.pdfs import build_text_pdf
-from kastl.chats.answer_writer import SAVE_INTERVAL_SECONDS
+from kastl.assistant.draft import AnswerDraft
 from kastl.web.translations import Translator
 from tests.assertions import assert_error
 from tests.chats.scripted_model import PAUSE
@@ -57,11 +55,18 @@ async def test_answer_with_only_a_web_citation_is_replaced(client, model, hub_ch
     assert_no_source(answer)
 
 
-async def test_text_is_withheld_until_the_first_file_citation(client, model, hub_chat):
+async def test_text_is_withheld_until_the_first_file_citation(client, model, hub_chat, monkeypatch):
+    render_answer, model_texts = AnswerDraft.render_answer, []
+
+    def record_model_text(draft):
+        model_texts.append(draft.model_text)
+        return render_answer(draft)
+
+    monkeypatch.setattr(AnswerDraft, "render_answer", record_model_text)
     model.add_text("The deposit is 8,400 euros ", PAUSE, "[1].")
     answer = await send_question(client, hub_chat["id"], QUESTION)
-    await client.wait_until(f"/messages/{answer['id']}", lambda _: model.answer_requests)
-    await asyncio.sleep(3 * SAVE_INTERVAL_SECONDS)
+    # The writer renders again only after it has saved the previous rendering.
+    await client.wait_until(f"/messages/{answer['id']}", lambda _: any(model_texts[:-1]))
 
     paused_text = (await client.get_json(f"/messages/{answer['id']}"))["text"]
     model.resume_stream()

@@ -144,7 +144,11 @@ async def test_stopped_attempt_cannot_overwrite_its_regeneration(client, model, 
     assert (await wait_for_answer(client, paused_answer["id"]))["text"] == "New answer."
 
 
-async def test_regenerating_an_older_answer_ignores_later_turns(client, chat_id, model):
+async def test_regenerating_an_older_answer_ignores_later_turns(
+    client, chat_id, model, monkeypatch
+):
+    start_time = get_current_time()
+    monkeypatch.setattr("kastl.assistant.prompts.get_current_time", lambda: start_time)
     answer = await ask_question(client, chat_id, "First")
     await ask_question(client, chat_id, "Second")
 

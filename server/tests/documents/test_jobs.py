@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import pytest
-from sqlmodel import update
+from sqlmodel import select, update
 
 from dev.samples.office import build_docx
 from dev.samples.pdfs import build_scanned_pdf, build_text_pdf
@@ -99,13 +99,15 @@ async def test_finished_job_cannot_be_claimed_again(context, file_id, run_tasks)
     assert await claim_job(context, file_id) is None
 
 
-async def test_heartbeat_renews_claim(context, file_id, monkeypatch):
+async def test_heartbeat_renews_claim(context, session, file_id, monkeypatch):
     monkeypatch.setattr(jobs, "HEARTBEAT_INTERVAL", timedelta(milliseconds=10))
     job = await claim_job(context, file_id)
     await expire_jobs(context)
 
-    async with jobs.hold_claim(context, job.document):
-        await asyncio.sleep(1)
+    async with jobs.hold_claim(context, job.document), asyncio.timeout(60):
+        is_renewed = False
+        while not is_renewed:
+            is_renewed = await session.scalar(select(Document.stalls_at)) > get_current_time()
     await recover_stalled_jobs(context)
 
     assert await claim_job(context, file_id) is None

@@ -104,7 +104,7 @@ async def test_creating_and_revoking_each_publish_an_event(context, user, client
         link = await create_link("answer", answer.id)
         await client.delete(f"/share-links/{link['id']}")
         while len(link_ids) < 2:
-            event = json.loads(await asyncio.wait_for(queue.get(), 5))
+            event = json.loads(await asyncio.wait_for(queue.get(), 30))
             if event["type"] == "share_link_changed":
                 link_ids.append(event["id"])
     assert link_ids == [link["id"]] * 2
