@@ -30,6 +30,10 @@ def build_content_digest(data: bytes | memoryview) -> str:
     return f"sha-256=:{base64.b64encode(hashlib.sha256(data).digest()).decode()}:"
 
 
+def build_upload_request(folder_id: str, name: str, size_bytes: int) -> JsonObject:
+    return {"id": str(uuid4()), "folderId": folder_id, "name": name, "sizeBytes": size_bytes}
+
+
 class ApiClient(httpx2.AsyncClient):
     """An HTTP client with shortcuts. Those that return JSON raise on an error response."""
 
@@ -65,18 +69,21 @@ class ApiClient(httpx2.AsyncClient):
         return [item["name"] for item in page["items"]]
 
     async def create_upload(self, name: str, size_bytes: int, **fields: object) -> httpx2.Response:
-        body = {
-            "id": str(uuid4()),
-            "folderId": self.root_folder_id,
-            "name": name,
-            "sizeBytes": size_bytes,
-        }
+        body = build_upload_request(self.root_folder_id, name, size_bytes)
         return await self.post("/uploads", json=body | fields)
 
     async def upload_part(self, upload_id: str, part_index: int, data: bytes) -> httpx2.Response:
         headers = {"Content-Digest": build_content_digest(data)}
         return await self.put(
             f"/uploads/{upload_id}/parts/{part_index}", content=data, headers=headers
+        )
+
+    async def upload_batch_parts(self, upload_ids: list[str], data: bytes) -> httpx2.Response:
+        return await self.put(
+            "/upload-batches/parts",
+            params={"uploadIds": upload_ids},
+            content=data,
+            headers={"Content-Digest": build_content_digest(data)},
         )
 
     async def upload_file(
@@ -90,6 +97,17 @@ class ApiClient(httpx2.AsyncClient):
             part = content[offset : offset + PART_SIZE_BYTES]
             parse_json_response(await self.upload_part(upload_id, part_index, part))
         return await self.post_json(f"/uploads/{upload_id}/complete")
+
+    async def upload_batch(self, contents: dict[str, bytes], folder_id: str) -> list[JsonObject]:
+        """Return the files in the order of `contents`, which maps names to bytes."""
+        requests = [
+            build_upload_request(folder_id, name, len(data)) for name, data in contents.items()
+        ]
+        upload_ids = [request["id"] for request in requests]
+        await self.post_json("/upload-batches", uploads=requests)
+        parse_json_response(await self.upload_batch_parts(upload_ids, b"".join(contents.values())))
+        body = await self.post_json("/upload-batches/complete", ids=upload_ids)
+        return [body["filesByUploadId"][upload_id] for upload_id in upload_ids]
 
     async def wait_until(
         self, path: str, predicate: Callable[[JsonObject], bool], timeout_seconds: float = 300

@@ -21,6 +21,7 @@ from kastl.retention.router import router as retention_router
 from kastl.scans.router import router as scans_router
 from kastl.search.router import router as search_router
 from kastl.sharing.router import router as sharing_router
+from kastl.uploads.batch_router import router as upload_batches_router
 from kastl.uploads.router import router as uploads_router
 from kastl.web.router import router as web_router
 
@@ -35,6 +36,7 @@ ROUTERS = (
     drive_router,
     documents_router,
     uploads_router,
+    upload_batches_router,
     scans_router,
     search_router,
     hubs_router,

@@ -48,6 +48,8 @@ async def select_queue(session: DatabaseSession, document: Document, file: Drive
         return QueueName.BULK
     if file.mime_type in CONVERTED_TYPES:
         statement = select(func.count()).where(
+            # Of a batch, only the files that already have their job count.
+            Document.file_id == DriveItem.id,
             DriveItem.user_id == file.user_id,
             DriveItem.index_state == IndexState.PENDING,
             DriveItem.preview_state == PreviewState.PENDING,
@@ -61,10 +63,10 @@ async def select_queue(session: DatabaseSession, document: Document, file: Drive
 async def enqueue_job(
     context: AppContext, session: DatabaseSession, document: Document, file: DriveItem
 ) -> None:
+    session.add(document)
     queue_name = await select_queue(session, document, file)
     document.claim_id = None
     document.stalls_at = get_current_time() + QUEUE_TIMEOUTS[queue_name]
-    session.add(document)
     context.task_queue.enqueue_task(session, PROCESS_TASK_NAME, file.id, queue_name=queue_name)
 
 

@@ -19,7 +19,7 @@ from kastl.documents.file_types import (
 )
 from kastl.documents.jobs import enqueue_job
 from kastl.documents.models import Document, ProcessingStage
-from kastl.drive.blobs import open_file_blob
+from kastl.drive.blobs import create_blob_reader
 from kastl.drive.changes import publish_item_change
 from kastl.drive.models import (
     TRANSIENT_SKIP_REASONS,
@@ -44,11 +44,9 @@ def find_skip_reason(file: DriveItem) -> SkipReason | None:
     return SkipReason.TOO_LARGE if file.size_bytes > max_size_bytes else None
 
 
-async def classify_file(context: AppContext, user: User, file: DriveItem) -> None:
-    """Set the type and the initial states of a new file."""
-    with closing(await open_file_blob(context, user, file)) as reader:
-        end_offset = min(HEADER_SIZE_BYTES, reader.size_bytes)
-        header = bytes(await asyncio.to_thread(reader.read_range, 0, end_offset))
+def classify_file(context: AppContext, user: User, file: DriveItem) -> None:
+    with closing(create_blob_reader(context, user, file)) as reader:
+        header = bytes(reader.read_range(0, min(HEADER_SIZE_BYTES, reader.size_bytes)))
     file.mime_type = detect_mime_type(file.name, header)
     file.skip_reason = find_skip_reason(file)
     if file.skip_reason is None:
@@ -56,6 +54,16 @@ async def classify_file(context: AppContext, user: User, file: DriveItem) -> Non
         file.preview_state = PreviewState.PENDING
         if is_ocr_likely(file.mime_type, header):
             file.ocr_state = OcrState.PENDING
+
+
+async def classify_files(context: AppContext, user: User, files: Collection[DriveItem]) -> None:
+    """Set the type and the initial states of new files, which are in no session yet."""
+
+    def classify_all_files() -> None:
+        for file in files:
+            classify_file(context, user, file)
+
+    await asyncio.to_thread(classify_all_files)
 
 
 async def schedule_processing(

@@ -26,23 +26,30 @@ def unwrap_file_key(user_key: bytes, file_id: UUID, wrapped_key: bytes) -> bytes
     return decrypt_bytes(user_key, wrapped_key, f"file-key:{file_id}")
 
 
+def create_blob_reader(
+    context: AppContext, user: User, file: DriveItem, blob_name: str = CONTENT_BLOB_NAME
+) -> BlobReader:
+    """Blocks: call it in a thread."""
+    file_key = unwrap_file_key(unwrap_user_key(context, user), file.id, file.wrapped_key)
+    return context.blob_store.open_blob(BlobId(user.id, file.id, blob_name), file_key)
+
+
 async def open_file_blob(
     context: AppContext, user: User, file: DriveItem, blob_name: str = CONTENT_BLOB_NAME
 ) -> BlobReader:
-    file_key = unwrap_file_key(unwrap_user_key(context, user), file.id, file.wrapped_key)
-    blob_id = BlobId(user.id, file.id, blob_name)
-    return await asyncio.to_thread(context.blob_store.open_blob, blob_id, file_key)
+    return await asyncio.to_thread(create_blob_reader, context, user, file, blob_name)
 
 
 @asynccontextmanager
 async def open_blob_write_session(
-    context: AppContext, user_id: UUID, file_id: UUID
+    context: AppContext, user_id: UUID, *file_ids: UUID
 ) -> AsyncIterator[DatabaseSession]:
-    """Yield the session whose row lock delays the deletion of `file_id` during a blob write."""
+    """Yield the session whose row locks delay the deletion of `file_ids` during a blob write."""
     try:
         async with context.create_session() as session:
             yield session
     except OperationalError:
         # A lost connection releases the lock, so the write may have followed the deletion.
-        await context.task_queue.send_task("maintenance.delete_if_orphan", user_id, file_id)
+        for file_id in file_ids:
+            await context.task_queue.send_task("maintenance.delete_if_orphan", user_id, file_id)
         raise

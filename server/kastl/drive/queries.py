@@ -22,6 +22,9 @@ from kastl.database import DatabaseSession
 from kastl.drive.models import DriveItem, ItemKind
 from kastl.errors import NotFoundError
 
+# Matches any value of the parameter `ids`.
+ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
+
 
 def match_any_id(
     column: Mapped[UUID] | Mapped[UUID | None], ids: Collection[UUID]
@@ -37,6 +40,9 @@ def select_live_items(user_id: UUID | BindParameter[UUID]) -> SelectOfScalar[Dri
 
 
 LIVE_ITEM_QUERY = select_live_items(bindparam("user_id")).where(DriveItem.id == bindparam("id"))
+ITEMS_QUERY = select(DriveItem).where(
+    DriveItem.user_id == bindparam("user_id"), DriveItem.id == ANY_ID
+)
 
 
 async def find_item(session: DatabaseSession, user_id: UUID, item_id: UUID) -> DriveItem | None:
@@ -48,10 +54,8 @@ async def load_items(
     session: DatabaseSession, user_id: UUID, item_ids: Iterable[UUID | None]
 ) -> dict[UUID, DriveItem]:
     """Return the user's items among `item_ids` by id, including those in the trash."""
-    statement = select(DriveItem).where(
-        DriveItem.user_id == user_id, match_any_id(col(DriveItem.id), set(filter(None, item_ids)))
-    )
-    return {item.id: item for item in await session.exec(statement)}
+    params = {"user_id": user_id, "ids": list(set(filter(None, item_ids)))}
+    return {item.id: item for item in await session.exec(ITEMS_QUERY, params=params)}
 
 
 def require_live_item(

@@ -5,7 +5,7 @@ from itertools import count
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, any_, bindparam
-from sqlmodel import col, func, select
+from sqlmodel import func, select
 
 from kastl.accounts.models import User
 from kastl.accounts.service import lock_user
@@ -15,21 +15,25 @@ from kastl.drive.changes import publish_item_change, record_folder_change
 from kastl.drive.models import DriveItem, ItemKind
 from kastl.drive.names import add_copy_number, compute_name_key, compute_sort_key, normalize_name
 from kastl.drive.queries import (
+    ANY_ID,
     build_folder_tree_cte,
     find_item,
     get_folder,
     list_path,
-    match_any_id,
 )
 from kastl.drive.schemas import ConflictStrategy, CreateFolderRequest, UpdateItemRequest
 from kastl.errors import ApiError, ErrorCode
 
 MAX_FOLDER_DEPTH = 64
 CANDIDATE_BATCH_SIZE = 100
+ANY_NAME_KEY = any_(bindparam("name_keys", type_=ARRAY(Text)))
+USED_SLOTS_QUERY = select(DriveItem.parent_id, DriveItem.name_key).where(
+    DriveItem.parent_id == ANY_ID, DriveItem.name_key == ANY_NAME_KEY
+)
 USED_NAME_KEYS_QUERY = select(DriveItem.name_key).where(
     DriveItem.parent_id == bindparam("parent_id"),
     DriveItem.id != bindparam("item_id"),
-    DriveItem.name_key == any_(bindparam("name_keys", type_=ARRAY(Text))),
+    DriveItem.name_key == ANY_NAME_KEY,
 )
 
 # A folder's id and a name key.
@@ -40,11 +44,11 @@ async def find_free_slots(session: DatabaseSession, slots: Collection[NameSlot])
     """Return the `slots` that no item occupies."""
     if not slots:
         return set()
-    statement = select(DriveItem.parent_id, DriveItem.name_key).where(
-        match_any_id(col(DriveItem.parent_id), {parent_id for parent_id, _ in slots}),
-        col(DriveItem.name_key).in_({name_key for _, name_key in slots}),
-    )
-    return set(slots).difference(await session.exec(statement))
+    params = {
+        "ids": list({parent_id for parent_id, _ in slots}),
+        "name_keys": list({name_key for _, name_key in slots}),
+    }
+    return set(slots).difference(await session.exec(USED_SLOTS_QUERY, params=params))
 
 
 async def resolve_name(
@@ -132,20 +136,6 @@ async def set_item_location(
         record_folder_change(context, session, previous_parent_id, child_count_delta=-1)
 
 
-async def attach_item(
-    context: AppContext,
-    session: DatabaseSession,
-    item: DriveItem,
-    parent_id: UUID,
-    name: str,
-    strategy: ConflictStrategy,
-) -> None:
-    """Insert the new `item` as a child of `parent_id`. Requires `lock_user`."""
-    await set_item_location(context, session, item, parent_id, name, strategy, free_slots=set())
-    session.add(item)
-    await session.flush()
-
-
 async def create_folder(
     context: AppContext, session: DatabaseSession, user_id: UUID, request: CreateFolderRequest
 ) -> DriveItem:
@@ -153,7 +143,10 @@ async def create_folder(
     await lock_user(session, user_id)
     parent = await get_folder(session, user_id, request.parent_id)
     folder = DriveItem(user_id=user_id, parent_id=None, kind=ItemKind.FOLDER)
-    await attach_item(context, session, folder, parent.id, name, request.conflict_strategy)
+    strategy = request.conflict_strategy
+    await set_item_location(context, session, folder, parent.id, name, strategy, free_slots=set())
+    session.add(folder)
+    await session.flush()
     return folder
 
 

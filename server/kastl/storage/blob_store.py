@@ -4,8 +4,9 @@ import os
 import shutil
 import time
 from collections.abc import Collection, Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing, suppress
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import timedelta
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -21,6 +22,7 @@ from kastl.storage.segments import (
 
 TEMPORARY_SUFFIX = ".tmp"
 CHUNK_SIZE_BYTES = 1024 * 1024
+WRITE_THREAD_COUNT = 8
 
 
 @dataclass(frozen=True)
@@ -33,6 +35,17 @@ class BlobId:
 
     def __str__(self) -> str:
         return f"{self.user_id}/{self.resource_id}/{self.name}"
+
+
+@dataclass(frozen=True)
+class BlobPart:
+    """`data` belongs at `offset` of a blob whose final size is `size_bytes`."""
+
+    blob_id: BlobId
+    key: bytes = field(repr=False)
+    data: ByteBuffer = field(repr=False)
+    offset: int
+    size_bytes: int
 
 
 class BlobReader:
@@ -102,21 +115,24 @@ class BlobStore:
     def get_path(self, blob_id: BlobId) -> Path:
         return self._get_resource_directory(blob_id.user_id, blob_id.resource_id) / blob_id.name
 
-    def write_part(
-        self, blob_id: BlobId, key: bytes, data: ByteBuffer, *, offset: int, size_bytes: int
-    ) -> None:
-        """Write `data` durably at `offset` of a blob whose final size is `size_bytes`."""
-        first_segment_index, remainder = divmod(offset, SEGMENT_SIZE_BYTES)
+    def write_part(self, part: BlobPart) -> None:
+        """Write `part` durably."""
+        first_segment_index, remainder = divmod(part.offset, SEGMENT_SIZE_BYTES)
         if remainder:
-            raise ValueError(f"offset={offset} is not a multiple of {SEGMENT_SIZE_BYTES}")
-        cipher = SegmentCipher(key, str(blob_id), size_bytes)
-        path = self.get_path(blob_id)
+            raise ValueError(f"offset={part.offset} is not a multiple of {SEGMENT_SIZE_BYTES}")
+        cipher = SegmentCipher(part.key, str(part.blob_id), part.size_bytes)
+        path = self.get_path(part.blob_id)
         write_at_offset(
             path,
-            cipher.encrypt_segments(data, first_segment_index),
+            cipher.encrypt_segments(part.data, first_segment_index),
             first_segment_index * STORED_SEGMENT_SIZE_BYTES,
         )
         sync_directory(path.parent)
+
+    def write_parts(self, parts: Collection[BlobPart]) -> None:
+        """Overlap the waits for fsync. No write is running when this method returns or raises."""
+        with ThreadPoolExecutor(WRITE_THREAD_COUNT) as executor:
+            list(executor.map(self.write_part, parts))
 
     def write_blob(self, blob_id: BlobId, key: bytes, data: ByteBuffer) -> None:
         """Create or replace a whole blob atomically and durably."""

@@ -8,7 +8,7 @@ from kastl.context import ContextDependency, ReadSessionDependency, SessionDepen
 from kastl.drive.schemas import FileResponse
 from kastl.errors import NotFoundError
 from kastl.storage.responses import BINARY_REQUEST
-from kastl.uploads import parts, service
+from kastl.uploads import cancellation, completion, creation, parts, queries
 from kastl.uploads.schemas import PART_SIZE_BYTES, CreateUploadRequest, UploadResponse
 
 router = APIRouter(prefix="/uploads", tags=["uploads"])
@@ -21,19 +21,19 @@ async def create_upload(
     context: ContextDependency,
     session: SessionDependency,
 ) -> UploadResponse:
-    state = await service.create_upload(context, session, user.id, body)
+    results = await creation.create_uploads(context, session, user.id, [body])
     await session.commit()
-    return state
+    return results.get_value(body.id)
 
 
 @router.get("/{upload_id}")
 async def get_upload(
     upload_id: UUID, user: CurrentUser, session: ReadSessionDependency
 ) -> UploadResponse:
-    state = await service.find_upload_state(session, user.id, upload_id)
-    if state is None:
+    states = await queries.find_upload_states(session, user.id, [upload_id])
+    if upload_id not in states:
         raise NotFoundError("upload", upload_id)
-    return state
+    return states[upload_id]
 
 
 @router.put(
@@ -51,21 +51,23 @@ async def upload_part(
     context: ContextDependency,
 ) -> None:
     expected_digest = parts.parse_content_digest(content_digest)
-    await parts.store_part(context, user, upload_id, part_index, expected_digest, request.stream())
+    await parts.receive_part(
+        context, user, upload_id, part_index, expected_digest, request.stream()
+    )
 
 
 @router.post("/{upload_id}/complete")
 async def complete_upload(
     upload_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
 ) -> FileResponse:
-    file = await service.complete_upload(context, session, user.id, upload_id)
+    results = await completion.complete_uploads(context, session, user.id, [upload_id])
     await session.commit()
-    return FileResponse.model_validate(file)
+    return FileResponse.model_validate(results.get_value(upload_id))
 
 
 @router.delete("/{upload_id}", status_code=204)
 async def cancel_upload(
     upload_id: UUID, user: CurrentUser, context: ContextDependency, session: SessionDependency
 ) -> None:
-    await service.cancel_upload(context, session, user.id, upload_id)
+    await cancellation.cancel_upload(context, session, user.id, upload_id)
     await session.commit()

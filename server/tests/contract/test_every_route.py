@@ -43,6 +43,7 @@ async def create_resources(client, run_tasks):
     link = await client.post_json("/share-links", targetType="file", targetId=file["id"])
     trashed_folder = await client.create_folder("Old")
     await client.delete(f"/folders/{trashed_folder['id']}")
+    upload = (await client.create_upload("b.bin", 2)).json()
     return {
         "attachment_file_ids": [file["id"]],
         "chat_id": chat["id"],
@@ -55,7 +56,8 @@ async def create_resources(client, run_tasks):
         "message_id": answer["id"],
         "parent_id": client.root_folder_id,
         "target_id": file["id"],
-        "upload_id": (await client.create_upload("b.bin", 2)).json()["id"],
+        "upload_id": upload["id"],
+        "upload_ids": upload["id"],
     }
 
 

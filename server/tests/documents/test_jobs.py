@@ -87,6 +87,15 @@ async def test_conversion_backlog_uses_bulk_queue(client, context):
     assert list_queue_names(context)[-2:] == ["default", "bulk"]
 
 
+async def test_first_conversions_of_a_batch_use_default_queue(client, context):
+    content = build_docx(["Text"])
+    names = [f"{index}.docx" for index in range(MAX_DEFAULT_QUEUE_CONVERSION_COUNT + 1)]
+
+    await client.upload_batch(dict.fromkeys(names, content), client.root_folder_id)
+
+    assert list_queue_names(context)[-2:] == ["default", "bulk"]
+
+
 async def test_running_job_cannot_be_claimed_again(context, file_id):
     await claim_job(context, file_id)
 

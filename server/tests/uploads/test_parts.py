@@ -30,6 +30,14 @@ async def test_parts_are_accepted_in_any_order(client):
     assert await download_completed_upload(client, upload_id) == content
 
 
+async def test_empty_file_can_be_sent_as_one_empty_part(client):
+    upload_id = await create_upload_id(client, 0)
+
+    await client.upload_part(upload_id, 0, b"")
+
+    assert await download_completed_upload(client, upload_id) == b""
+
+
 async def test_upload_state_lists_received_parts(client):
     upload_id = await create_upload_id(client, PART_SIZE_BYTES + 4)
 

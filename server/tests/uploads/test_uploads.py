@@ -8,9 +8,9 @@ from sqlmodel import update
 
 from kastl.accounts.models import User
 from kastl.columns import get_current_time
+from kastl.uploads.creation import MAX_FILE_SIZE_BYTES
 from kastl.uploads.models import Upload, UploadPart
 from kastl.uploads.schemas import PART_SIZE_BYTES
-from kastl.uploads.service import MAX_FILE_SIZE_BYTES
 from tests.assertions import assert_error
 
 MEGABYTE = 10**6
