@@ -98,6 +98,22 @@ test('files picked offline wait and upload after reconnecting', async ({
   for (const { name } of files) await expect(getButton(page, name)).toBeVisible();
 });
 
+test('a backlog of small files arrives in one batch', async ({ page, account, openApp, t }) => {
+  const files = Array.from({ length: 8 }, (_, index) =>
+    createRandomFile(`${index}.bin`, index * 1000),
+  );
+  await openApp(account);
+  await expect(page.getByText('No files yet')).toBeVisible();
+  await page.context().setOffline(true);
+  await pickFiles(page, t, files);
+  await expect(page.getByText(/^Waiting · /)).toHaveCount(8);
+  const response = page.waitForResponse('**/upload-batches/complete');
+
+  await page.context().setOffline(false);
+
+  expect(Object.keys((await (await response).json()).filesByUploadId)).toHaveLength(8);
+});
+
 test('a file that exceeds the quota shows "Storage full"', async ({ page, openApp, t }) => {
   await openApp(await TestAccount.signIn(await createCredentials({ quotaBytes: 1000 })));
 

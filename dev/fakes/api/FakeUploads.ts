@@ -6,6 +6,7 @@ import type { Schemas } from '@/lib/api/types';
 
 import type { FakeDrive } from './FakeDrive';
 import { createErrorResponse, type FakeRequest, type FakeRouter } from './FakeRouter';
+import { applyBatch } from './itemBatches';
 import { findUnusedName, resolveName } from './itemNames';
 
 export const UPLOAD_ROUTES = {
@@ -13,6 +14,9 @@ export const UPLOAD_ROUTES = {
   part: 'put /uploads/{upload_id}/parts/{part_index}',
   complete: 'post /uploads/{upload_id}/complete',
   cancel: 'delete /uploads/{upload_id}',
+  createBatch: 'post /upload-batches',
+  batchParts: 'put /upload-batches/parts',
+  completeBatch: 'post /upload-batches/complete',
 };
 
 type FakeUpload = Schemas['CreateUploadRequest'] & {
@@ -20,6 +24,12 @@ type FakeUpload = Schemas['CreateUploadRequest'] & {
   /** Set on completion. */
   file?: Schemas['FileResponse'];
 };
+
+function validateDigest({ headers, body }: FakeRequest<ArrayBuffer, never>): Response | undefined {
+  const digest = createHash('sha256').update(Buffer.from(body)).digest('base64');
+  const isValid = headers.get('Content-Digest') === `sha-256=:${digest}:`;
+  return isValid ? undefined : createErrorResponse(400, 'digest_mismatch');
+}
 
 /** The upload routes with the server's rules, and faults on demand. */
 export class FakeUploads {
@@ -35,14 +45,35 @@ export class FakeUploads {
     private readonly user: Schemas['UserResponse'],
   ) {
     router.setHandler('post', '/uploads', ({ body }) => this.createUpload(body));
-    router.setHandler('put', '/uploads/{upload_id}/parts/{part_index}', (request) =>
-      this.storePart(request),
+    router.setHandler(
+      'put',
+      '/uploads/{upload_id}/parts/{part_index}',
+      (request) =>
+        validateDigest(request) ??
+        this.storePart(
+          request.path.upload_id,
+          Number(request.path.part_index),
+          Buffer.from(request.body),
+        ),
     );
     router.setHandler('post', '/uploads/{upload_id}/complete', ({ path }) =>
       this.completeUpload(path.upload_id),
     );
     router.setHandler('delete', '/uploads/{upload_id}', ({ path }) =>
       this.cancelUpload(path.upload_id),
+    );
+    router.setHandler('post', '/upload-batches', ({ body }) =>
+      applyBatch(body.uploads, (request) => this.createUpload(request)),
+    );
+    router.setHandler(
+      'put',
+      '/upload-batches/parts',
+      (request) =>
+        validateDigest(request) ??
+        this.storeBatch(request.query.getAll('uploadIds'), Buffer.from(request.body)),
+    );
+    router.setHandler('post', '/upload-batches/complete', ({ body }) =>
+      this.completeBatch(body.ids),
     );
   }
 
@@ -67,7 +98,8 @@ export class FakeUploads {
   stallParts(firstPartIndex = 0): () => void {
     const resumeCallbacks: (() => void)[] = [];
     const removeInterceptor = this.router.addInterceptor(async (request, handleRequest) => {
-      if (Number(request.path.part_index) >= firstPartIndex) {
+      const partIndex = request.route === UPLOAD_ROUTES.batchParts ? 0 : request.path.part_index;
+      if (Number(partIndex) >= firstPartIndex) {
         await new Promise<void>((resolve, reject) => {
           resumeCallbacks.push(resolve);
           request.signal.addEventListener('abort', reject);
@@ -106,22 +138,23 @@ export class FakeUploads {
     return { id, sizeBytes, partSizeBytes: this.partSizeBytes, receivedPartIndexes };
   }
 
-  private storePart({
-    path,
-    headers,
-    body,
-  }: FakeRequest<ArrayBuffer, 'upload_id' | 'part_index'>): Response | undefined {
-    const upload = this.uploads.get(path.upload_id);
+  private storeBatch(uploadIds: string[], bytes: Buffer): Response | undefined {
+    let offset = 0;
+    for (const id of uploadIds) {
+      const endOffset = offset + (this.uploads.get(id)?.sizeBytes ?? 0);
+      const errorResponse = this.storePart(id, 0, bytes.subarray(offset, endOffset));
+      if (errorResponse) return errorResponse;
+      offset = endOffset;
+    }
+    return undefined;
+  }
+
+  private storePart(uploadId: string, partIndex: number, bytes: Buffer): Response | undefined {
+    const upload = this.uploads.get(uploadId);
     if (!upload) return createErrorResponse(404, 'not_found');
-    const partIndex = Number(path.part_index);
-    const bytes = Buffer.from(body);
     const remainingBytes = upload.sizeBytes - partIndex * this.partSizeBytes;
     if (bytes.length !== Math.min(this.partSizeBytes, remainingBytes)) {
       return createErrorResponse(422, 'invalid_part');
-    }
-    const digest = createHash('sha256').update(bytes).digest('base64');
-    if (headers.get('Content-Digest') !== `sha-256=:${digest}:`) {
-      return createErrorResponse(400, 'digest_mismatch');
     }
     if (upload.parts.get(partIndex)?.equals(bytes) === false) {
       return createErrorResponse(409, 'part_conflict');
@@ -148,6 +181,17 @@ export class FakeUploads {
     this.contents.set(upload.file.id, content);
     this.user.storageUsedBytes += upload.sizeBytes;
     return upload.file;
+  }
+
+  private async completeBatch(uploadIds: string[]): Promise<Schemas['CompleteUploadsResponse']> {
+    const { items, failures } = await applyBatch(
+      uploadIds.map((id) => ({ id })),
+      ({ id }) => {
+        const file = this.completeUpload(id);
+        return file instanceof Response ? file : ([id, file] as const);
+      },
+    );
+    return { filesByUploadId: Object.fromEntries(items), failures };
   }
 
   private cancelUpload(uploadId: string): Response | undefined {

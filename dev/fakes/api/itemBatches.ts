@@ -1,12 +1,16 @@
 import type { Schemas } from '@/lib/api/types';
-import type { DriveItem } from '@/lib/drive/items';
+
+interface BatchResponse<Item> {
+  items: Item[];
+  failures: Schemas['ItemFailure'][];
+}
 
 /** Applies the entries in order. An error response becomes the failure of its entry. */
-export async function applyBatch<Entry extends { id: string }>(
+export async function applyBatch<Entry extends { id: string }, Item>(
   entries: Entry[],
-  applyEntry: (entry: Entry) => DriveItem | Response,
-): Promise<Schemas['BatchResponse']> {
-  const response: Schemas['BatchResponse'] = { items: [], failures: [] };
+  applyEntry: (entry: Entry) => Item | Response,
+): Promise<BatchResponse<Item>> {
+  const response: BatchResponse<Item> = { items: [], failures: [] };
   for (const entry of entries) {
     const result = applyEntry(entry);
     if (result instanceof Response)

@@ -73,6 +73,8 @@ export function createApiClient(
     // Without these constructors axios hands the URL and the body directly to `fetch`.
     env: { fetch, Request: null, Response: null } as unknown as AxiosRequestConfig['env'],
     timeout: REQUEST_TIMEOUT_MILLISECONDS,
+    // The server reads a list as a repeated parameter, without brackets.
+    paramsSerializer: { indexes: null },
     responseType: 'text',
     validateStatus: null,
     withCredentials: false,

@@ -1,5 +1,7 @@
 import { hasErrorCode } from '@/lib/api/errors';
+import type { Schemas } from '@/lib/api/types';
 
+import { transferBatch, type UploadGroup } from './batches';
 import type { UploadContext } from './context';
 import { getUploadErrorCode, LocalCopyError } from './errors';
 import { retryWithBackoff } from './retry';
@@ -70,6 +72,28 @@ export async function runImportJob(
   }
 }
 
+async function finishUpload(
+  context: UploadContext,
+  upload: Upload,
+  file: Schemas['FileResponse'],
+): Promise<void> {
+  await deleteLocalFiles(context, upload);
+  const folderId = file.folderId ?? upload.folderId;
+  const location = { name: file.name, folderId, isRelocated: folderId !== upload.folderId };
+  context.repository.updateUploads([upload.id], {
+    ...location,
+    state: 'done',
+    fileId: file.id,
+    finishedAt: Date.now(),
+  });
+  context.onUploaded(location);
+}
+
+function requeueUploads({ repository }: UploadContext, uploadIds: string[]): void {
+  const startedIds = repository.filterIds(uploadIds, ({ state }) => state === 'uploading');
+  repository.updateUploads(startedIds, { state: 'queued' });
+}
+
 export async function runTransferJob(
   context: UploadContext,
   upload: Upload,
@@ -78,9 +102,7 @@ export async function runTransferJob(
   const { repository } = context;
   const { id } = upload;
   const requeueUpload = (error: unknown): never => {
-    if (repository.getUpload(id)?.state === 'uploading') {
-      repository.updateUploads([id], { state: 'queued' });
-    }
+    requeueUploads(context, [id]);
     throw error;
   };
   repository.updateUploads([id], { hasReservation: true });
@@ -88,16 +110,7 @@ export async function runTransferJob(
     const file = await retryRequests(context, upload, signal, (resetBackoff) =>
       transferFile(context, upload, { signal, onPartStored: resetBackoff }).catch(requeueUpload),
     );
-    await deleteLocalFiles(context, upload);
-    const folderId = file.folderId ?? upload.folderId;
-    const location = { name: file.name, folderId, isRelocated: folderId !== upload.folderId };
-    repository.updateUploads([id], {
-      ...location,
-      state: 'done',
-      fileId: file.id,
-      finishedAt: Date.now(),
-    });
-    context.onUploaded(location);
+    await finishUpload(context, upload, file);
   } catch (error) {
     if (signal.aborted) return;
     repository.updateUploads([id], {
@@ -106,6 +119,27 @@ export async function runTransferJob(
       hasReservation: !hasErrorCode(error, 'name_conflict', 'quota_exceeded'),
     });
   }
+}
+
+/**
+ * Makes one attempt. `hasReservation` excludes an unfinished upload from later batches, so
+ * `runTransferJob` then retries it or reports its error.
+ */
+export async function runBatchJob(
+  context: UploadContext,
+  uploads: UploadGroup,
+  signal: AbortSignal,
+): Promise<void> {
+  const uploadIds = uploads.map(({ id }) => id);
+  context.repository.updateUploads(uploadIds, { hasReservation: true });
+  const filesByUploadId = await transferBatch(context, uploads, signal).catch(() => undefined);
+  await Promise.all(
+    uploads.map((upload) => {
+      const file = filesByUploadId?.[upload.id];
+      return file && finishUpload(context, upload, file);
+    }),
+  );
+  requeueUploads(context, uploadIds);
 }
 
 /** Deletes a cancelled upload's local files and releases its quota. */

@@ -14,7 +14,7 @@ export interface Part {
 }
 
 /** Verifies the copy after the read, so that no part of a changed file is sent. */
-async function readPart(
+export async function readPart(
   { localCopies }: UploadContext,
   { id, sizeBytes, copyModifiedAt }: Upload,
   part: Part,
@@ -61,19 +61,16 @@ async function sendWithStallTimeout(
   }
 }
 
-export async function uploadPart(
+type SendOptions = Pick<PartRequest, 'signal' | 'onProgress'>;
+
+export async function sendBytes(
   context: UploadContext,
-  upload: Upload,
-  part: Part,
-  options: Pick<PartRequest, 'signal' | 'onProgress'>,
+  url: string,
+  bytes: Uint8Array<ArrayBuffer>,
+  options: SendOptions,
 ): Promise<void> {
-  const { api, services } = context;
-  const bytes = await readPart(context, upload, part);
-  const digest = new Uint8Array(await services.computeSha256(bytes));
-  const url = api.buildUrl('/uploads/{upload_id}/parts/{part_index}', {
-    path: { upload_id: upload.id, part_index: part.index },
-  });
-  await api.authorizeRequest(async (authorizationHeaders) => {
+  const digest = new Uint8Array(await context.services.computeSha256(bytes));
+  await context.api.authorizeRequest(async (authorizationHeaders) => {
     const headers = {
       ...authorizationHeaders,
       'Content-Type': 'application/octet-stream',
@@ -82,4 +79,16 @@ export async function uploadPart(
     const response = await sendWithStallTimeout(context, { url, headers, bytes, ...options });
     if (response.status >= 300) throw parseErrorResponse(response.status, response.body);
   });
+}
+
+export async function uploadPart(
+  context: UploadContext,
+  upload: Upload,
+  part: Part,
+  options: SendOptions,
+): Promise<void> {
+  const url = context.api.buildUrl('/uploads/{upload_id}/parts/{part_index}', {
+    path: { upload_id: upload.id, part_index: part.index },
+  });
+  await sendBytes(context, url, await readPart(context, upload, part), options);
 }

@@ -1,10 +1,12 @@
 import type { PickedFile } from '@/lib/services/uploads/types';
 
+import { groupUploads } from './batches';
 import type { QueueOptions, UploadContext } from './context';
 import {
   deleteLocalFiles,
   inspectLocalCopy,
   type Job,
+  runBatchJob,
   runCleanupJob,
   runImportJob,
   runTransferJob,
@@ -181,18 +183,26 @@ export class UploadQueue {
     this.startJobs(runImportJob, uploads.filter(needsImport).slice(0, MAX_IMPORT_COUNT));
     if (!this.isOnline) return;
     // An upload keeps its slot during backoff, so a long queue does not flood a failing server.
-    this.startJobs(runTransferJob, uploads.filter(isTransferable).slice(0, MAX_TRANSFER_COUNT));
+    for (const group of groupUploads(uploads.filter(isTransferable), MAX_TRANSFER_COUNT)) {
+      if (group.length === 1) this.startJobs(runTransferJob, group);
+      else this.startSharedJob(group, (signal) => runBatchJob(this.context, group, signal));
+    }
   }
 
   private startJobs(runJob: Job, uploads: Upload[]): void {
     for (const upload of uploads) {
-      if (this.jobs.has(upload.id)) continue;
-      const controller = new AbortController();
-      const result = runJob(this.context, upload, controller.signal).finally(() => {
-        this.jobs.delete(upload.id);
-        this.scheduleJobs();
-      });
-      this.jobs.set(upload.id, { controller, result });
+      this.startSharedJob([upload], (signal) => runJob(this.context, upload, signal));
     }
+  }
+
+  /** Aborting any of `uploads` aborts the job for all of them. */
+  private startSharedJob(uploads: Upload[], runJob: (signal: AbortSignal) => Promise<void>): void {
+    if (uploads.some(({ id }) => this.jobs.has(id))) return;
+    const controller = new AbortController();
+    const result = runJob(controller.signal).finally(() => {
+      uploads.forEach(({ id }) => this.jobs.delete(id));
+      this.scheduleJobs();
+    });
+    uploads.forEach(({ id }) => this.jobs.set(id, { controller, result }));
   }
 }

@@ -12,12 +12,17 @@ interface TransferOptions {
   onPartStored: () => void;
 }
 
+export function buildCreateRequest(upload: Upload): Schemas['CreateUploadRequest'] {
+  const { id, folderId, name, sizeBytes, conflictStrategy } = upload;
+  return { id, folderId, name, sizeBytes, conflictStrategy };
+}
+
 /** Returns the state of an existing upload, and starts an unknown or expired one. */
 async function createUpload(
   { api, rootFolderId }: UploadContext,
-  { id, folderId, name, sizeBytes, conflictStrategy }: Upload,
+  upload: Upload,
 ): Promise<Schemas['UploadResponse']> {
-  const body = { id, folderId, name, sizeBytes, conflictStrategy };
+  const body = buildCreateRequest(upload);
   try {
     return await api.post('/uploads', { body });
   } catch (error) {
