@@ -106,7 +106,7 @@ test('a backlog of small files arrives in one batch', async ({ page, account, op
   await expect(page.getByText('No files yet')).toBeVisible();
   await page.context().setOffline(true);
   await pickFiles(page, t, files);
-  await expect(page.getByText(/^Waiting · /)).toHaveCount(8);
+  await expect(page.getByText(/^Queued · /)).toHaveCount(8);
   const response = page.waitForResponse('**/upload-batches/complete');
 
   await page.context().setOffline(false);
