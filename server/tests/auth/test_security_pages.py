@@ -138,6 +138,25 @@ async def test_new_recovery_codes_invalidate_old_ones(
     )
 
 
+async def test_recovery_codes_page_has_no_language_link_that_would_discard_them(
+    context, user, browser
+):
+    await add_totp(context, user)
+
+    response = await submit_form(browser, "/account/two-factor/recovery-codes")
+
+    assert "lang=de" not in response.text
+
+
+async def test_repeated_disabling_is_reported_once(context, user, browser, receive_mails):
+    await add_totp(context, user)
+
+    for _ in range(2):
+        await submit_form(browser, "/account/two-factor/disable")
+
+    assert len(await receive_mails()) == 1
+
+
 async def test_disabled_two_factor_needs_no_code(
     context, user, browser, anonymous_client, password
 ):

@@ -109,6 +109,8 @@ async def disable_two_factor(
     session: SessionDependency,
 ) -> Response:
     user = await lock_user(session, principal.user.id)
+    if user.encrypted_totp_secret is None:
+        return create_redirect(router.prefix)
     await two_factor.disable_two_factor(session, user)
     enqueue_security_mail(context, session, MailType.TWO_FACTOR_DISABLED, user, client.language)
     await session.commit()

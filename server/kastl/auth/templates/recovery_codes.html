@@ -2,6 +2,8 @@
 {% from "web/macros.html" import notice %}
 {% import "auth/macros.html" as ui with context %}
 {% set page = "recovery_codes" %}
+{# Loading the page in another language would discard the codes. #}
+{% block language_links %}{% endblock %}
 {% block content %}
 {{ ui.heading(t("auth.recovery_codes.title"), t("auth.recovery_codes.text")) }}
 {{ notice(t("auth.recovery_codes.enabled"), "success") }}

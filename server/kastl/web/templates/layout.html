@@ -28,9 +28,11 @@
     <nav>
       <a href="{{ settings.privacy_policy_url }}">{{ t("web.footer.privacy_policy") }}</a>
       <a href="{{ settings.imprint_url }}">{{ t("web.footer.imprint") }}</a>
+      {% block language_links %}
       {% for code, name in language_names.items() if code != language %}
       <a href="?{{ request.url.include_query_params(lang=code).query }}" lang="{{ code }}">{{ name }}</a>
       {% endfor %}
+      {% endblock %}
     </nav>
   </footer>
 </body>
