@@ -23,7 +23,7 @@ from kastl.chats.schemas import CitationResponse, MessagePage, MessagePair, Mess
 from kastl.context import AppContext
 from kastl.database import DatabaseSession
 from kastl.drive.models import DriveItem
-from kastl.drive.queries import get_file
+from kastl.drive.queries import get_file, load_items
 from kastl.errors import ApiError, ErrorCode, NotFoundError
 from kastl.pagination import decode_cursor, encode_cursor
 
@@ -67,12 +67,13 @@ async def build_message_responses(
     citations = (await session.exec(CITATIONS_QUERY, params={"ids": message_ids})).all()
     file_ids = {citation.file_id for citation in citations if citation.file_id}
     file_ids.update(*(message.attachment_file_ids for message in messages))
-    files_by_id = await queries.load_items_by_id(session, user.id, file_ids)
+    files_by_id = await load_items(session, user.id, file_ids)
 
     citations_by_message_id = defaultdict(list)
     for citation in citations:
+        file = files_by_id.get(citation.file_id) if citation.file_id else None
         citations_by_message_id[citation.message_id].append(
-            build_citation_response(user_key, citation, files_by_id.get(citation.file_id))
+            build_citation_response(user_key, citation, file)
         )
     responses = []
     for message in messages:

@@ -1,14 +1,11 @@
 """Lookups that are scoped to the owner."""
 
-from collections.abc import Collection
 from uuid import UUID
 
 from sqlmodel import bindparam, col, select
 
 from kastl.chats.models import Chat, Citation, Message, MessageRole
 from kastl.database import DatabaseSession
-from kastl.drive.models import DriveItem
-from kastl.drive.queries import match_any_id
 from kastl.errors import NotFoundError
 
 IS_OWN_CHAT = col(Chat.user_id) == bindparam("user_id")
@@ -57,15 +54,3 @@ async def get_citation(session: DatabaseSession, user_id: UUID, citation_id: UUI
     if citation is None:
         raise NotFoundError("citation", citation_id)
     return citation
-
-
-async def load_items_by_id(
-    session: DatabaseSession, user_id: UUID, item_ids: Collection[UUID]
-) -> dict[UUID | None, DriveItem]:
-    """Return the items that still exist, including those in the trash."""
-    if not item_ids:
-        return {}
-    statement = select(DriveItem).where(
-        DriveItem.user_id == user_id, match_any_id(col(DriveItem.id), item_ids)
-    )
-    return {item.id: item for item in await session.exec(statement)}

@@ -22,6 +22,7 @@ from kastl.context import AppContext
 from kastl.database import DatabaseSession
 from kastl.documents.service import prioritize_processing, retry_processing
 from kastl.drive.models import IndexState
+from kastl.drive.queries import load_items
 from kastl.errors import ApiError, ErrorCode
 from kastl.events.schemas import EventType
 from kastl.events.service import publish_event
@@ -34,7 +35,7 @@ async def prepare_attachments(
 ) -> AnswerPhase:
     """Move the attachments ahead of other documents, and return the answer's first phase."""
     file_ids = [*question.attachment_file_ids, *question.earlier_file_ids]
-    files = (await queries.load_items_by_id(session, user_id, file_ids)).values()
+    files = (await load_items(session, user_id, file_ids)).values()
     skipped_ids = {file.id for file in files if file.index_state is IndexState.SKIPPED}
     if retried_ids := skipped_ids.intersection(question.attachment_file_ids):
         await retry_processing(context, session, retried_ids)

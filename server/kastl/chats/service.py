@@ -12,11 +12,11 @@ from kastl.accounts.service import lock_user, unwrap_user_key
 from kastl.assistant.markdown import convert_to_plain_text, truncate_text
 from kastl.chats.encryption import decrypt_content, decrypt_title, encrypt_title
 from kastl.chats.models import Chat, Message
-from kastl.chats.queries import get_chat, load_items_by_id
+from kastl.chats.queries import get_chat
 from kastl.chats.schemas import ChatPage, ChatResponse
 from kastl.context import AppContext
 from kastl.database import DatabaseSession
-from kastl.drive.queries import get_folder, match_any_id
+from kastl.drive.queries import get_folder, load_items, match_any_id
 from kastl.errors import NotFoundError
 from kastl.events.schemas import EventType
 from kastl.events.service import publish_event
@@ -61,10 +61,10 @@ async def build_chat_responses(
     previews_by_chat_id = await load_previews(session, user_key, chats)
     # A hub has the id of its folder.
     hub_ids = {chat.hub_id for chat in chats if chat.hub_id}
-    folders_by_id = await load_items_by_id(session, user.id, hub_ids)
+    folders_by_id = await load_items(session, user.id, hub_ids)
     responses = []
     for chat in chats:
-        folder = folders_by_id.get(chat.hub_id)
+        folder = folders_by_id.get(chat.hub_id) if chat.hub_id else None
         has_hub = folder is not None and folder.is_hub and folder.trashed_at is None
         responses.append(
             ChatResponse(

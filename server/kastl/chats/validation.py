@@ -7,10 +7,11 @@ from sqlmodel import col, select
 from kastl.chats.lifecycle import IS_STREAMING, fail_expired_answers
 from kastl.chats.messages import is_item_deleted
 from kastl.chats.models import Chat, Message
-from kastl.chats.queries import IS_OWN_CHAT, load_items_by_id
+from kastl.chats.queries import IS_OWN_CHAT
 from kastl.chats.schemas import AttachmentResponse
 from kastl.database import DatabaseSession
 from kastl.documents.file_types import MimeType
+from kastl.drive.queries import load_items
 from kastl.errors import ApiError, ErrorCode, NotFoundError
 from kastl.hubs.models import HubState
 from kastl.hubs.service import find_hub
@@ -57,7 +58,7 @@ async def validate_attachments(
             ErrorCode.TOO_MANY_ATTACHMENTS,
             f"attachment_count={len(unique_file_ids)} exceeds max_count={MAX_ATTACHMENT_COUNT}",
         )
-    files_by_id = await load_items_by_id(session, user_id, unique_file_ids)
+    files_by_id = await load_items(session, user_id, unique_file_ids)
     attachments = []
     for file_id in unique_file_ids:
         if is_item_deleted(files_by_id.get(file_id)):

@@ -26,9 +26,7 @@ from kastl.errors import NotFoundError
 ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
 
 
-def match_any_id(
-    column: Mapped[UUID] | Mapped[UUID | None], ids: Collection[UUID]
-) -> ColumnElement[bool]:
+def match_any_id(column: Mapped[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
     """Like `column.in_(ids)`, with one bind parameter for any number of ids."""
     return column == any_(literal(list(ids), ARRAY(Uuid)))
 
@@ -54,7 +52,10 @@ async def load_items(
     session: DatabaseSession, user_id: UUID, item_ids: Iterable[UUID | None]
 ) -> dict[UUID, DriveItem]:
     """Return the user's items among `item_ids` by id, including those in the trash."""
-    params = {"user_id": user_id, "ids": list(set(filter(None, item_ids)))}
+    ids = list(set(filter(None, item_ids)))
+    if not ids:
+        return {}
+    params = {"user_id": user_id, "ids": ids}
     return {item.id: item for item in await session.exec(ITEMS_QUERY, params=params)}
 
 

@@ -10,8 +10,8 @@ from kastl.assistant.schemas import Coverage
 from kastl.chats.encryption import get_excerpt_key
 from kastl.chats.messages import FinishedAnswer
 from kastl.chats.models import MessageState
-from kastl.chats.queries import load_items_by_id
 from kastl.database import DatabaseSession
+from kastl.drive.queries import load_items
 from kastl.sharing.models import ShareLink
 from kastl.storage.encryption import decrypt_text, encrypt_text
 
@@ -59,7 +59,7 @@ async def load_snippet_keys(
 ) -> dict[UUID | None, bytes]:
     """Return the keys of the cited files that still exist, by file id."""
     file_ids = {citation.file_id for citation in answer.citations if citation.file_id}
-    files_by_id = await load_items_by_id(session, link.user_id, file_ids)
+    files_by_id = await load_items(session, link.user_id, file_ids)
     return {file_id: get_excerpt_key(user_key, file) for file_id, file in files_by_id.items()}
 
 
