@@ -24,6 +24,18 @@ function replaceChange(oldChange: PendingChange, newChanges: PendingChange[]): v
   );
 }
 
+const lastBatchByItemId = new Map<string, Promise<BatchResult>>();
+
+/** Waits for earlier changes of the same items, which a parallel request could overtake. */
+async function sendInOrder(items: DriveItem[], sendItems: SendItems): Promise<BatchResult> {
+  const earlierBatches = items.map(({ id }) => lastBatchByItemId.get(id));
+  const batch = Promise.all(earlierBatches).then(() => sendBatch(items, sendItems));
+  items.forEach(({ id }) => lastBatchByItemId.set(id, batch));
+  const result = await batch;
+  for (const { id } of items) if (lastBatchByItemId.get(id) === batch) lastBatchByItemId.delete(id);
+  return result;
+}
+
 type SendChange = (
   type: ChangeType,
   items: DriveItem[],
@@ -36,7 +48,7 @@ export function useOptimisticChange(): SendChange {
   return async (type, items, sendItems) => {
     const sentChange = createChange(type, items);
     usePendingChanges.setState((changes) => [...changes, sentChange], true);
-    const result = await sendBatch(items, sendItems);
+    const result = await sendInOrder(items, sendItems);
     const confirmedChange = createChange(type, result.changedItems);
     replaceChange(sentChange, [confirmedChange]);
     void queryClient

@@ -70,6 +70,22 @@ test('a star appears before the server responds', async () => {
   await failRequest();
 });
 
+test('a deletion does not overtake a slow star request', async () => {
+  let deliverRequest = () => {};
+  const delivery = new Promise<void>((resolve) => (deliverRequest = resolve));
+  server.addInterceptor(({ route }, handleRequest) =>
+    route === 'patch /items' ? delivery.then(handleRequest) : handleRequest(),
+  );
+  await renderApp({ server });
+  await selectMenuItem('Actions for Lease.pdf', 'Star');
+  await selectMenuItem('Actions for Lease.pdf', 'Delete');
+
+  await act(async () => deliverRequest());
+
+  await screen.findByText('“Lease.pdf” moved to Trash');
+  expect(file.starred).toBe(true);
+});
+
 describe('names', () => {
   test('New folder creates a folder inside the open one', async () => {
     await renderApp({ server });
