@@ -16,6 +16,7 @@ import {
 } from './support/chat';
 import { expect, getButton, selectMenuItem, test } from './support/fixtures';
 import { createPdf } from './support/pdf';
+import { deferRequests } from './support/routes';
 import type { TestAccount } from './support/TestAccount';
 import { createXlsx } from './support/xlsx';
 
@@ -26,6 +27,14 @@ async function createLeaseChat(account: TestAccount) {
   const chat = await createChat(account, 'Deposit: when?');
   await askQuestion(account, chat.id, 'When is the deposit repaid?', [file.id]);
   return chat;
+}
+
+/** The app learns nothing about the answer until it has shown Stop, however fast the model is. */
+async function startAnswer(page: Page, question: string) {
+  const sendRequests = await deferRequests(page, /\/stream$|\/messages\?/);
+  await sendQuestion(page, question);
+  await expect(getButton(page, 'Stop')).toBeVisible();
+  sendRequests();
 }
 
 async function scrollThread(page: Page, distance: number) {
@@ -52,9 +61,8 @@ test('a spreadsheet total with Deep Think is streamed and saved', async ({
   await getButton(page.getByRole('dialog'), /^Attach/).click();
   await page.getByRole('switch', { name: 'Deep Think' }).click();
 
-  await sendQuestion(page, 'What is the total amount?');
+  await startAnswer(page, 'What is the total amount?');
 
-  await expect(getButton(page, 'Stop')).toBeVisible();
   await expect(getButton(page, /^Costs\.xlsx · .*B2:B4/)).toBeVisible();
   await expect(page.getByText('1,690.75', { exact: true })).toBeVisible();
   const [answer] = await listLatestMessages(account);
@@ -97,10 +105,12 @@ test('offline, a cached chat is readable and Send is disabled', async ({
 });
 
 test('Stop ends the answer on the server', async ({ page, account, openApp }) => {
+  // The fake model quotes these 950 words, which takes it about 30 seconds.
+  const pageTexts = [1, 2, 3, 4, 5].map((number) => `Clause ${number}${' x'.repeat(188)} ends.`);
+  await account.uploadFile('Terms.pdf', await createPdf(pageTexts));
   await openApp(account);
-  await openChat(page, 'New chat');
-  await page.getByRole('switch', { name: 'Deep Think' }).click();
-  await sendQuestion(page, 'What can you do?');
+  await selectMenuItem(page, 'Actions for Terms.pdf', 'Ask assistant');
+  await sendQuestion(page, 'Summarise the key points');
 
   await getButton(page, 'Stop').click();
 
@@ -156,8 +166,7 @@ test.describe('a thread that is higher than the screen', () => {
     await openApp(account);
     await openChat(page, 'New chat');
     await page.getByRole('switch', { name: 'Deep Think' }).click();
-    await sendQuestion(page, 'What can you do?\n'.repeat(60));
-    await expect(getButton(page, 'Stop')).toBeVisible();
+    await startAnswer(page, 'What can you do?\n'.repeat(60));
   });
 
   test('follows the stream', async ({ page }) => {
@@ -211,10 +220,10 @@ test('a chat with more than one page of messages follows a new answer', async ({
   }
   await openApp(account);
   await openChat(page, chat.title);
+  await expect(page.getByText('Question 24')).toBeInViewport();
 
-  await sendQuestion(page, 'What can you do?');
+  await startAnswer(page, 'What can you do?');
 
-  await expect(getButton(page, 'Stop')).toBeVisible();
   await expect(getButton(page, 'Stop')).toBeHidden();
   await expect(getButton(page, 'Regenerate').last()).toBeInViewport();
 });

@@ -55,7 +55,10 @@ test('a long press opens the menu instead of the file', async ({ page, account, 
   await uploadPdf(account, 'Lease.pdf');
   await openApp(account);
 
-  await getButton(page, 'Lease.pdf').click({ delay: 900 });
+  await getButton(page, 'Lease.pdf').hover();
+  await page.mouse.down();
+  await page.getByRole('menuitem', { name: 'Star' }).waitFor();
+  await page.mouse.up();
   await page.getByRole('menuitem', { name: 'Star' }).click();
 
   await expect(getStar(page, 'Lease.pdf')).toBeVisible();

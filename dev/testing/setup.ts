@@ -27,6 +27,11 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => crypto.randomUUID(),
 }));
+// On a loaded machine, a toast would otherwise expire between two steps of a test.
+jest.mock('@/constants/durations', () => {
+  const names = Object.keys(jest.requireActual('@/constants/durations').DISPLAY_MILLISECONDS);
+  return { DISPLAY_MILLISECONDS: Object.fromEntries(names.map((name) => [name, 600_000])) };
+});
 // FlashList renders no row without native layout.
 jest.mock('@shopify/flash-list', () => {
   const { createElement } = jest.requireActual('react');

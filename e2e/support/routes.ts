@@ -27,3 +27,11 @@ export async function suspendRequests(page: Page, url: UrlPattern): Promise<() =
   await page.route(url, (route) => abortPromise.then(() => route.abort()));
   return abortRequests;
 }
+
+/** Leaves requests pending. The returned function sends them and all later ones to the server. */
+export async function deferRequests(page: Page, url: UrlPattern): Promise<() => void> {
+  let sendRequests = (): void => undefined;
+  const sendPromise = new Promise<void>((resolve) => (sendRequests = resolve));
+  await page.route(url, (route) => sendPromise.then(() => route.continue()));
+  return sendRequests;
+}

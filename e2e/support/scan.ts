@@ -28,7 +28,8 @@ export async function startDrag(page: Page, target: Locator, offset: { x: number
   await target.hover();
   const { x, y, width, height } = (await target.boundingBox())!;
   await page.mouse.down();
-  await page.waitForTimeout(600);
+  // A timer of the page fires after the gesture's own, even if the page is busy.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 600)));
   await page.mouse.move(x + width / 2 + offset.x, y + height / 2 + offset.y, { steps: 10 });
 }
 

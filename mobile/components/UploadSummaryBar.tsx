@@ -7,13 +7,12 @@ import { FloatingBar } from '@/components/ui/FloatingBar';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { UploadSummary } from '@/components/UploadSummary';
+import { DISPLAY_MILLISECONDS } from '@/constants/durations';
 import { radii } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/connectivity';
 import { useCountdown } from '@/hooks/countdown';
 import { useUploadSummary } from '@/hooks/uploads';
 import { describeSummary } from '@/lib/uploads/status';
-
-const CONFIRMATION_MILLISECONDS = 5000;
 
 /** Opens the Uploads sheet. Visible while an upload is unfinished, and briefly after the last. */
 export function UploadSummaryBar({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
@@ -21,7 +20,8 @@ export function UploadSummaryBar({ style }: { style?: StyleProp<ViewStyle> }): R
   const navigation = useNavigation();
   const summary = useUploadSummary();
   const status = describeSummary(summary, useIsOnline());
-  const isConfirming = useCountdown(summary.lastFinishedAt + CONFIRMATION_MILLISECONDS) > 0;
+  const isConfirming =
+    useCountdown(summary.lastFinishedAt + DISPLAY_MILLISECONDS.uploadConfirmation) > 0;
   const unfinishedCount = summary.activeCount + summary.pausedCount + summary.failedCount;
   if (unfinishedCount === 0 && !isConfirming) return null;
   return (

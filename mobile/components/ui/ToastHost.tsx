@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DISPLAY_MILLISECONDS } from '@/constants/durations';
 import { FLOATING_SHADOW, GUTTER } from '@/constants/theme';
 import { useDialogStore } from '@/hooks/dialogs';
 import { createStyles } from '@/hooks/theme';
@@ -14,8 +15,6 @@ import { MessageWithAction } from './MessageWithAction';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-const SHORT_DURATION_MILLISECONDS = 3000;
-const LONG_DURATION_MILLISECONDS = 7000;
 // Clears the tab bar with the add button, and the chat's input.
 const BOTTOM_OFFSET = 140;
 const TOP_OFFSET = 6;
@@ -32,7 +31,9 @@ export function ToastHost(): ReactElement | null {
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       dismissToast,
-      toast.action || toast.isError ? LONG_DURATION_MILLISECONDS : SHORT_DURATION_MILLISECONDS,
+      toast.action || toast.isError
+        ? DISPLAY_MILLISECONDS.longToast
+        : DISPLAY_MILLISECONDS.shortToast,
     );
     return () => clearTimeout(timer);
   }, [toast]);

@@ -5,8 +5,11 @@ import { waitForDelay } from '@/lib/timing';
 import { FakeApiServer } from '@dev/fakes/api/FakeApiServer';
 import { FakeChats } from '@dev/fakes/api/FakeChats';
 import { createErrorResponse } from '@dev/fakes/api/FakeRouter';
+import { freezeDate } from '@dev/testing/freezeDate';
 import { pressButton, renderApp, selectMenuItem } from '@dev/testing/renderApp';
 import { getQuestionInput, sendQuestion, typeQuestion } from '@dev/testing/renderChat';
+
+freezeDate();
 
 async function openChatsTab() {
   await fireEventAsync.press(await screen.findByLabelText('Chats'));

@@ -6,6 +6,7 @@ import { useDrivePreferences } from '@/hooks/drivePreferences';
 import type { DriveFile } from '@/lib/drive/items';
 import { FakeApiServer } from '@dev/fakes/api/FakeApiServer';
 import { createErrorResponse } from '@dev/fakes/api/FakeRouter';
+import { freezeDate } from '@dev/testing/freezeDate';
 import { pressButton, renderApp, selectMenuItem } from '@dev/testing/renderApp';
 
 const ITEMS_ROUTE = 'get /folders/{folder_id}/items';
@@ -43,6 +44,8 @@ function pullToRefresh() {
 }
 
 describe('rows', () => {
+  freezeDate();
+
   test('a file shows its size and date', async () => {
     server.drive.addFile({ name: 'Lease.pdf', sizeBytes: 2_100_000 });
 

@@ -3,11 +3,13 @@ import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/r
 import dayjs from 'dayjs';
 import { PDFDocument } from 'pdf-lib';
 
+import { DISPLAY_MILLISECONDS } from '@/constants/durations';
 import { waitForDelay } from '@/lib/timing';
 import { FakeApiServer } from '@dev/fakes/api/FakeApiServer';
 import { registerScanRoutes } from '@dev/fakes/api/scanRoutes';
 import { createFakeServices } from '@dev/fakes/services';
 import type { FakeScanServices } from '@dev/fakes/services/scan';
+import { freezeDate } from '@dev/testing/freezeDate';
 import { pressButton, renderApp, selectMenuItem } from '@dev/testing/renderApp';
 
 jest.mock('@/lib/scan/pages', () => ({
@@ -81,12 +83,14 @@ describe('camera', () => {
   });
 
   test('the page limit disables the shutter', async () => {
+    const duration = jest.replaceProperty(DISPLAY_MILLISECONDS, 'pageOutline', 0);
     await renderScan();
 
     await capturePages(3);
 
     expect(await screen.findByText('A scan holds up to 3 pages')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Capture page' })).toBeDisabled();
+    duration.restore();
   });
 
   test('a failed capture is reported', async () => {
@@ -191,13 +195,15 @@ describe('review', () => {
 });
 
 describe('saving', () => {
+  freezeDate();
+
   test('the default name has the date', async () => {
     const { server } = await renderReview();
 
     await saveScan(server);
 
     const [file] = server.drive.files.values();
-    expect(file?.name).toMatch(new RegExp(`^Scan ${dayjs().format('YYYY-MM-DD')} .*\\.pdf$`));
+    expect(file?.name).toBe(`Scan ${dayjs().format('YYYY-MM-DD HH.mm')}.pdf`);
   });
 
   test('the target folder opens', async () => {

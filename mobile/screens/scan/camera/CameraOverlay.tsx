@@ -5,13 +5,12 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
+import { DISPLAY_MILLISECONDS } from '@/constants/durations';
 import { darkPalette, GUTTER, MAX_BAR_FONT_SCALE } from '@/constants/theme';
 import type { DetectionState, ScanPage } from '@/lib/scan/pages';
 
 import { OutlinedPhoto } from '../OutlinedPhoto';
 
-const OUTLINE_DURATION_MILLISECONDS = 1200;
-const HINT_DURATION_MILLISECONDS = 2500;
 const BRACKET_STYLES = [
   { top: 0, left: 0 },
   { top: 0, right: 0, transform: [{ rotate: '90deg' }] },
@@ -59,7 +58,7 @@ function CaptureResult({ page, onExpire }: { page: ScanPage; onExpire: () => voi
     AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(
       () => handleExpiry(),
-      isFound ? OUTLINE_DURATION_MILLISECONDS : HINT_DURATION_MILLISECONDS,
+      isFound ? DISPLAY_MILLISECONDS.pageOutline : DISPLAY_MILLISECONDS.captureHint,
     );
     return () => clearTimeout(timer);
   }, [isFound, message]);
