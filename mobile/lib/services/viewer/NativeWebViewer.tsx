@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import type { WebViewerProps } from './types';
@@ -13,6 +14,10 @@ export function NativeWebViewer({
     <WebView
       source={{ uri: url }}
       incognito
+      // On Android, the library grants a script the app's camera permission without a prompt.
+      javaScriptEnabled={Platform.OS !== 'android'}
+      // On Android, a link that opens a new window would bypass the filter below.
+      setSupportMultipleWindows={false}
       allowsBackForwardNavigationGestures
       // The library hands a URL outside the whitelist to other apps, so the callback filters instead.
       originWhitelist={['*']}
@@ -20,6 +25,9 @@ export function NativeWebViewer({
       onNavigationStateChange={(state) => onUrlChange(state.url)}
       onLoadProgress={(event) => onProgress(event.nativeEvent.progress)}
       onError={onError}
+      // The view stays blank after the system has ended its process.
+      onRenderProcessGone={onError}
+      onContentProcessDidTerminate={onError}
     />
   );
 }

@@ -1,5 +1,6 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { createDeviceViewerServices } from './device';
 
@@ -86,18 +87,42 @@ test('the PDF viewer opens the local file at the requested page', () => {
   expect(screen.root.props).toMatchObject({ source: { uri: 'file:///preview.pdf' }, page: 7 });
 });
 
-test('the web viewer loads web URLs only', () => {
-  render(
-    <services.WebViewer
-      url="https://example.com"
-      onUrlChange={jest.fn()}
-      onProgress={jest.fn()}
-      onError={jest.fn()}
-    />,
-  );
-  const urls = ['https://example.com/a', 'intent://scan', 'kastl://auth', 'file:///data'];
+describe('the web viewer', () => {
+  function renderWebViewer(onError = jest.fn()) {
+    render(
+      <services.WebViewer
+        url="https://example.com"
+        onUrlChange={jest.fn()}
+        onProgress={jest.fn()}
+        onError={onError}
+      />,
+    );
+    return screen.root;
+  }
 
-  expect(urls.filter((url) => screen.root.props.onShouldStartLoadWithRequest({ url }))).toEqual([
-    'https://example.com/a',
-  ]);
+  test('loads web URLs only', () => {
+    const { onShouldStartLoadWithRequest } = renderWebViewer().props;
+    const urls = ['https://example.com/a', 'intent://scan', 'kastl://auth', 'file:///data'];
+
+    expect(urls.filter((url) => onShouldStartLoadWithRequest({ url }))).toEqual([
+      'https://example.com/a',
+    ]);
+  });
+
+  test('opens no second window', () => {
+    expect(renderWebViewer()).toHaveProp('setSupportMultipleWindows', false);
+  });
+
+  test('runs scripts only where the system asks before they use the camera', () => {
+    expect(renderWebViewer()).toHaveProp('javaScriptEnabled', Platform.OS === 'ios');
+  });
+
+  test('reports the end of its process as an error', () => {
+    const onError = jest.fn();
+    const eventName = Platform.OS === 'ios' ? 'contentProcessDidTerminate' : 'renderProcessGone';
+
+    fireEvent(renderWebViewer(onError), eventName);
+
+    expect(onError).toHaveBeenCalled();
+  });
 });
