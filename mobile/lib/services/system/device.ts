@@ -1,15 +1,12 @@
 import { setStringAsync } from 'expo-clipboard';
 import { openSettings, openURL } from 'expo-linking';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import * as SecureStore from 'expo-secure-store';
 import { AppState, Platform, Share, Switch } from 'react-native';
 
 import { NativeMenu } from './NativeMenu';
 import { NativeSheetFrame, nativeSheetOptions } from './NativeSheet';
+import { secureStorage } from './secureStorage';
 import type { SystemServices } from './types';
-
-// The tokens stay out of backups, and a refresh can save them while the screen is locked.
-const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 function watchConnectivity(listener: (isOnline: boolean) => void): () => void {
   // `isInternetReachable` is ignored: the server can be on a network without internet access.
@@ -26,11 +23,7 @@ function watchConnectivity(listener: (isOnline: boolean) => void): () => void {
 
 export function createDeviceSystemServices(): SystemServices {
   return {
-    secureStorage: {
-      getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
-      setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
-      removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
-    },
+    secureStorage,
     watchConnectivity,
     copyText: async (text) => {
       await setStringAsync(text);
