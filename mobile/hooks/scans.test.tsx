@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { PDFDocument } from 'pdf-lib';
 
 import { FakeApiServer } from '@dev/fakes/api/FakeApiServer';
@@ -61,6 +61,30 @@ test('a restored scan is saved to the folder in which it was started', async () 
   await saveScan();
 
   expect(server.drive.listChildren(folderId)).toHaveLength(1);
+});
+
+test('a restored scan keeps its typed name', async () => {
+  await pressButton('Continue');
+  await fireEventAsync.changeText(screen.getByLabelText('Name'), 'November');
+  await restartApp();
+
+  await saveScan();
+
+  expect(server.drive.listChildren(folderId)).toMatchObject([{ name: 'November.pdf' }]);
+});
+
+test('a restored scan keeps its chosen folder', async () => {
+  const chosenFolder = server.drive.addFolder({ name: 'Travel', parentId: folderId });
+  await pressButton('Continue');
+  await pressButton('Folder');
+  await pressButton('Travel');
+  await pressButton('Choose this folder');
+  await screen.findByText('Travel');
+  await restartApp();
+
+  await saveScan();
+
+  expect(server.drive.listChildren(chosenFolder.id)).toHaveLength(1);
 });
 
 test('a saved scan leaves no photo to restore', async () => {

@@ -3,9 +3,8 @@ import { use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { i18n } from '@/lib/i18n';
-import type { RootStackParams } from '@/lib/routes';
 import { ScanDraft } from '@/lib/scan/draft';
-import type { ScanPage } from '@/lib/scan/pages';
+import type { ScanPage, ScanTarget } from '@/lib/scan/pages';
 import { ScanStorage } from '@/lib/scan/storage';
 
 import { useIsForeground } from './connectivity';
@@ -24,7 +23,10 @@ function useScanStorage(): ScanStorage {
  * Holds a scan and stores each change until `finishScan`. Unmounting keeps the stored scan, because
  * an expired session and the end of an Android activity also unmount the screen.
  */
-export function useScanDraft({ folderId, pages }: RootStackParams['Scan']): {
+export function useScanDraft(
+  target: ScanTarget,
+  restoredPages?: ScanPage[],
+): {
   draft: ScanDraft;
   pages: ScanPage[];
   finishScan: () => void;
@@ -32,16 +34,14 @@ export function useScanDraft({ folderId, pages }: RootStackParams['Scan']): {
   const api = useApi();
   const { scanImages } = useServices();
   const storage = useScanStorage();
-  const [draft] = useState(() => new ScanDraft({ api, images: scanImages }, pages));
+  const [draft] = useState(() => new ScanDraft({ api, images: scanImages }, restoredPages));
   useEffect(() => {
-    const storeScan = (): void => storage.storeScan({ folderId, pages: draft.pages });
+    const storeScan = (): void => storage.storeScan({ ...target, pages: draft.pages });
     storeScan();
-    const unsubscribe = draft.store.subscribe(storeScan);
-    return () => {
-      unsubscribe();
-      draft.discardPages();
-    };
-  }, [draft, folderId, storage]);
+    return draft.store.subscribe(storeScan);
+  }, [draft, storage, target]);
+  // This cleanup follows the one above, so the stored scan keeps its pages.
+  useEffect(() => () => draft.discardPages(), [draft]);
   return { draft, pages: useStore(draft.store).pages, finishScan: () => storage.finishScan() };
 }
 

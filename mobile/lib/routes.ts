@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ScanPage } from '@/lib/scan/pages';
+import type { ScanPage, ScanTarget } from '@/lib/scan/pages';
 
 export type DriveStackParams = {
   /** Without `folderId` the screen shows the root folder. `name` is shown while it loads. */
@@ -25,7 +25,7 @@ export type RootStackParams = {
   WebPage: { url: string; title: string };
   HubDetail: { hubId: string };
   /** With `pages`, an unsaved scan continues. */
-  Scan: { folderId: string; pages?: ScanPage[] };
+  Scan: ScanTarget & { pages?: ScanPage[] };
   Settings: undefined;
   Hosting: undefined;
   DataDeletion: undefined;

@@ -23,9 +23,13 @@ export interface ScanPage {
   rotationDegrees: number;
 }
 
-export interface UnsavedScan {
-  /** The folder in which the scan was started. */
+export interface ScanTarget {
   folderId: string;
+  /** Without the extension. Absent until the user edits the default name. */
+  name?: string;
+}
+
+export interface UnsavedScan extends ScanTarget {
   pages: ScanPage[];
 }
 

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ScanImageStore, Size } from '@/lib/services/scan/types';
 import type { LocalCopyStore } from '@/lib/services/uploads/types';
 
-import type { ScanPage, UnsavedScan } from './pages';
+import type { ScanPage, ScanTarget, UnsavedScan } from './pages';
 
 const FORMAT_VERSION = 1;
 
@@ -15,8 +15,7 @@ interface StoredPage extends Pick<
   photoSize: Size;
 }
 
-interface StoredScan {
-  folderId: string;
+interface StoredScan extends ScanTarget {
   pages: StoredPage[];
 }
 
@@ -70,10 +69,10 @@ export class ScanStorage {
   }
 
   /** After a failure, the next call writes what is missing. */
-  storeScan({ folderId, pages }: UnsavedScan): void {
+  storeScan({ pages, ...target }: UnsavedScan): void {
     if (this.isFinished) return;
     pages.forEach(({ id }) => this.ownPageIds.add(id));
-    this.scheduleWrite(() => this.writePages(pages, folderId));
+    this.scheduleWrite(() => this.writePages(pages, target));
   }
 
   /** Deletes the pages of a saved or discarded scan, and ignores later changes. */
@@ -97,14 +96,15 @@ export class ScanStorage {
   }
 
   /** In this order, every stored page has its photo whenever the app is killed. */
-  private async writePages(pages: ScanPage[], folderId?: string): Promise<void> {
+  private async writePages(pages: ScanPage[], target?: ScanTarget): Promise<void> {
     const oldScan = await this.readScan();
     const oldPages = oldScan?.pages ?? [];
     for (const { id, photo } of subtractPages(pages, oldPages)) {
       await this.localCopies.writeBytes(id, new Uint8Array(await this.images.readImage(photo.uri)));
     }
     const newScan = {
-      folderId: folderId ?? oldScan?.folderId,
+      folderId: target?.folderId ?? oldScan?.folderId,
+      name: target?.name,
       pages: [
         ...oldPages.filter(({ id }) => !this.ownPageIds.has(id)),
         ...pages.map(serializePage),

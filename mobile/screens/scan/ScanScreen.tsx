@@ -20,9 +20,11 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const { draft, pages, finishScan } = useScanDraft(route.params);
-  const form = useSaveForm(draft, route.params.folderId);
-  const [step, setStep] = useState<Step>(route.params.pages ? 'review' : 'camera');
+  const { pages: restoredPages, ...initialTarget } = route.params;
+  const [target, setTarget] = useState(initialTarget);
+  const { draft, pages, finishScan } = useScanDraft(target, restoredPages);
+  const form = useSaveForm(draft, target, setTarget);
+  const [step, setStep] = useState<Step>(restoredPages ? 'review' : 'camera');
   const [selectedIndex, setSelectedIndex] = useState(0);
   const pageIndex = Math.min(selectedIndex, pages.length - 1);
   const page = pages[pageIndex];

@@ -10,6 +10,7 @@ import { useUploadQueue } from '@/hooks/uploads';
 import { playLightHaptic } from '@/lib/haptics';
 import type { ScanDraft } from '@/lib/scan/draft';
 import { buildDefaultName, buildFileName } from '@/lib/scan/names';
+import type { ScanTarget } from '@/lib/scan/pages';
 
 import { useSavedToast } from './savedToast';
 
@@ -25,15 +26,18 @@ export interface SaveForm {
   openTargetFolder: () => void;
 }
 
-export function useSaveForm(draft: ScanDraft, initialFolderId: string): SaveForm {
+export function useSaveForm(
+  draft: ScanDraft,
+  target: ScanTarget,
+  setTarget: (target: ScanTarget) => void,
+): SaveForm {
   const { t } = useTranslation();
   const uploadQueue = useUploadQueue();
   const openFolder = useOpenFolder();
   const scheduleSavedToast = useSavedToast();
   const { pickFolder } = useDrivePicker();
   const [defaultName] = useState(buildDefaultName);
-  const [name, setName] = useState(defaultName);
-  const [folderId, setFolderId] = useState(initialFolderId);
+  const { folderId, name = defaultName } = target;
   const folderName = useFolderDetails(folderId).data?.name;
   const fileName = buildFileName(name);
 
@@ -53,7 +57,7 @@ export function useSaveForm(draft: ScanDraft, initialFolderId: string): SaveForm
   return {
     name,
     isNameValid: fileName !== null,
-    setName,
+    setName: (newName) => setTarget({ ...target, name: newName }),
     folderName,
     changeFolder: async () => {
       const folder = await pickFolder({
@@ -61,7 +65,7 @@ export function useSaveForm(draft: ScanDraft, initialFolderId: string): SaveForm
         confirmLabel: t('scan.save.confirmFolder'),
         initialFolderId: folderId,
       });
-      if (folder) setFolderId(folder.id);
+      if (folder) setTarget({ ...target, folderId: folder.id });
     },
     openTargetFolder: () => openFolder({ id: folderId, name: folderName }),
     status,
