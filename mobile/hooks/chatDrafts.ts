@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { useShallow } from 'zustand/react/shallow';
 
 import { type Draft, type DraftAttachment, EMPTY_DRAFT } from '@/lib/chat/drafts';
+import type { Chat } from '@/lib/chat/types';
 import type { RootStackParams } from '@/lib/routes';
 
 import { useAccount, useSessionEnd } from './session';
@@ -35,6 +37,16 @@ export function useDraftField<Field extends keyof Draft>(
   field: Field,
 ): Draft[Field] {
   return useDraftStore((drafts) => (drafts[draftKey] ?? EMPTY_DRAFT)[field]);
+}
+
+/** Omits the chats that never got a question, which have no title, unless they hold a draft. */
+export function useStartedChats(chats: Chat[]): Chat[] {
+  const { userId } = useAccount();
+  return useDraftStore(
+    useShallow((drafts) =>
+      chats.filter(({ id, title }) => title || drafts[buildDraftKey(userId, { chatId: id })]),
+    ),
+  );
 }
 
 export function getDraft(draftKey: string): Draft {

@@ -54,12 +54,6 @@ export function useQuestionSender({
 
   async function createChat(id: string): Promise<string> {
     const chat = await api.post('/chats', { body: { id, hubId } });
-    // After a lost response the chat is listed, so the user can have used it meanwhile.
-    if (chat.title) {
-      const unusedId = randomUUID();
-      updateDraft(draftKey, { ...getDraft(draftKey), chatId: unusedId });
-      return createChat(unusedId);
-    }
     cacheNewChat(queryClient, chat);
     moveDraft(draftKey, buildDraftKey(userId, { chatId: id }));
     onChatCreated(id);

@@ -65,6 +65,37 @@ test('a retry of the first question reuses the created chat', async () => {
   expect(chats.chats.size).toBe(1);
 });
 
+describe('a chat whose first question was not stored', () => {
+  async function leaveNewChat(server: FakeApiServer, chats: FakeChats) {
+    await pressButton('New chat');
+    await sendQuestion('Hello');
+    await screen.findByText(/Not sent/);
+    await pressButton('Back');
+    server.events.sendEvent({ type: 'chat_changed', id: chats.addChat({ title: 'Lease' }).id });
+    await screen.findByRole('button', { name: 'Lease' });
+  }
+
+  test('is not listed after a lost response', async () => {
+    const { server, chats } = await renderChats();
+    server.dropNextResponse('post /chats');
+
+    await leaveNewChat(server, chats);
+
+    expect(screen.queryByRole('button', { name: 'Actions for New chat' })).toBeNull();
+  });
+
+  test('is listed while it holds the draft', async () => {
+    const { server, chats } = await renderChats();
+    server.setHandler('post', '/chats/{chat_id}/messages', () =>
+      createErrorResponse(429, 'too_many_answers'),
+    );
+
+    await leaveNewChat(server, chats);
+
+    expect(screen.getByText('Draft: Hello')).toBeOnTheScreen();
+  });
+});
+
 test('Rename changes the title in the list', async () => {
   await renderChats({ title: 'Lease' });
 

@@ -15,6 +15,7 @@ import { RecyclingList } from '@/components/ui/RecyclingList';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { FLOATING_SHADOW, GUTTER } from '@/constants/theme';
+import { useStartedChats } from '@/hooks/chatDrafts';
 import { useChats } from '@/hooks/chats';
 import { useNextPageRequest } from '@/hooks/pagination';
 import { insertSectionTitles } from '@/lib/chat/chatList';
@@ -41,6 +42,7 @@ function ChatList(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useChats();
+  const chats = useStartedChats(query.data ?? []);
   const requestNextPage = useNextPageRequest(query);
   const newChatButton: ButtonProps = {
     label: t('chat.newChat'),
@@ -49,7 +51,7 @@ function ChatList(): ReactElement {
   };
 
   if (!query.data) return <QueryFallback query={query} />;
-  if (query.data.length === 0) {
+  if (chats.length === 0) {
     return (
       <EmptyState
         tile={{ icon: 'chatbubble-ellipses' }}
@@ -63,7 +65,7 @@ function ChatList(): ReactElement {
   return (
     <>
       <RecyclingList
-        data={insertSectionTitles(query.data)}
+        data={insertSectionTitles(chats)}
         renderItem={renderItem}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
         getItemType={(item) => typeof item}
