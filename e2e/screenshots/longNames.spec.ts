@@ -45,6 +45,11 @@ test('names of 255 characters', async ({ page, account, openApp, t, captureScree
   await captureScreen('long-name-share');
 
   await getButton(page, t('common.close')).click();
+  await selectMenuItem(page, t('common.more'), t('drive.actions.details'));
+  await expect(page.getByRole('dialog')).toContainText(FILE_NAME);
+  await captureScreen('long-name-details');
+
+  await getButton(page, t('common.close')).click();
   await selectMenuItem(page, t('common.more'), t('drive.actions.showInFolder'));
   await expect(page.getByRole('heading', { name: FOLDER_NAME })).toBeVisible();
   await captureScreen('long-name-folder');

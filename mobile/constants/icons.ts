@@ -13,6 +13,7 @@ export const MENU_ICONS = {
   assistant: { name: 'sparkles-outline', symbol: 'sparkles' },
   showInFolder: { name: 'arrow-forward-circle-outline', symbol: 'arrow.forward.circle' },
   select: { name: 'checkmark-circle-outline', symbol: 'checkmark.circle' },
+  details: { name: 'information-circle-outline', symbol: 'info.circle' },
   trash: { name: 'trash-outline', symbol: 'trash' },
   offline: { name: 'cloud-offline-outline', symbol: 'icloud.slash' },
 } satisfies Record<string, { name: IconName; symbol: string }>;

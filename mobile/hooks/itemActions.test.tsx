@@ -98,6 +98,15 @@ describe('names', () => {
     expect(server.drive.listChildren(folder.id)).toMatchObject([{ name: '2026' }]);
   });
 
+  test('Details shows a long name without truncation', async () => {
+    file.name = `${'Lease '.repeat(40)}.pdf`;
+    await renderApp({ server });
+
+    await selectMenuItem(/^Actions for Lease/, 'Details');
+
+    expect(screen.getByRole('heading', { name: file.name })).not.toHaveProp('numberOfLines');
+  });
+
   test('Rename selects the name without its extension', async () => {
     await renderApp({ server });
 

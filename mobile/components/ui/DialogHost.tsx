@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW } from '@/constants/theme';
 import { useBackButton } from '@/hooks/backButton';
@@ -47,6 +48,7 @@ function DialogFrame({
 }: DialogFrameProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const marginTop = useSafeAreaInsets().top;
   const { title, message, confirmLabel, cancelLabel = t('common.cancel') } = options;
   const cancelDialog = (): void => closeDialog(false);
   useBackButton(cancelDialog);
@@ -55,6 +57,7 @@ function DialogFrame({
       <ScrollView
         keyboardShouldPersistTaps="always"
         bounces={false}
+        style={{ marginTop }}
         contentContainerStyle={styles.viewport}
       >
         <Card
@@ -65,7 +68,7 @@ function DialogFrame({
           style={styles.dialog}
         >
           <View style={styles.group}>
-            <Text role="heading" variant="heading" numberOfLines={4}>
+            <Text role="heading" variant="heading">
               {title}
             </Text>
             {message && (

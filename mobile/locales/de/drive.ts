@@ -50,6 +50,7 @@ export const drive: typeof english = {
     askAssistant: 'Assistenten fragen',
     showInFolder: 'Im Ordner zeigen',
     select: 'Auswählen',
+    details: 'Details',
     needsConnection: 'Ändern nur online',
   },
   selection: {

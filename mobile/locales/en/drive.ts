@@ -48,6 +48,7 @@ export const drive = {
     askAssistant: 'Ask assistant',
     showInFolder: 'Show in folder',
     select: 'Select',
+    details: 'Details',
     needsConnection: 'Changes need internet',
   },
   selection: {

@@ -5,6 +5,7 @@ import { MENU_ICONS } from '@/constants/icons';
 import { useIsOnline } from '@/hooks/connectivity';
 import { useCreateHub } from '@/hooks/hubs';
 import { useItemActions } from '@/hooks/itemActions';
+import { buildDetailsAction } from '@/hooks/itemDetails';
 import { validateAttachment } from '@/lib/chat/attachments';
 import type { DriveItem } from '@/lib/drive/items';
 import { i18n } from '@/lib/i18n';
@@ -106,6 +107,7 @@ export function useItemMenu(): (item: DriveItem, options: ItemMenuOptions) => Me
         isDisabled,
         onSelect: () => void moveItems([item]),
       },
+      buildDetailsAction(item),
       onShowInFolder && {
         title: t('drive.actions.showInFolder'),
         icon: MENU_ICONS.showInFolder,

@@ -15,6 +15,7 @@ import { useShareDownload } from '@/hooks/downloads';
 import { useFile } from '@/hooks/drive';
 import { useOpenFolder } from '@/hooks/driveNavigation';
 import { useItemActions } from '@/hooks/itemActions';
+import { buildDetailsAction } from '@/hooks/itemDetails';
 import { useApi } from '@/hooks/session';
 import { hasErrorCode } from '@/lib/api/errors';
 import type { DriveFile } from '@/lib/drive/items';
@@ -54,6 +55,7 @@ function PreviewHeader({ file }: { file: DriveFile }): ReactElement {
             isDisabled,
             onSelect: () => moveItems([file]),
           },
+          buildDetailsAction(file),
           {
             title: t('drive.actions.showInFolder'),
             icon: MENU_ICONS.showInFolder,
