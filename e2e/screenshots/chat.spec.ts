@@ -100,6 +100,13 @@ test('web search', async ({ page, account, openApp, t, captureScreen }) => {
   await captureScreen('chat-web-page');
 
   await getButton(page, t('common.close')).click();
+  await page.context().setOffline(true);
+  await getButton(page, t('chat.source', { number: 1 })).click();
+  await expect(page.getByText(t('preview.webPageFailed'))).toBeVisible();
+  await captureScreen('chat-web-page-error');
+
+  await page.context().setOffline(false);
+  await getButton(page, t('common.close')).click();
   const [answer] = await listLatestMessages(account);
   await account.http.delete(`/chats/${answer.chatId}`);
   await expect(page.getByText(t('chat.goneTitle'))).toBeVisible();

@@ -38,5 +38,5 @@ export const preview: typeof english = {
   },
   openInBrowser: 'Im Browser öffnen',
   webPageFailed:
-    'Diese Seite ist nicht erreichbar. Prüfen Sie die Verbindung und versuchen Sie es erneut.',
+    'Diese Seite ist nicht erreichbar. Prüfen Sie die Verbindung oder öffnen Sie die Seite im Browser.',
 };

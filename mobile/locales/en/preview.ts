@@ -34,5 +34,5 @@ export const preview = {
     processing_failed: 'Reading failed',
   },
   openInBrowser: 'Open in browser',
-  webPageFailed: 'This page can’t be reached. Check your connection and try again.',
+  webPageFailed: 'This page can’t be reached. Check your connection, or open it in your browser.',
 };

@@ -1,8 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import type { WebViewerProps } from '@/lib/services/viewer/types';
 
-export function BrowserWebViewer({ url, onProgress }: WebViewerProps): ReactElement {
+export function BrowserWebViewer({ url, onProgress, onError }: WebViewerProps): ReactElement {
+  // An iframe reports no failure.
+  useEffect(() => {
+    if (!navigator.onLine) onError();
+  }, [onError]);
   return (
     <iframe
       className="web-viewer"

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import { buildCitation, buildWebCitation } from '@dev/fakes/api/chatRecords';
@@ -153,6 +153,16 @@ describe('citations', () => {
     await pressButton('Notice periods for commercial leases · example.com');
 
     expect(await screen.findByTestId('web-viewer')).toHaveProp('url', 'https://example.com/leases');
+  });
+
+  test('a web page that failed to load can be retried', async () => {
+    await renderChat({ answer: { ...CITED, citations: [buildWebCitation()] } });
+    await pressButton('Notice periods for commercial leases · example.com');
+    await fireEventAsync(await screen.findByTestId('web-viewer'), 'error');
+
+    await pressButton('Retry');
+
+    expect(screen.getByTestId('web-viewer')).toBeOnTheScreen();
   });
 
   test('a source that is gone says so instead of opening', async () => {
