@@ -56,7 +56,7 @@ test('a hub is stale after a file is added, then ready again', async ({
   await openReadyHub(page);
 
   // Reading this many pages takes long enough for the stale state to be visible.
-  const pageTexts = Array.from({ length: 9000 }, (_, index) => `Condition ${index} applies.`);
+  const pageTexts = Array.from({ length: 6000 }, (_, index) => `Condition ${index} applies.`);
   await account.uploadFile('Conditions.pdf', await createPdf(pageTexts), folder.id);
 
   await page.waitForFunction(() => document.body.textContent?.includes('Updating'));
