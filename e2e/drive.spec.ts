@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, getButton, selectMenuItem, test } from './support/fixtures';
+import { mockPages } from './support/pagination';
 import { createPdf } from './support/pdf';
 import type { TestAccount } from './support/TestAccount';
 
@@ -125,6 +126,36 @@ test.describe('with two of three files selected', () => {
     await getButton(page, 'Undo').click();
 
     await expect(fileRows).toHaveCount(3);
+  });
+});
+
+test.describe('at 320 points, "Recognising text…" is not truncated', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+  test.beforeEach(async ({ page, account, openApp }) => {
+    const file = await uploadPdf(account, 'Scan.pdf');
+    await mockPages(page, '**/folders/*/items?*', [
+      { ...file, sizeBytes: 12_300_000, ocrState: 'pending', starred: true },
+    ]);
+    await openApp(account);
+  });
+
+  function measureOverflow(page: Page) {
+    return page
+      .getByText('Recognising text…')
+      .evaluate(
+        (text) => text.scrollWidth - text.clientWidth + text.scrollHeight - text.clientHeight,
+      );
+  }
+
+  test('in a row', async ({ page }) => {
+    expect(await measureOverflow(page)).toBe(0);
+  });
+
+  test('in a grid cell', async ({ page, t }) => {
+    await getButton(page, t('drive.showGrid')).click();
+    await expect(getButton(page, t('drive.showList'))).toBeVisible();
+
+    expect(await measureOverflow(page)).toBe(0);
   });
 });
 

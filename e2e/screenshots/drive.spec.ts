@@ -121,8 +121,21 @@ test('file states and dialogs', async ({ page, account, openApp, captureScreen, 
   ]);
   await openApp(account);
   await expect(page.getByText(t('drive.status.recognizingText'))).toBeVisible();
-  await captureScreen('drive-file-states');
+  await captureScreen('drive-file-states', page.getByText(t('drive.status.recognizingText')));
 
+  await getButton(page, t('drive.showGrid')).click();
+  await captureScreen('drive-file-states-grid', page.getByText(t('drive.status.recognizingText')));
+
+  await getButton(page, t('drive.showList')).click();
+  await selectMenuItem(
+    page,
+    t('drive.actions.label', { name: 'Payslip.pdf' }),
+    t('drive.actions.details'),
+  );
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen('drive-details');
+
+  await getButton(page, t('common.close')).click();
   await selectMenuItem(
     page,
     t('drive.actions.label', { name: 'Contract.pdf' }),

@@ -39,7 +39,7 @@ export function formatSizeAndDate(item: DriveItem): string {
 
 export function formatItemSubtitle(item: DriveItem): string {
   const processingLabel = getProcessingLabel(item);
-  if (processingLabel) return joinDetails(formatItemSize(item), processingLabel);
+  if (processingLabel) return processingLabel;
   const hasRecognizedText = item.kind === 'file' && item.ocrState === 'done';
   return joinDetails(
     formatSizeAndDate(item),

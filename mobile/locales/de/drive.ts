@@ -27,7 +27,7 @@ export const drive: typeof english = {
     recognizingText: 'Texterkennung …',
     textRecognized: 'Text erkannt',
     recognitionFailed: 'Text nicht erkannt',
-    passwordProtected: 'Passwortgeschützt',
+    passwordProtected: 'Mit Passwort geschützt',
     notSearchable: 'Nicht durchsuchbar',
   },
   add: {

@@ -76,10 +76,9 @@ export function ItemCell({
   const { Menu } = useServices();
   const styles = useStyles();
   const warning = getItemWarning(item);
+  const processingLabel = getProcessingLabel(item);
   const subtitle =
-    item.kind === 'folder'
-      ? formatItemSize(item)
-      : (getProcessingLabel(item) ?? formatSizeAndDate(item));
+    item.kind === 'folder' ? formatItemSize(item) : (processingLabel ?? formatSizeAndDate(item));
   return (
     <View style={index % GRID_COLUMN_COUNT === 0 ? styles.leftCell : styles.rightCell}>
       <Menu trigger="longPress" actions={menuActions ?? []}>
@@ -102,7 +101,11 @@ export function ItemCell({
               {warning ? (
                 <WarningLine warning={warning} />
               ) : (
-                <Text variant="caption" color="mutedForeground" numberOfLines={1}>
+                <Text
+                  variant="caption"
+                  color="mutedForeground"
+                  numberOfLines={processingLabel ? 2 : 1}
+                >
                   {subtitle}
                 </Text>
               )}

@@ -42,7 +42,7 @@ export function WarningLine({ warning }: { warning: ItemWarning }): ReactElement
   return (
     <View style={styles.warning}>
       <Icon name={warning.icon} size={13} color="warning" />
-      <Text variant="caption" color="warning" numberOfLines={1} style={styles.warningLabel}>
+      <Text variant="caption" color="warning" numberOfLines={2} style={styles.warningLabel}>
         {warning.label}
       </Text>
     </View>
