@@ -3,7 +3,6 @@
 import asyncio
 import logging
 from enum import StrEnum
-from functools import partial
 from uuid import UUID
 
 from celery import Celery
@@ -45,12 +44,19 @@ class TaskQueue:
         queue_name: QueueName = QueueName.DEFAULT,
     ) -> None:
         """Send the task after `session` commits, so that the worker sees the committed rows."""
-        session.add_commit_callback(partial(self.send_task, task_name, *ids, queue_name=queue_name))
+
+        async def send_after_commit() -> None:
+            # Each failure takes the broker's retries, and one commit can have a hundred tasks.
+            if not session.info.get("has_broker_failure"):
+                is_sent = await self.send_task(task_name, *ids, queue_name=queue_name)
+                session.info["has_broker_failure"] = not is_sent
+
+        session.add_commit_callback(send_after_commit)
 
     async def send_task(
         self, task_name: str, *ids: UUID, queue_name: QueueName = QueueName.DEFAULT
-    ) -> None:
-        """Send the task now. A broker failure is only logged: periodic tasks re-enqueue work."""
+    ) -> bool:
+        """Send the task now. A broker failure returns False: periodic tasks re-enqueue work."""
         arguments = [str(resource_id) for resource_id in ids]
         try:
             await asyncio.to_thread(
@@ -58,3 +64,5 @@ class TaskQueue:
             )
         except Exception:
             logger.exception("broker rejected task_name=%s", task_name)
+            return False
+        return True

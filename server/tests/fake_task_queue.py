@@ -21,6 +21,7 @@ class FakeTaskQueue(TaskQueue):
 
     async def send_task(self, task_name, *ids, queue_name=QueueName.DEFAULT):
         self.pending_tasks.append(PendingTask(task_name, ids, queue_name))
+        return True
 
     async def run_pending_tasks(self, context):
         while self.pending_tasks:

@@ -26,6 +26,15 @@ TRASH_RETENTION = timedelta(days=30)
 IS_TRASH_ENTRY = and_(col(DriveItem.parent_id).is_(None), col(DriveItem.trashed_at).is_not(None))
 
 
+async def refresh_loaded_descendants(session: DatabaseSession, folder_id: UUID) -> None:
+    """A batch loads its items in advance. Fetching every descendant would block the event loop."""
+    loaded_ids = [row.id for row in session.identity_map.values() if isinstance(row, DriveItem)]
+    statement = select(DriveItem).where(
+        match_descendants(folder_id), match_any_id(col(DriveItem.id), loaded_ids)
+    )
+    (await session.exec(statement.execution_options(populate_existing=True))).all()
+
+
 async def set_trashed_at(
     session: DatabaseSession, item: DriveItem, trashed_at: datetime | None
 ) -> None:
@@ -34,8 +43,8 @@ async def set_trashed_at(
         statement = (
             update(DriveItem).where(match_descendants(item.id)).values(trashed_at=trashed_at)
         )
-        # A batch has loaded its items in advance, and some can be descendants.
-        await session.exec(statement.execution_options(synchronize_session="fetch"))
+        await session.exec(statement.execution_options(synchronize_session=False))
+        await refresh_loaded_descendants(session, item.id)
     publish_item_change(session, item)
     publish_event(session, item.user_id, EventType.TRASH_CHANGED, item.id)
 

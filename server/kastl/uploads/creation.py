@@ -37,7 +37,7 @@ class Quota:
     upload_count: int
     free_bytes: int
 
-    def validate_size(self, size_bytes: int) -> None:
+    def validate_reservation(self, size_bytes: int) -> None:
         if self.upload_count >= MAX_OPEN_UPLOAD_COUNT:
             message = f"upload_count={self.upload_count} is at the limit"
             raise ApiError(ErrorCode.TOO_MANY_UPLOADS, message)
@@ -57,7 +57,7 @@ async def load_quota(session: DatabaseSession, locked_user: User) -> Quota:
     return Quota(upload_count, locked_user.storage_quota_bytes - used_bytes)
 
 
-def validate_size(request: CreateUploadRequest, state: UploadResponse | None) -> None:
+def validate_request(request: CreateUploadRequest, state: UploadResponse | None) -> None:
     if request.size_bytes > MAX_FILE_SIZE_BYTES:
         message = f"size_bytes={request.size_bytes} exceeds {MAX_FILE_SIZE_BYTES}"
         raise ApiError(ErrorCode.FILE_TOO_LARGE, message)
@@ -90,7 +90,7 @@ async def create_uploads(
     for request in requests:
         with results.record_error(request.id):
             name = normalize_name(request.name)
-            validate_size(request, states.get(request.id))
+            validate_request(request, states.get(request.id))
             if request.id not in states:
                 parent_id = get_destination_id(user, get_target_folder(folders, request.folder_id))
                 candidates.append((request, name, (parent_id, compute_name_key(name))))
@@ -100,7 +100,7 @@ async def create_uploads(
     user_key = unwrap_user_key(context, user)
     for request, name, slot in candidates:
         with results.record_error(request.id):
-            quota.validate_size(request.size_bytes)
+            quota.validate_reservation(request.size_bytes)
             # Reports a conflict before any byte is sent. The final name is chosen on completion.
             if slot not in free_slots and request.conflict_strategy is ConflictStrategy.FAIL:
                 raise ApiError(ErrorCode.NAME_CONFLICT, f"name exists in folder id={slot[0]}")

@@ -7,7 +7,7 @@ from kastl.drive.schemas import ConflictStrategy, FileResponse, ItemFailure
 from kastl.schemas import ApiModel
 
 PART_SIZE_BYTES = 8 * 1024 * 1024
-MAX_BATCH_COUNT = 100
+MAX_BATCH_FILE_COUNT = 100
 
 
 def count_parts(size_bytes: int) -> int:
@@ -21,7 +21,9 @@ def validate_unique_ids(upload_ids: list[UUID]) -> list[UUID]:
 
 
 UploadIds = Annotated[
-    list[UUID], Field(min_length=1, max_length=MAX_BATCH_COUNT), AfterValidator(validate_unique_ids)
+    list[UUID],
+    Field(min_length=1, max_length=MAX_BATCH_FILE_COUNT),
+    AfterValidator(validate_unique_ids),
 ]
 
 
@@ -41,7 +43,7 @@ class UploadResponse(ApiModel):
 
 
 class CreateUploadsRequest(ApiModel):
-    uploads: list[CreateUploadRequest] = Field(min_length=1, max_length=MAX_BATCH_COUNT)
+    uploads: list[CreateUploadRequest] = Field(min_length=1, max_length=MAX_BATCH_FILE_COUNT)
 
     @field_validator("uploads")
     @classmethod

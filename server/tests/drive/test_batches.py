@@ -96,11 +96,11 @@ async def test_equal_names_within_a_batch_are_numbered(client, folder, file_ids)
 
 async def test_second_file_with_the_same_name_is_refused(client, folder, file_ids):
     source = await client.create_folder("Source")
-    namesake = await client.upload_file("A.BIN", b"else", source["id"])
+    conflicting_file = await client.upload_file("A.BIN", b"else", source["id"])
 
-    result = await move_items(client, [file_ids[0], namesake["id"]], folder)
+    result = await move_items(client, [file_ids[0], conflicting_file["id"]], folder)
 
-    assert list_failures(result) == [(namesake["id"], "name_conflict")]
+    assert list_failures(result) == [(conflicting_file["id"], "name_conflict")]
 
 
 async def test_numbered_copy_occupies_its_name(client, folder, file_ids):

@@ -1,6 +1,7 @@
 import asyncio
 import errno
 import os
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
@@ -9,7 +10,7 @@ from sqlmodel import update
 from dev.api_client import build_content_digest, build_upload_request
 from dev.samples.pdfs import build_text_pdf
 from kastl.accounts.models import User
-from kastl.uploads.schemas import MAX_BATCH_COUNT, PART_SIZE_BYTES
+from kastl.uploads.schemas import MAX_BATCH_FILE_COUNT, PART_SIZE_BYTES
 from tests.assertions import assert_error
 
 CONTENTS = [b"first", b"", os.urandom(300_000), b"last"]
@@ -54,7 +55,9 @@ async def test_each_file_gets_its_own_bytes(client):
 
 
 async def test_largest_batch_is_accepted(client):
-    contents = [os.urandom(PART_SIZE_BYTES // MAX_BATCH_COUNT) for _ in range(MAX_BATCH_COUNT)]
+    contents = [
+        os.urandom(PART_SIZE_BYTES // MAX_BATCH_FILE_COUNT) for _ in range(MAX_BATCH_FILE_COUNT)
+    ]
 
     assert await download_batch(client, await send_batch(client, contents)) == contents
 
@@ -87,6 +90,16 @@ async def test_documents_become_searchable(client, run_tasks):
 
     results = await client.get_json("/search", query="rent")
     assert [item["fileId"] for item in results["items"]] == [files[1]["id"]]
+
+
+async def test_completion_stops_sending_tasks_to_a_failed_broker(client, context, monkeypatch):
+    upload_ids = await send_batch(client, [build_text_pdf(["Text"])] * 3)
+    send_task = AsyncMock(return_value=False)
+    monkeypatch.setattr(context.task_queue, "send_task", send_task)
+
+    await complete_batch(client, upload_ids)
+
+    assert send_task.await_count == 1
 
 
 async def test_equal_names_are_numbered(client):
