@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { SessionManager } from '@/lib/auth/sessionManager';
+import { waitForDelay } from '@/lib/timing';
 import { UploadQueue } from '@/lib/uploads/queue';
 import type { UploadTarget } from '@/lib/uploads/types';
 import { FakeApiServer } from '@dev/fakes/api/FakeApiServer';
@@ -72,6 +73,24 @@ export class UploadQueueHarness {
   /** Returns the function that makes the server reachable again. */
   disconnectServer() {
     return this.server.addInterceptor(() => Promise.reject(new TypeError('connection refused')));
+  }
+
+  /** The parts in flight share `bytesPerSecond`. */
+  limitBandwidth(bytesPerSecond: number) {
+    const sendPart = this.services.sendPart.bind(this.services);
+    let inFlightCount = 0;
+    this.services.sendPart = async (request) => {
+      inFlightCount += 1;
+      let sentBytes = 0;
+      while (sentBytes < request.bytes.length && !request.signal.aborted) {
+        request.onProgress(sentBytes);
+        await waitForDelay(100);
+        sentBytes += bytesPerSecond / 10 / inFlightCount;
+      }
+      inFlightCount -= 1;
+      if (request.signal.aborted) throw new Error('part was aborted');
+      return sendPart(request);
+    };
   }
 
   getUpload(uploadId: string) {

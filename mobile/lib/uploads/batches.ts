@@ -1,44 +1,14 @@
 import type { Schemas } from '@/lib/api/types';
-import { sumValues } from '@/lib/numbers';
 
+import { sumSizes, type UploadGroup } from './batchPlanner';
 import type { UploadContext } from './context';
 import { readPart, sendBytes } from './parts';
 import { buildCreateRequest } from './transfer';
 import type { Upload } from './types';
 
-// The server's limits for one batch.
-const MAX_BATCH_COUNT = 100;
-const MAX_BATCH_SIZE_BYTES = 8 * 1024 ** 2;
-
-export type UploadGroup = [Upload, ...Upload[]];
-
-function sumSizes(uploads: Upload[]): number {
-  return sumValues(uploads.map(({ sizeBytes }) => sizeBytes));
-}
-
-function canJoinGroup(group: UploadGroup, upload: Upload): boolean {
-  return (
-    !group[0].hasReservation &&
-    !upload.hasReservation &&
-    group.length < MAX_BATCH_COUNT &&
-    sumSizes(group) + upload.sizeBytes <= MAX_BATCH_SIZE_BYTES
-  );
-}
-
-/**
- * Returns the first `maxGroupCount` groups. If there are more `uploads` than that, adjacent ones
- * that have not started and fit in one batch share a group.
- */
-export function groupUploads(uploads: Upload[], maxGroupCount: number): UploadGroup[] {
-  if (uploads.length <= maxGroupCount) return uploads.map((upload) => [upload]);
-  const groups: UploadGroup[] = [];
-  for (const upload of uploads) {
-    const lastGroup = groups.at(-1);
-    if (lastGroup && canJoinGroup(lastGroup, upload)) lastGroup.push(upload);
-    else if (groups.length < maxGroupCount) groups.push([upload]);
-    else break;
-  }
-  return groups;
+interface BatchOptions {
+  signal: AbortSignal;
+  onRefused: (failure: Schemas['ItemFailure']) => void;
 }
 
 async function readContents(
@@ -87,20 +57,27 @@ async function sendContents(
 export async function transferBatch(
   context: UploadContext,
   uploads: UploadGroup,
-  signal: AbortSignal,
+  { signal, onRefused }: BatchOptions,
 ): Promise<Schemas['CompleteUploadsResponse']['filesByUploadId']> {
   const { api, partScheduler } = context;
-  const { items } = await api.post('/upload-batches', {
+  const creation = await api.post('/upload-batches', {
     body: { uploads: uploads.map(buildCreateRequest) },
   });
-  const ids = items.map(({ id }) => id);
-  if (ids.length === 0) return {};
-  const acceptedUploads = uploads.filter(({ id }) => ids.includes(id));
+  creation.failures.forEach(onRefused);
+  if (creation.items.length === 0) return {};
+
+  const unsentUploads = uploads.filter(({ id }) =>
+    creation.items.some((state) => state.id === id && state.receivedPartIndexes.length === 0),
+  );
   await partScheduler.sendParts({
     fileSizeBytes: uploads[0].sizeBytes,
-    partIndexes: [0],
-    sendPart: () => sendContents(context, acceptedUploads, signal),
+    partIndexes: unsentUploads.length > 0 ? [0] : [],
+    sendPart: () => sendContents(context, unsentUploads, signal),
     signal,
   });
-  return (await api.post('/upload-batches/complete', { body: { ids } })).filesByUploadId;
+
+  const ids = creation.items.map(({ id }) => id);
+  const completion = await api.post('/upload-batches/complete', { body: { ids } });
+  completion.failures.forEach(onRefused);
+  return completion.filesByUploadId;
 }

@@ -1,6 +1,7 @@
 import type { ApiClient } from '@/lib/api/client';
 import type { LocalCopyStore, UploadServices } from '@/lib/services/uploads/types';
 
+import type { BatchPlanner } from './batchPlanner';
 import type { PartScheduler } from './partScheduler';
 import type { UploadRepository } from './repository';
 import type { UploadStorage } from './storage';
@@ -20,4 +21,7 @@ export interface UploadContext extends QueueOptions {
   repository: UploadRepository;
   localCopies: LocalCopyStore;
   partScheduler: PartScheduler;
+  batchPlanner: BatchPlanner;
+  /** Settles when the latest cancellation has reached the server or was aborted. */
+  lastCancellation: Promise<unknown>;
 }

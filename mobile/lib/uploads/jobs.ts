@@ -1,13 +1,17 @@
-import { hasErrorCode } from '@/lib/api/errors';
+import { hasErrorCode, isTransientError } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 
-import { transferBatch, type UploadGroup } from './batches';
+import { transferBatch } from './batches';
+import type { UploadGroup } from './batchPlanner';
 import type { UploadContext } from './context';
 import { getUploadErrorCode, LocalCopyError } from './errors';
 import { retryWithBackoff } from './retry';
 import { isPending } from './states';
 import { transferFile } from './transfer';
-import type { Upload } from './types';
+import type { Upload, UploadErrorCode } from './types';
+
+/** The server refuses an upload with these codes before it reserves quota. */
+const CREATION_ERROR_CODES: UploadErrorCode[] = ['name_conflict', 'quota_exceeded'];
 
 /** A job never rejects, and can be repeated if the app is killed at any point of it. */
 export type Job = (context: UploadContext, upload: Upload, signal: AbortSignal) => Promise<void>;
@@ -83,10 +87,20 @@ async function finishUpload(
   context.repository.updateUploads([upload.id], {
     ...location,
     state: 'done',
+    sentBytes: upload.sizeBytes,
     fileId: file.id,
     finishedAt: Date.now(),
   });
   context.onUploaded(location);
+}
+
+function failUpload(
+  { repository }: UploadContext,
+  uploadId: string,
+  errorCode: UploadErrorCode,
+): void {
+  const hasReservation = !CREATION_ERROR_CODES.includes(errorCode);
+  repository.updateUploads([uploadId], { state: 'failed', errorCode, hasReservation });
 }
 
 function requeueUploads({ repository }: UploadContext, uploadIds: string[]): void {
@@ -112,34 +126,58 @@ export async function runTransferJob(
     );
     await finishUpload(context, upload, file);
   } catch (error) {
-    if (signal.aborted) return;
-    repository.updateUploads([id], {
-      state: 'failed',
-      errorCode: getUploadErrorCode(error),
-      hasReservation: !hasErrorCode(error, 'name_conflict', 'quota_exceeded'),
-    });
+    if (!signal.aborted) failUpload(context, id, getUploadErrorCode(error));
   }
 }
 
-/**
- * Makes one attempt. `hasReservation` excludes an unfinished upload from later batches, so
- * `runTransferJob` then retries it or reports its error.
- */
+function excludeFromBatches({ repository }: UploadContext, uploadIds: string[]): void {
+  uploadIds.forEach((id) => repository.updateInMemory(id, { isExcludedFromBatches: true }));
+}
+
+/** Makes one attempt. `runTransferJob` retries an excluded upload, or finds its error. */
 export async function runBatchJob(
   context: UploadContext,
   uploads: UploadGroup,
   signal: AbortSignal,
 ): Promise<void> {
+  const { repository } = context;
   const uploadIds = uploads.map(({ id }) => id);
-  context.repository.updateUploads(uploadIds, { hasReservation: true });
-  const filesByUploadId = await transferBatch(context, uploads, signal).catch(() => undefined);
-  await Promise.all(
-    uploads.map((upload) => {
-      const file = filesByUploadId?.[upload.id];
-      return file && finishUpload(context, upload, file);
-    }),
+  const onRefused = ({ id, code }: Schemas['ItemFailure']): void => {
+    if (!CREATION_ERROR_CODES.includes(code)) excludeFromBatches(context, [id]);
+    else if (!signal.aborted) failUpload(context, id, code);
+  };
+  repository.updateUploads(uploadIds, { hasReservation: true });
+  try {
+    const filesByUploadId = await transferBatch(context, uploads, { signal, onRefused });
+    await Promise.all(
+      uploads.map((upload) => {
+        const file = filesByUploadId[upload.id];
+        return file && finishUpload(context, upload, file);
+      }),
+    );
+  } catch (error) {
+    if (signal.aborted) return;
+    context.batchPlanner.resetSize();
+    // One upload suffices to take the slot into backoff, and the others can form another batch.
+    excludeFromBatches(context, isTransientError(error) ? [uploads[0].id] : uploadIds);
+  } finally {
+    requeueUploads(context, uploadIds);
+  }
+}
+
+/** Waits for earlier cancellations, so that hundreds of them do not flood the server. */
+function releaseQuota(context: UploadContext, upload: Upload, signal: AbortSignal): Promise<void> {
+  const sendRequest = (): Promise<void> =>
+    context.api
+      .delete('/uploads/{upload_id}', { path: { upload_id: upload.id }, signal })
+      .catch((error: unknown) => {
+        if (!hasErrorCode(error, 'not_found')) throw error;
+      });
+  const cancellation = context.lastCancellation.then(() =>
+    retryRequests(context, upload, signal, sendRequest),
   );
-  requeueUploads(context, uploadIds);
+  context.lastCancellation = cancellation.catch(() => undefined);
+  return cancellation;
 }
 
 /** Deletes a cancelled upload's local files and releases its quota. */
@@ -151,13 +189,7 @@ export async function runCleanupJob(
   await deleteLocalFiles(context, upload);
   if (upload.hasReservation) {
     try {
-      await retryRequests(context, upload, signal, () =>
-        context.api
-          .delete('/uploads/{upload_id}', { path: { upload_id: upload.id }, signal })
-          .catch((error: unknown) => {
-            if (!hasErrorCode(error, 'not_found')) throw error;
-          }),
-      );
+      await releaseQuota(context, upload, signal);
     } catch {
       // A refusal is final: the upload is complete, or the server expires it.
       if (signal.aborted) return;

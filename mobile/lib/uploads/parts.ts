@@ -70,6 +70,7 @@ export async function sendBytes(
   options: SendOptions,
 ): Promise<void> {
   const digest = new Uint8Array(await context.services.computeSha256(bytes));
+  const startedAt = Date.now();
   await context.api.authorizeRequest(async (authorizationHeaders) => {
     const headers = {
       ...authorizationHeaders,
@@ -79,6 +80,7 @@ export async function sendBytes(
     const response = await sendWithStallTimeout(context, { url, headers, bytes, ...options });
     if (response.status >= 300) throw parseErrorResponse(response.status, response.body);
   });
+  context.batchPlanner.recordTransfer(bytes.length, Date.now() - startedAt);
 }
 
 export async function uploadPart(

@@ -1,6 +1,6 @@
 import type { PickedFile } from '@/lib/services/uploads/types';
 
-import { groupUploads } from './batches';
+import { BatchPlanner } from './batchPlanner';
 import type { QueueOptions, UploadContext } from './context';
 import {
   deleteLocalFiles,
@@ -51,6 +51,8 @@ export class UploadQueue {
       repository: this.repository,
       localCopies: options.services.openLocalCopies(options.userId),
       partScheduler: new PartScheduler(),
+      batchPlanner: new BatchPlanner(),
+      lastCancellation: Promise.resolve(),
     };
   }
 
@@ -81,6 +83,8 @@ export class UploadQueue {
 
   setOnline(isOnline: boolean): void {
     this.isOnline = isOnline;
+    // The next connection can be a slower one.
+    this.context.batchPlanner.resetSize();
     if (isOnline) this.skipBackoff();
     else this.abortJobs([...this.jobs.keys()]);
   }
@@ -183,7 +187,13 @@ export class UploadQueue {
     this.startJobs(runImportJob, uploads.filter(needsImport).slice(0, MAX_IMPORT_COUNT));
     if (!this.isOnline) return;
     // An upload keeps its slot during backoff, so a long queue does not flood a failing server.
-    for (const group of groupUploads(uploads.filter(isTransferable), MAX_TRANSFER_COUNT)) {
+    const { batchPlanner } = this.context;
+    const groups = batchPlanner.groupUploads(
+      uploads.filter(isTransferable),
+      MAX_TRANSFER_COUNT,
+      this.jobs,
+    );
+    for (const group of groups) {
       if (group.length === 1) this.startJobs(runTransferJob, group);
       else this.startSharedJob(group, (signal) => runBatchJob(this.context, group, signal));
     }
@@ -203,6 +213,7 @@ export class UploadQueue {
       uploads.forEach(({ id }) => this.jobs.delete(id));
       this.scheduleJobs();
     });
-    uploads.forEach(({ id }) => this.jobs.set(id, { controller, result }));
+    const job = { controller, result };
+    uploads.forEach(({ id }) => this.jobs.set(id, job));
   }
 }

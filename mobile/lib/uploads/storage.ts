@@ -5,7 +5,12 @@ import type { StoredUpload, Upload } from './types';
 // A new version must migrate the keys of the older ones: a queued scan has no other copy.
 const FORMAT_VERSION = 1;
 
-function serializeUpload({ remainingSeconds, retryAt, ...storedUpload }: Upload): string {
+function serializeUpload({
+  remainingSeconds,
+  retryAt,
+  isExcludedFromBatches,
+  ...storedUpload
+}: Upload): string {
   return JSON.stringify(storedUpload satisfies StoredUpload);
 }
 

@@ -39,4 +39,6 @@ export interface StoredUpload extends UploadTarget {
 export interface Upload extends StoredUpload {
   remainingSeconds?: number;
   retryAt?: number;
+  /** Set by a batch that failed for this upload. */
+  isExcludedFromBatches?: boolean;
 }
