@@ -54,11 +54,11 @@ test('a hub is stale after a file is added, then ready again', async ({
   await account.postJson('/hubs', { folderId: folder.id });
   await openApp(account);
   await openReadyHub(page);
+  const resumeProcessing = await account.pauseProcessing();
 
-  // Reading this many pages takes long enough for the stale state to be visible.
-  const pageTexts = Array.from({ length: 6000 }, (_, index) => `Condition ${index} applies.`);
-  await account.uploadFile('Conditions.pdf', await createPdf(pageTexts), folder.id);
+  await account.uploadFile('Conditions.pdf', await createPdf(['Conditions apply.']), folder.id);
 
-  await page.waitForFunction(() => document.body.textContent?.includes('Updating'));
+  await expect(getButton(page, 'Contracts')).toContainText('Updating');
+  await resumeProcessing();
   await expect(getButton(page, 'Contracts')).toContainText(/Ready5 files/);
 });

@@ -40,6 +40,7 @@ test('three scanned pages become one PDF whose text is recognised', async ({
   t,
 }) => {
   const folder = await account.createFolder('Receipts');
+  const resumeProcessing = await account.pauseProcessing();
   await openApp(account);
   await scanPages(page, t, 3);
 
@@ -50,7 +51,8 @@ test('three scanned pages become one PDF whose text is recognised', async ({
   await getButton(page, 'Choose this folder').click();
   await getButton(page, 'Save').click();
 
-  await getButton(page, 'November.pdf').getByText('Recognising text…').waitFor();
+  await expect(getButton(page, 'November.pdf')).toContainText('Recognising text…');
+  await resumeProcessing();
   await expect(getButton(page, 'November.pdf')).toContainText('Text recognised');
   const file = await waitForScan(account, folder.id);
   expect(file).toMatchObject({ mimeType: 'application/pdf', pageCount: 3, ocrState: 'done' });

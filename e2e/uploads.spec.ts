@@ -27,11 +27,12 @@ test('a 2 MB PDF shows progress, arrives and raises the storage used', async ({
 }) => {
   const buffer = await createPdf(['Annual report'], 2_000_000);
   await openApp(account);
-  await limitUploadSpeed(page, 400_000);
+  const removeSpeedLimit = await limitUploadSpeed(page, 100_000);
 
   await pickFiles(page, t, [createFile('Report.pdf', buffer)]);
 
   await expect(page.getByText(/of 2 MB · \d+\ss left/)).toBeVisible();
+  await removeSpeedLimit();
   await expect(getButton(page, 'Report.pdf')).toBeVisible();
   await expect(page.getByLabel('Upload progress of Report.pdf')).toBeHidden();
   await getButton(page, 'Settings').click();

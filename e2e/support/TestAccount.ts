@@ -79,6 +79,12 @@ export class TestAccount {
     return this.postJson(`/uploads/${id}/complete`);
   }
 
+  /** New files stay pending until the returned function is called. */
+  async pauseProcessing(): Promise<() => Promise<void>> {
+    await this.postJson('/dev/processing/pause');
+    return () => this.postJson('/dev/processing/resume');
+  }
+
   async waitUntilProcessed(fileId: string): Promise<void> {
     await expect
       .poll(() => this.getJson(`/files/${fileId}`))

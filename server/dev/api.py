@@ -6,6 +6,7 @@ import typer
 import uvicorn
 from starlette.middleware.cors import CORSMiddleware
 
+from dev.pausable_task_queue import PausableTaskQueue
 from dev.routes import router
 from kastl.app import create_app
 from kastl.context import create_context
@@ -14,7 +15,9 @@ from kastl.settings import load_settings
 
 def serve_api(host: str, port: int) -> None:
     logging.basicConfig(level=logging.WARNING)
-    app = create_app(create_context(load_settings()))
+    context = create_context(load_settings())
+    context.task_queue = PausableTaskQueue(context)
+    app = create_app(context)
     app.include_router(router)
     # The browser preview has another origin than the API. A phone needs no CORS.
     app_with_cors = CORSMiddleware(

@@ -2,7 +2,7 @@
 
 from base64 import b64encode
 from dataclasses import replace
-from typing import Any
+from typing import Any, cast
 from uuid import uuid4
 
 from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
@@ -11,8 +11,10 @@ from fastapi.responses import HTMLResponse
 
 from dev.fake_authenticator import FakeAuthenticator
 from dev.fake_mailer import read_mails
+from dev.pausable_task_queue import PausableTaskQueue
 from dev.seed.accounts import DevAccount, create_dev_account, create_dev_authenticator
 from kastl.accounts.service import find_user_by_email
+from kastl.auth.dependencies import CurrentUser
 from kastl.auth.passkeys import lock_passkey
 from kastl.context import AppContext, ContextDependency
 from kastl.errors import ApiError, ErrorCode
@@ -49,6 +51,17 @@ async def create_account(body: CreateAccountRequest, context: ContextDependency)
     )
     await create_dev_account(context, account, body.quota_bytes)
     return account
+
+
+@router.post("/processing/pause")
+async def pause_processing(user: CurrentUser, context: ContextDependency) -> None:
+    """Keep the user's new files pending, until the scheduler finds them stalled after a minute."""
+    cast(PausableTaskQueue, context.task_queue).pause_processing(user.id)
+
+
+@router.post("/processing/resume")
+async def resume_processing(user: CurrentUser, context: ContextDependency) -> None:
+    await cast(PausableTaskQueue, context.task_queue).resume_processing(user.id)
 
 
 @router.post("/passkey/assertion")
