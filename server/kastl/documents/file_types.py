@@ -84,7 +84,7 @@ def detect_mime_type(file_name: str, header: bytes) -> str:
 
 
 def is_ocr_likely(mime_type: str, header: bytes) -> bool:
-    """Predict OCR for a photo, or a PDF that starts with an image at least 1,000 pixels wide."""
+    """Predict OCR for a photo, or a PDF that starts with an image of 1,000 pixels on a side."""
     if mime_type == MimeType.PDF:
-        return re.search(rb"/Width\s+\d{4}", header) is not None
+        return re.search(rb"/(Width|Height)\s+\d{4}", header) is not None
     return mime_type in IMAGE_TYPES

@@ -1,8 +1,10 @@
 import asyncio
 from datetime import timedelta
+from io import BytesIO
 from uuid import UUID
 
 import pytest
+from PIL import Image
 from sqlmodel import select, update
 
 from dev.samples.office import build_docx
@@ -56,6 +58,13 @@ async def failed_file_id(context, file_id, run_tasks):
 
 def test_uploaded_scan_has_pending_ocr(scan):
     assert scan["ocrState"] == "pending"
+
+
+async def test_uploaded_scan_of_a_narrow_receipt_has_pending_ocr(client):
+    pdf = BytesIO()
+    Image.new("L", (600, 1800), "white").save(pdf, "PDF")
+
+    assert (await client.upload_file("Receipt.pdf", pdf.getvalue()))["ocrState"] == "pending"
 
 
 async def test_preview_does_not_wait_for_ocr(client, context, scan):
