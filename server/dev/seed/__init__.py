@@ -47,7 +47,7 @@ async def seed_database(settings: Settings, api_url: str) -> None:
                 if await find_user_by_email(session, account.email):
                     continue
             if index == 0:
-                typer.echo("Creating the sample drive (first start only)")
+                typer.echo("Creating the sample drive")
                 await seed_sample_account(context, api_url, account)
             else:
                 await create_dev_account(context, account)

@@ -45,6 +45,30 @@ def find_passage(boxes: Sequence[TextBox], passage: str) -> tuple[int, int]:
     return start, end
 
 
+def is_line_boundary(boxes: Sequence[TextBox], index: int) -> bool:
+    """Return whether a horizontal line of text ends before `index`."""
+    if index in (0, len(boxes)):
+        return True
+    previous_box, box = boxes[index - 1], boxes[index]
+    height = math.dist(box.top_left, box.bottom_left)
+    return abs(box.bottom_left[1] - previous_box.bottom_left[1]) > height / 2
+
+
+def find_whole_lines(boxes: Sequence[TextBox], passage: str) -> tuple[int, int] | None:
+    """Compare signs too, because the rows `50`, `-50` and `500` of a table must not be confused."""
+    query = "".join(passage.split())
+    box_texts = ["".join(box.text.split()) for box in boxes]
+    box_indexes = [index for index, text in enumerate(box_texts) for _ in text]
+    page_text = "".join(box_texts)
+    offset = page_text.find(query) if query else -1
+    while offset >= 0:
+        start, end = box_indexes[offset], box_indexes[offset + len(query) - 1] + 1
+        if is_line_boundary(boxes, start) and is_line_boundary(boxes, end):
+            return start, end
+        offset = page_text.find(query, offset + 1)
+    return None
+
+
 def merge_into_lines(boxes: Sequence[TextBox]) -> list[list[Point]]:
     """Return one polygon for each run of adjacent boxes."""
     runs: list[list[TextBox]] = []
@@ -64,7 +88,7 @@ def find_snippet_polygons(boxes: Sequence[TextBox], snippet: str) -> list[list[P
     """Search each passage of `snippet` after the previous one."""
     polygons = []
     for passage in snippet.split(PASSAGE_SEPARATOR):
-        start, end = find_passage(boxes, passage)
+        start, end = find_whole_lines(boxes, passage) or find_passage(boxes, passage)
         polygons += merge_into_lines(boxes[start:end])
         boxes = boxes[end:]
     return polygons

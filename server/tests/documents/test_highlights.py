@@ -12,7 +12,8 @@ from dev.samples.pdfs import (
     encrypt_pdf,
     store_pages_rotated,
 )
-from kastl.documents.pdf import render_page_jpegs
+from kastl.documents.highlights import find_snippet_polygons, read_character_boxes
+from kastl.documents.pdf import open_pdf, render_page_jpegs
 from kastl.documents.previews import create_highlighted_preview
 
 SNIPPET = "Die Kaution beträgt drei Monatsmieten."
@@ -75,3 +76,14 @@ async def test_sentence_is_marked_despite_owner_password(locate_highlight):
 @pytest.mark.parametrize("snippet", ["", "Dieser Satz fehlt auf jeder Seite."])
 async def test_unknown_snippet_marks_nothing(locate_highlight, snippet):
     assert await locate_highlight(TEXT_PDF, snippet) is None
+
+
+@pytest.mark.parametrize("similar_row", ["Huber -50", "Huber 500", "Huber 5.0", "Dr. Huber 50"])
+def test_similar_row_is_not_highlighted(similar_row):
+    content = build_text_pdf([f"{similar_row}\nHuber 50"])
+    with open_pdf(content) as pdf:
+        boxes = read_character_boxes(pdf[0])
+
+    [polygon] = find_snippet_polygons(boxes, "Huber 50")
+
+    assert polygon[2] == boxes[-1].bottom_right
