@@ -31,9 +31,9 @@ export function useUpload(uploadId: string): Upload | undefined {
   return useQueueSelector((state) => findUpload(state, uploadId));
 }
 
-/** Returns the ids of the current batch's uploads that match `predicate`. */
+/** Returns the ids of the summary's uploads that match `predicate`. */
 export function useUploadIds(predicate: (upload: Upload) => boolean): string[] {
-  return useQueueSelector((state) => state.batchUploads.filter(predicate).map(({ id }) => id));
+  return useQueueSelector((state) => state.summaryUploads.filter(predicate).map(({ id }) => id));
 }
 
 /**
@@ -48,7 +48,7 @@ export function useFolderUploadIds(folderId: string, listedAt = Infinity): strin
 }
 
 export function useUnfinishedUploadCount(): number {
-  return useQueueSelector((state) => state.batchUploads.filter(isUnfinished).length);
+  return useQueueSelector((state) => state.summaryUploads.filter(isUnfinished).length);
 }
 
 export function useUploadSummary(): UploadSummary {

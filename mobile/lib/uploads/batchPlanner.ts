@@ -1,4 +1,5 @@
 import { sumValues } from '@/lib/numbers';
+import { computeBackoffDelay } from '@/lib/timing';
 
 import type { Upload } from './types';
 
@@ -18,6 +19,8 @@ export function sumSizes(uploads: Upload[]): number {
 /** Forms batches whose size follows the speed of the connection. */
 export class BatchPlanner {
   private maxSizeBytes = MIN_BATCH_SIZE_BYTES;
+  private failureCount = 0;
+  private retryAt = 0;
 
   recordTransfer(sizeBytes: number, durationMilliseconds: number): void {
     const targetBytes =
@@ -29,27 +32,34 @@ export class BatchPlanner {
     this.maxSizeBytes = MIN_BATCH_SIZE_BYTES;
   }
 
-  /**
-   * Returns the first `maxGroupCount` groups. The uploads of a running job form one group. Waiting
-   * ones share a group only if there are more `uploads` than `maxGroupCount`.
-   */
+  /** Until the backoff ends, files are sent alone. Concurrent failures count as one. */
+  startBackoff(): void {
+    this.resetSize();
+    if (Date.now() < this.retryAt) return;
+    this.failureCount += 1;
+    this.retryAt = Date.now() + computeBackoffDelay(this.failureCount);
+  }
+
+  resetBackoff(): void {
+    this.failureCount = 0;
+  }
+
+  /** Returns the groups to start. Each takes one of `slotCount` slots, as each running job does. */
   groupUploads(
     uploads: Upload[],
-    maxGroupCount: number,
+    slotCount: number,
     runningJobs: ReadonlyMap<string, object>,
   ): UploadGroup[] {
-    const canJoinGroup = (group: UploadGroup, upload: Upload): boolean => {
-      const job = runningJobs.get(upload.id);
-      if (job !== runningJobs.get(group[0].id)) return false;
-      return (
-        job !== undefined || (uploads.length > maxGroupCount && this.fitsBatch([...group, upload]))
-      );
-    };
+    const isBatching = uploads.length > slotCount && Date.now() >= this.retryAt;
+    const countedJobs = new Set<object>();
     const groups: UploadGroup[] = [];
     for (const upload of uploads) {
+      const job = runningJobs.get(upload.id);
       const lastGroup = groups.at(-1);
-      if (lastGroup && canJoinGroup(lastGroup, upload)) lastGroup.push(upload);
-      else if (groups.length < maxGroupCount) groups.push([upload]);
+      if (job) countedJobs.add(job);
+      else if (isBatching && lastGroup && this.fitsBatch([...lastGroup, upload])) {
+        lastGroup.push(upload);
+      } else if (countedJobs.size + groups.length < slotCount) groups.push([upload]);
       else break;
     }
     return groups;

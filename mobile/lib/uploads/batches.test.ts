@@ -206,6 +206,17 @@ describe('faults', () => {
     expect(sumValues(listBatchFileCounts())).toBeGreaterThan(550);
   });
 
+  test('a failing batch route is not tried again before its backoff ends', async () => {
+    harness.server.setHandler('put', '/upload-batches/parts', () =>
+      createErrorResponse(500, 'internal_error'),
+    );
+
+    await uploadBacklog(100);
+
+    expect(listBatchFileCounts()).toEqual([100]);
+    expect(harness.server.drive.files.size).toBe(100);
+  });
+
   test('a restart during a batch resumes its files', async () => {
     const resumeParts = harness.server.uploads.stallParts();
     const { ids, contents } = await uploadBacklog(10);
@@ -241,14 +252,27 @@ describe('pause and cancel', () => {
     expect(harness.server.drive.files.size).toBe(9);
   });
 
-  test('cancelling a backlog sends one request at a time to an unreachable server', async () => {
+  test('cancelling a backlog sends four requests to an unreachable server', async () => {
     harness.disconnectServer();
     const { ids } = await uploadBacklog(600);
 
     harness.queue.cancelUploads(ids);
     await advanceTime();
 
-    expect(harness.server.listRequests(UPLOAD_ROUTES.cancel)).toHaveLength(1);
+    expect(harness.server.listRequests(UPLOAD_ROUTES.cancel)).toHaveLength(4);
+  });
+
+  test('a cancelled backlog frees its local copies while the server is unreachable', async () => {
+    harness.disconnectServer();
+    const { ids } = await uploadBacklog(10);
+    const localCopies = harness.services.openLocalCopies(harness.server.auth.user.id);
+
+    harness.queue.cancelUploads(ids);
+    await advanceTime();
+
+    expect(await Promise.all(ids.map((id) => localCopies.getInfo(id)))).toEqual(
+      ids.map(() => null),
+    );
   });
 });
 

@@ -22,6 +22,4 @@ export interface UploadContext extends QueueOptions {
   localCopies: LocalCopyStore;
   partScheduler: PartScheduler;
   batchPlanner: BatchPlanner;
-  /** Settles when the latest cancellation has reached the server or was aborted. */
-  lastCancellation: Promise<unknown>;
 }

@@ -134,13 +134,13 @@ function excludeFromBatches({ repository }: UploadContext, uploadIds: string[]):
   uploadIds.forEach((id) => repository.updateInMemory(id, { isExcludedFromBatches: true }));
 }
 
-/** Makes one attempt. `runTransferJob` retries an excluded upload, or finds its error. */
+/** Makes one attempt. `runTransferJob` takes over during a backoff and for an excluded upload. */
 export async function runBatchJob(
   context: UploadContext,
   uploads: UploadGroup,
   signal: AbortSignal,
 ): Promise<void> {
-  const { repository } = context;
+  const { repository, batchPlanner } = context;
   const uploadIds = uploads.map(({ id }) => id);
   const onRefused = ({ id, code }: Schemas['ItemFailure']): void => {
     if (!CREATION_ERROR_CODES.includes(code)) excludeFromBatches(context, [id]);
@@ -149,6 +149,7 @@ export async function runBatchJob(
   repository.updateUploads(uploadIds, { hasReservation: true });
   try {
     const filesByUploadId = await transferBatch(context, uploads, { signal, onRefused });
+    batchPlanner.resetBackoff();
     await Promise.all(
       uploads.map((upload) => {
         const file = filesByUploadId[upload.id];
@@ -157,27 +158,11 @@ export async function runBatchJob(
     );
   } catch (error) {
     if (signal.aborted) return;
-    context.batchPlanner.resetSize();
-    // One upload suffices to take the slot into backoff, and the others can form another batch.
-    excludeFromBatches(context, isTransientError(error) ? [uploads[0].id] : uploadIds);
+    if (isTransientError(error)) batchPlanner.startBackoff();
+    else excludeFromBatches(context, uploadIds);
   } finally {
     requeueUploads(context, uploadIds);
   }
-}
-
-/** Waits for earlier cancellations, so that hundreds of them do not flood the server. */
-function releaseQuota(context: UploadContext, upload: Upload, signal: AbortSignal): Promise<void> {
-  const sendRequest = (): Promise<void> =>
-    context.api
-      .delete('/uploads/{upload_id}', { path: { upload_id: upload.id }, signal })
-      .catch((error: unknown) => {
-        if (!hasErrorCode(error, 'not_found')) throw error;
-      });
-  const cancellation = context.lastCancellation.then(() =>
-    retryRequests(context, upload, signal, sendRequest),
-  );
-  context.lastCancellation = cancellation.catch(() => undefined);
-  return cancellation;
 }
 
 /** Deletes a cancelled upload's local files and releases its quota. */
@@ -189,7 +174,13 @@ export async function runCleanupJob(
   await deleteLocalFiles(context, upload);
   if (upload.hasReservation) {
     try {
-      await releaseQuota(context, upload, signal);
+      await retryRequests(context, upload, signal, () =>
+        context.api
+          .delete('/uploads/{upload_id}', { path: { upload_id: upload.id }, signal })
+          .catch((error: unknown) => {
+            if (!hasErrorCode(error, 'not_found')) throw error;
+          }),
+      );
     } catch {
       // A refusal is final: the upload is complete, or the server expires it.
       if (signal.aborted) return;

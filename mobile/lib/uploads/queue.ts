@@ -31,6 +31,7 @@ const MAX_FILE_SIZE_BYTES = 5 * 1024 ** 3;
 const MAX_IMPORT_COUNT = 2;
 // Exceeds the parts in flight, so that create and complete requests overlap with other files' parts.
 const MAX_TRANSFER_COUNT = 6;
+const MAX_CLEANUP_REQUEST_COUNT = 4;
 // A document provider can report a name that the server refuses.
 const FORBIDDEN_CHARACTER_PATTERN = /[/\x00-\x1f\x7f]/g;
 
@@ -52,7 +53,6 @@ export class UploadQueue {
       localCopies: options.services.openLocalCopies(options.userId),
       partScheduler: new PartScheduler(),
       batchPlanner: new BatchPlanner(),
-      lastCancellation: Promise.resolve(),
     };
   }
 
@@ -134,7 +134,13 @@ export class UploadQueue {
   }
 
   cancelUploads(uploadIds: string[]): void {
-    this.interruptUploads(this.repository.filterIds(uploadIds, isUnfinished), 'cancelled');
+    const cancelledIds = this.repository.filterIds(uploadIds, isUnfinished);
+    this.interruptUploads(cancelledIds, 'cancelled');
+    // The cleanup job of a started upload can wait until the server is reachable.
+    for (const id of cancelledIds) {
+      const upload = this.repository.getUpload(id);
+      if (upload?.hasReservation) void deleteLocalFiles(this.context, upload);
+    }
   }
 
   /** Continues paused uploads, and retries failed or waiting ones. */
@@ -183,7 +189,7 @@ export class UploadQueue {
   private scheduleJobs(): void {
     if (!this.isRunning) return;
     const uploads = this.repository.listUploads();
-    this.startJobs(runCleanupJob, uploads.filter(isCancelled));
+    this.startCleanupJobs(uploads.filter(isCancelled));
     this.startJobs(runImportJob, uploads.filter(needsImport).slice(0, MAX_IMPORT_COUNT));
     if (!this.isOnline) return;
     // An upload keeps its slot during backoff, so a long queue does not flood a failing server.
@@ -197,6 +203,14 @@ export class UploadQueue {
       if (group.length === 1) this.startJobs(runTransferJob, group);
       else this.startSharedJob(group, (signal) => runBatchJob(this.context, group, signal));
     }
+  }
+
+  /** The largest reservations are released first, and few at a time. */
+  private startCleanupJobs(uploads: Upload[]): void {
+    const localUploads = uploads.filter(({ hasReservation }) => !hasReservation);
+    const reservedUploads = uploads.filter(({ hasReservation }) => hasReservation);
+    this.startJobs(runCleanupJob, localUploads);
+    this.startJobs(runCleanupJob, reservedUploads.slice(-MAX_CLEANUP_REQUEST_COUNT));
   }
 
   private startJobs(runJob: Job, uploads: Upload[]): void {

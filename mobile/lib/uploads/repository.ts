@@ -17,15 +17,15 @@ export interface QueueState {
   /** By id, in the order of processing: the smallest file first. */
   uploads: ReadonlyMap<string, Upload>;
   /** The unfinished uploads, and those that finished since the queue was last idle. */
-  batchUploads: Upload[];
-  /** The summary of `batchUploads`. */
+  summaryUploads: Upload[];
+  /** The summary of `summaryUploads`. */
   summary: UploadSummary;
 }
 
 /** The list of uploads. A change goes to `storage` at once, and to `store` in a batch. */
 export class UploadRepository {
   private uploads = new Map<string, Upload>();
-  private batchStartedAt = Date.now();
+  private summaryStartedAt = Date.now();
   private publishTimer?: ReturnType<typeof setTimeout>;
   readonly store = createStore(() => this.createSnapshot());
 
@@ -62,7 +62,7 @@ export class UploadRepository {
   }
 
   addUploads(newUploads: Upload[]): void {
-    if (!this.listUploads().some(isPending)) this.batchStartedAt = Date.now();
+    if (!this.listUploads().some(isPending)) this.summaryStartedAt = Date.now();
     this.insertUploads(newUploads);
     this.storeUploads(newUploads.map(({ id }) => id));
     this.publishChanges();
@@ -100,13 +100,13 @@ export class UploadRepository {
   }
 
   private createSnapshot(): QueueState {
-    const batchUploads = this.listUploads().filter(
-      (upload) => isUnfinished(upload) || (upload.finishedAt ?? 0) >= this.batchStartedAt,
+    const summaryUploads = this.listUploads().filter(
+      (upload) => isUnfinished(upload) || (upload.finishedAt ?? 0) >= this.summaryStartedAt,
     );
     return {
       uploads: new Map(this.uploads),
-      batchUploads,
-      summary: summarizeUploads(batchUploads),
+      summaryUploads,
+      summary: summarizeUploads(summaryUploads),
     };
   }
 
