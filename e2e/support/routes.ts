@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import type { Schemas } from '@/lib/api/types';
 
@@ -20,18 +20,23 @@ export async function mockErrorResponse(
   await page.route(url, (route) => route.fulfill({ status, json }));
 }
 
+async function holdRequests(
+  page: Page,
+  url: UrlPattern,
+  handleRoute: (route: Route) => Promise<void>,
+): Promise<() => void> {
+  let releaseRequests = (): void => undefined;
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route(url, (route) => release.then(() => handleRoute(route)));
+  return releaseRequests;
+}
+
 /** Leaves requests pending. The returned function aborts them and all later ones. */
-export async function suspendRequests(page: Page, url: UrlPattern): Promise<() => void> {
-  let abortRequests = (): void => undefined;
-  const abortPromise = new Promise<void>((resolve) => (abortRequests = resolve));
-  await page.route(url, (route) => abortPromise.then(() => route.abort()));
-  return abortRequests;
+export function suspendRequests(page: Page, url: UrlPattern): Promise<() => void> {
+  return holdRequests(page, url, (route) => route.abort());
 }
 
 /** Leaves requests pending. The returned function sends them and all later ones to the server. */
-export async function deferRequests(page: Page, url: UrlPattern): Promise<() => void> {
-  let sendRequests = (): void => undefined;
-  const sendPromise = new Promise<void>((resolve) => (sendRequests = resolve));
-  await page.route(url, (route) => sendPromise.then(() => route.continue()));
-  return sendRequests;
+export function deferRequests(page: Page, url: UrlPattern): Promise<() => void> {
+  return holdRequests(page, url, (route) => route.continue());
 }

@@ -104,7 +104,7 @@ export class ScanStorage {
     }
     const newScan = {
       folderId: target?.folderId ?? oldScan?.folderId,
-      name: target?.name,
+      name: target ? target.name : oldScan?.name,
       pages: [
         ...oldPages.filter(({ id }) => !this.ownPageIds.has(id)),
         ...pages.map(serializePage),
