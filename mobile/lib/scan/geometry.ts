@@ -1,4 +1,5 @@
 import type { Schemas } from '@/lib/api/types';
+import { clampValue } from '@/lib/numbers';
 import type { PixelRegion, Size } from '@/lib/services/scan/types';
 
 /** A position as fractions of the photo's width and height. */
@@ -22,10 +23,6 @@ function buildRectangle(left: number, top: number, right: number, bottom: number
 }
 
 export const WHOLE_PHOTO = buildRectangle(0, 0, 1, 1);
-
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 export function getBoundingRectangle(corners: Corner[]): Corners {
   const xValues = corners.map(({ x }) => x);

@@ -1,4 +1,4 @@
-import { sumValues } from '@/lib/numbers';
+import { clampValue, sumValues } from '@/lib/numbers';
 import { computeBackoffDelay } from '@/lib/timing';
 
 import type { Upload } from './types';
@@ -25,7 +25,7 @@ export class BatchPlanner {
   recordTransfer(sizeBytes: number, durationMilliseconds: number): void {
     const targetBytes =
       (sizeBytes * TARGET_DURATION_MILLISECONDS) / Math.max(durationMilliseconds, 1);
-    this.maxSizeBytes = Math.min(Math.max(targetBytes, MIN_BATCH_SIZE_BYTES), MAX_BATCH_SIZE_BYTES);
+    this.maxSizeBytes = clampValue(targetBytes, MIN_BATCH_SIZE_BYTES, MAX_BATCH_SIZE_BYTES);
   }
 
   resetSize(): void {

@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { GUTTER } from '@/constants/theme';
-import { clampValue } from '@/lib/scan/geometry';
+import { clampValue } from '@/lib/numbers';
 import type { ScanPage } from '@/lib/scan/pages';
 import type { Size } from '@/lib/services/scan/types';
 

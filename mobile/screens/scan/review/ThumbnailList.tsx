@@ -15,7 +15,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { GUTTER, radii } from '@/constants/theme';
 import { createStyles } from '@/hooks/theme';
 import { playLightHaptic } from '@/lib/haptics';
-import { clampValue } from '@/lib/scan/geometry';
+import { clampValue } from '@/lib/numbers';
 import type { ScanPage } from '@/lib/scan/pages';
 
 import { PageImage } from '../PageImage';
