@@ -26,11 +26,16 @@ def normalize_text(text: str) -> str:
     return "".join(filter(str.isalnum, unicodedata.normalize("NFKD", text)))
 
 
+def join_box_texts(box_texts: Sequence[str]) -> tuple[str, list[int]]:
+    """Return the joined text, and the box index of each of its characters."""
+    return "".join(box_texts), [index for index, text in enumerate(box_texts) for _ in text]
+
+
 def find_passage(boxes: Sequence[TextBox], passage: str) -> tuple[int, int]:
     """Return the start and the end index in `boxes`, or (0, 0)."""
     box_texts = [normalize_text(box.text) for box in boxes]
-    box_indexes = [index for index, text in enumerate(box_texts) for _ in text]
-    page_text, query = "".join(box_texts), normalize_text(passage)
+    page_text, box_indexes = join_box_texts(box_texts)
+    query = normalize_text(passage)
     offset, length = page_text.find(query), len(query)
     if offset < 0:
         offset, _, length = SequenceMatcher(None, page_text, query, False).find_longest_match()
@@ -57,9 +62,7 @@ def is_line_boundary(boxes: Sequence[TextBox], index: int) -> bool:
 def find_whole_lines(boxes: Sequence[TextBox], passage: str) -> tuple[int, int] | None:
     """Compare signs too, because the rows `50`, `-50` and `500` of a table must not be confused."""
     query = "".join(passage.split())
-    box_texts = ["".join(box.text.split()) for box in boxes]
-    box_indexes = [index for index, text in enumerate(box_texts) for _ in text]
-    page_text = "".join(box_texts)
+    page_text, box_indexes = join_box_texts(["".join(box.text.split()) for box in boxes])
     offset = page_text.find(query) if query else -1
     while offset >= 0:
         start, end = box_indexes[offset], box_indexes[offset + len(query) - 1] + 1
